@@ -1,0 +1,2 @@
+export { requestSignInCode } from './requestSignInCode';
+export { verifySignInCode } from './verifySignInCode';
