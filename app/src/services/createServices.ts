@@ -1,0 +1,31 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import type { Adapters } from '../types/adapters';
+import { createApiClient } from './api/ApiClient';
+import { Session } from './session/Session';
+import { SignInFlow } from './session/SignInFlow';
+
+/** React Query and Firestore listen only to browser events, which a phone does not have. */
+function forwardDeviceEvents({ network, lifecycle, firebase, crashReporter }: Adapters): void {
+  onlineManager.setOnline(network.isOnline());
+  network.subscribe((isOnline) => {
+    if (isOnline && !onlineManager.isOnline()) {
+      // Resets Firestore's reconnect backoff, which reaches 60 s. The SDK runs both in order.
+      Promise.all([disableNetwork(firebase.firestore), enableNetwork(firebase.firestore)]).catch(
+        (error: unknown) => crashReporter.reportError(error),
+      );
+    }
+    onlineManager.setOnline(isOnline);
+  });
+  lifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground));
+}
+
+export function createServices(adapters: Adapters) {
+  forwardDeviceEvents(adapters);
+  const session = new Session(adapters);
+  const signInFlow = new SignInFlow(adapters, createApiClient(adapters.firebase, null), session);
+  return { ...adapters, session, signInFlow };
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,76 @@
+import { type User, type UserPreferences, userSchema } from '@orada/domain';
+import { onAuthStateChanged } from 'firebase/auth';
+import { doc, updateDoc } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
+
+import type { Adapters, Unsubscribe } from '../../types/adapters';
+import { READ_TIMEOUT_MS } from '../firestore/documents';
+import { watchDocument, withResubscription } from '../firestore/listeners';
+import { getUserKey } from '../storage/storageKeys';
+import { readReplaceableValue, StoredValue } from '../storage/StoredValue';
+import { withTimeout } from '../withTimeout';
+
+export interface AccountState {
+  /** Null if the user has not registered. Undefined until the server or the cache has answered. */
+  user: User | null | undefined;
+  /** `lost` means that Firebase has no session for this user. Local work continues. */
+  authStatus: 'restoring' | 'active' | 'lost';
+}
+
+/** The signed-in user's document: first from local storage, then live from the server. */
+export class Account {
+  readonly store = createStore<AccountState>(() => ({ user: undefined, authStatus: 'restoring' }));
+  private readonly storedUser: StoredValue<User | null>;
+  private stopAuthListener?: Unsubscribe;
+  private stopUserListener?: Unsubscribe;
+
+  constructor(
+    private readonly adapters: Pick<Adapters, 'firebase' | 'storage' | 'crashReporter'>,
+    private readonly userId: string,
+  ) {
+    const key = getUserKey(userId, 'user');
+    this.storedUser = new StoredValue(adapters.storage, key, userSchema.nullable());
+  }
+
+  /** Awaits no network call. Calls `onDeleted` if the server no longer has a known user. */
+  async start(onDeleted: () => void): Promise<void> {
+    this.store.setState({ user: await readReplaceableValue(this.storedUser) });
+    this.stopAuthListener = onAuthStateChanged(this.adapters.firebase.auth, (authUser) => {
+      const isActive = authUser?.uid === this.userId;
+      this.stopUserListener?.();
+      this.stopUserListener = isActive ? this.watchUser(onDeleted) : undefined;
+      this.store.setState({ authStatus: isActive ? 'active' : 'lost' });
+    });
+  }
+
+  stop(): void {
+    this.stopAuthListener?.();
+    this.stopUserListener?.();
+  }
+
+  updatePreferences(preferences: Partial<UserPreferences>): Promise<void> {
+    const reference = doc(this.adapters.firebase.firestore, 'users', this.userId);
+    return withTimeout(updateDoc(reference, preferences), READ_TIMEOUT_MS);
+  }
+
+  private watchUser(onDeleted: () => void): Unsubscribe {
+    const { firebase, crashReporter } = this.adapters;
+    const reportError = (error: unknown) => crashReporter.reportError(error);
+    const subscribe = withResubscription(watchDocument(firebase.firestore, 'users', this.userId));
+    return subscribe((user) => {
+      if (user === null && this.store.getState().user) onDeleted();
+      else this.publishUser(user).catch(reportError);
+    }, reportError);
+  }
+
+  private async publishUser(user: User | null): Promise<void> {
+    const authUser = this.adapters.firebase.auth.currentUser;
+    if (user?.role === 'admin' && authUser) {
+      // A token issued before the grant lacks the claim that the rules require.
+      const { claims } = await authUser.getIdTokenResult();
+      if (claims.admin !== true) await authUser.getIdToken(true);
+    }
+    this.store.setState({ user });
+    await this.storedUser.write(user);
+  }
+}

@@ -1,0 +1,123 @@
+import { Mutex } from 'async-mutex';
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import { z } from 'zod/v3';
+import { createStore } from 'zustand/vanilla';
+
+import type { Adapters } from '../../types/adapters';
+import { toApiError } from '../api/ApiError';
+import { eraseUserData } from '../storage/eraseUserData';
+import { getDeviceKey } from '../storage/storageKeys';
+import { readReplaceableValue, StoredValue } from '../storage/StoredValue';
+import { withTimeout } from '../withTimeout';
+import { createUserServices, type Identity, type UserServices } from './createUserServices';
+
+const SIGN_IN_TIMEOUT_MS = 20_000;
+
+const identitySchema = z.object({ userId: z.string(), email: z.string() });
+
+export interface SessionState {
+  status: 'loading' | 'storage_error' | 'ready';
+  /** Null while nobody is signed in. */
+  userServices: UserServices | null;
+  /** Whether a user whose auth session was lost has opened the sign-in screens. */
+  isReauthenticating: boolean;
+}
+
+/**
+ * Who uses the app. This is recorded apart from Firebase's auth session, which can take a minute
+ * to restore on a stalled connection and can be lost, neither of which may hide local work.
+ */
+export class Session {
+  readonly store = createStore<SessionState>(() => ({
+    status: 'loading',
+    userServices: null,
+    isReauthenticating: false,
+  }));
+  private readonly storedIdentity: StoredValue<Identity>;
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly adapters: Adapters) {
+    this.storedIdentity = new StoredValue(
+      adapters.storage,
+      getDeviceKey('session'),
+      identitySchema,
+    );
+  }
+
+  /** Restores the previous user from local storage. Does nothing once that has succeeded. */
+  restore(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.store.getState().status === 'ready') return;
+      try {
+        const identity = await readReplaceableValue(this.storedIdentity);
+        if (identity) await this.startUserServices(identity);
+        this.store.setState({ status: 'ready' });
+      } catch (error) {
+        this.adapters.crashReporter.reportError(error);
+        this.store.setState({ status: 'storage_error' });
+      }
+    });
+  }
+
+  signIn(email: string, customToken: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const request = signInWithCustomToken(this.adapters.firebase.auth, customToken);
+      const { user } = await withTimeout(request, SIGN_IN_TIMEOUT_MS).catch((error: unknown) => {
+        throw toApiError(error);
+      });
+      const identity = { userId: user.uid, email };
+      await this.storedIdentity.write(identity);
+      if (this.store.getState().userServices?.userId !== identity.userId) {
+        await this.stopUserServices();
+        await this.startUserServices(identity);
+      }
+      this.setReauthenticating(false);
+    });
+  }
+
+  /** Keeps the user's drafts, photos and queues for their next sign-in. */
+  signOut(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.storedIdentity.remove();
+      await this.stopUserServices();
+      await signOut(this.adapters.firebase.auth);
+    });
+  }
+
+  /** Erases the local data of a deleted account and signs it out. */
+  eraseAccount(userId: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.store.getState().userServices?.userId !== userId) return;
+      await this.stopUserServices();
+      await eraseUserData(this.adapters, userId);
+      await this.storedIdentity.remove();
+      await signOut(this.adapters.firebase.auth);
+    });
+  }
+
+  setReauthenticating(isReauthenticating: boolean): void {
+    this.store.setState({ isReauthenticating });
+  }
+
+  private async startUserServices(identity: Identity): Promise<void> {
+    const userServices = createUserServices(this.adapters, identity);
+    const handleAccountDeleted = () => {
+      this.eraseAccount(identity.userId).catch((error: unknown) =>
+        this.adapters.crashReporter.reportError(error),
+      );
+    };
+    try {
+      await userServices.start(handleAccountDeleted);
+    } catch (error) {
+      await userServices.stop();
+      throw error;
+    }
+    this.store.setState({ userServices });
+  }
+
+  private async stopUserServices(): Promise<void> {
+    const { userServices } = this.store.getState();
+    this.store.setState({ userServices: null, isReauthenticating: false });
+    await userServices?.stop();
+  }
+}
