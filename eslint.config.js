@@ -67,7 +67,7 @@ module.exports = defineConfig(
   globalIgnores(['**/lib/', '**/dist/', '**/.expo/', 'test-results/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     // The compiler makes these checks, and the rules would parse every dependency again.
     rules: {
       'import/default': 'off',
@@ -88,8 +88,7 @@ module.exports = defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
