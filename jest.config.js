@@ -5,6 +5,8 @@ const nodeProject = {
   transform: { '\\.tsx?$': '@swc/jest' },
   testMatch: ['<rootDir>/{app,dev,domain,functions,scripts,tests}/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$', '/app/src/adapters/'],
+  setupFiles: ['<rootDir>/tests/support/phone/interceptFetch.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phone/failOnConsoleOutput.ts'],
 };
 
 module.exports = { projects: [nodeProject] };

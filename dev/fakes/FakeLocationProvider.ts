@@ -1,0 +1,67 @@
+import type { Clock, Coordinates } from '@orada/domain';
+
+import type {
+  LocationPermission,
+  LocationProvider,
+  PositionFix,
+  Unsubscribe,
+} from '../../app/src/types/adapters';
+import { FaultInjector } from './FaultInjector';
+import { ListenerSet } from './ListenerSet';
+
+/** A watch receives nothing until `emitFix` or `emitError` is called. */
+export class FakeLocationProvider implements LocationProvider {
+  readonly faults = new FaultInjector<Exclude<keyof LocationProvider, 'watchPosition'>>();
+  permission: LocationPermission = 'precise';
+  /** The user's answer to the prompt, which appears only while `permission` is undetermined. */
+  promptResult: LocationPermission = 'precise';
+  areServicesEnabled = true;
+  private readonly watches = new ListenerSet<PositionFix | Error>();
+
+  constructor(private readonly clock: Clock) {}
+
+  get activeWatchCount(): number {
+    return this.watches.size;
+  }
+
+  async getPermission(): Promise<LocationPermission> {
+    await this.faults.applyFaults('getPermission');
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<LocationPermission> {
+    await this.faults.applyFaults('requestPermission');
+    if (this.permission === 'undetermined') this.permission = this.promptResult;
+    return this.permission;
+  }
+
+  async hasServicesEnabled(): Promise<boolean> {
+    await this.faults.applyFaults('hasServicesEnabled');
+    return this.areServicesEnabled;
+  }
+
+  watchPosition(onFix: (fix: PositionFix) => void, onError: (error: Error) => void): Unsubscribe {
+    if (this.permission === 'undetermined' || this.permission === 'denied') {
+      const error = new Error(`location permission must be granted, is ${this.permission}`);
+      void Promise.resolve().then(() => this.emitError(error));
+    }
+    return this.watches.addListener((event) =>
+      event instanceof Error ? onError(event) : onFix(event),
+    );
+  }
+
+  /** By default the fix is new, accurate to 10 m and not mocked. */
+  emitFix({
+    lat,
+    lng,
+    accuracyM = 10,
+    fixTime = this.clock.now(),
+    isMocked = false,
+  }: Coordinates & Partial<PositionFix>): void {
+    this.watches.emitEvent({ lat, lng, accuracyM, fixTime, isMocked });
+  }
+
+  emitError(error: Error): void {
+    this.watches.emitEvent(error);
+  }
+}
