@@ -1,0 +1,6 @@
+import type { DeviceClock } from '../types/adapters';
+
+export const deviceClock: DeviceClock = {
+  now: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};
