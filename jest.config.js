@@ -1,3 +1,5 @@
+const { createPhoneProject } = require('./jest.phone');
+
 /** Services, domain rules and fakes need no React Native runtime, so they run under plain Node. */
 const nodeProject = {
   displayName: 'node',
@@ -9,4 +11,6 @@ const nodeProject = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/phone/failOnConsoleOutput.ts'],
 };
 
-module.exports = { projects: [nodeProject] };
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+};
