@@ -3,6 +3,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import type { Adapters } from '../types/adapters';
 import { createApiClient } from './api/ApiClient';
+import { LanguagePreference } from './session/LanguagePreference';
 import { Session } from './session/Session';
 import { SignInFlow } from './session/SignInFlow';
 
@@ -25,7 +26,25 @@ export function createServices(adapters: Adapters) {
   forwardDeviceEvents(adapters);
   const session = new Session(adapters);
   const signInFlow = new SignInFlow(adapters, createApiClient(adapters.firebase, null), session);
-  return { ...adapters, session, signInFlow };
+  const languagePreference = new LanguagePreference(adapters.storage);
+
+  return {
+    ...adapters,
+    session,
+    signInFlow,
+    languagePreference,
+
+    /** Loads what the first screen needs from local storage. Awaits no network call. */
+    async restore(): Promise<void> {
+      await Promise.allSettled([languagePreference.restore(), signInFlow.restore()]);
+      await session.restore();
+    },
+
+    /** The body of the periodic background task, which runs without React. */
+    async runBackgroundWork(): Promise<void> {
+      await session.restore();
+    },
+  };
 }
 
 export type Services = ReturnType<typeof createServices>;

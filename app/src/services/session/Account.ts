@@ -4,7 +4,7 @@ import { doc, updateDoc } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters, Unsubscribe } from '../../types/adapters';
-import { READ_TIMEOUT_MS } from '../firestore/documents';
+import { fetchDocument, READ_TIMEOUT_MS } from '../firestore/documents';
 import { watchDocument, withResubscription } from '../firestore/listeners';
 import { getUserKey } from '../storage/storageKeys';
 import { readReplaceableValue, StoredValue } from '../storage/StoredValue';
@@ -46,6 +46,13 @@ export class Account {
   stop(): void {
     this.stopAuthListener?.();
     this.stopUserListener?.();
+  }
+
+  /** Reads the user document once. Unlike the listener, it fails when the server is unreachable. */
+  async fetchUser(): Promise<User | null> {
+    const user = await fetchDocument(this.adapters.firebase.firestore, 'users', this.userId);
+    await this.publishUser(user);
+    return user;
   }
 
   updatePreferences(preferences: Partial<UserPreferences>): Promise<void> {

@@ -67,11 +67,9 @@ export class Session {
       });
       const identity = { userId: user.uid, email };
       await this.storedIdentity.write(identity);
-      if (this.store.getState().userServices?.userId !== identity.userId) {
-        await this.stopUserServices();
-        await this.startUserServices(identity);
-      }
-      this.setReauthenticating(false);
+      // Also for the same user, because the listeners of a lost auth session have failed.
+      await this.stopUserServices();
+      await this.startUserServices(identity);
     });
   }
 

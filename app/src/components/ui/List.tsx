@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { ScreenScrollView } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/**
+ * A virtualized list of cards, for a `Screen` with `isScrollable={false}`. Rows are recycled, so a
+ * row must not keep state about its item. Pass `ItemSeparatorComponent={null}` for `ListCardItem`s.
+ */
+export function List<Item>({ onRefresh, contentContainerStyle, ...props }: ListProps<Item>) {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      renderScrollComponent={ScreenScrollView}
+      refreshControl={refreshControl}
+      ItemSeparatorComponent={CardSeparator}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  separator: { height: SPACING.md },
+});

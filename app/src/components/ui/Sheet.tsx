@@ -1,0 +1,103 @@
+import X from 'lucide-react-native/icons/x';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../contexts/ThemeContext';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const ENTRY_OFFSET = 48;
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** False for content that scrolls by itself. The sheet is then full height, with no margin. */
+  isScrollable?: boolean;
+  /** Ignores taps outside the sheet, so that a stray tap does not discard typed text. */
+  hasUnsavedInput?: boolean;
+}
+
+/** A bottom sheet that is open while it is mounted. Toasts appear under it: show errors inside. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })), [offset]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={hasUnsavedInput}
+          onPress={onClose}
+          style={[isScrollable && styles.outside, { minHeight: insets.top + SPACING.xl }]}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fullHeight,
+            { paddingBottom: insets.bottom },
+            entryStyle,
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text role="heading" variant="cardTitle" fill>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fullHeight}>{children}</View>
+          )}
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  outside: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flex: 1 },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+}));

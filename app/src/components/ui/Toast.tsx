@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../contexts/ThemeContext';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const TONE_ICONS = { success: CircleCheck, primary: Info, danger: CircleAlert };
+const SHORT_DURATION_MS = 3_500;
+const LONG_DURATION_MS = 7_000;
+
+interface ToastContent {
+  message: string;
+  tone?: keyof typeof TONE_ICONS;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(content: ToastContent): void {
+  const needsAttention = content.tone === 'danger' || content.action !== undefined;
+  AccessibilityInfo.announceForAccessibility(content.message);
+  Toast.show({
+    props: { content },
+    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+function ToastCard({ message, tone = 'success', action }: ToastContent) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" role="status" style={styles.toast}>
+      <Icon icon={TONE_ICONS[tone]} color={tone} />
+      <Text variant="caption" weight="medium" fill style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG = {
+  // The library keeps a hidden toast mounted, where a screen reader would still find it.
+  message: ({ isVisible, props }: ToastConfigParams<{ content: ToastContent }>) =>
+    isVisible && <ToastCard {...props.content} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + SIZES.control} />;
+}
+
+const useStyles = createStyleHook((colors) => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: SIZES.control,
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  message: { paddingVertical: SPACING.md },
+}));

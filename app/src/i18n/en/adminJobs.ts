@@ -1,0 +1,3 @@
+export const adminJobs = {};
+
+export const jobRefusals = {};

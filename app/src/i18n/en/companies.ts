@@ -1,0 +1,3 @@
+export const companies = {};
+
+export const companyRefusals = {};

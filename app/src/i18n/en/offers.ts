@@ -1,0 +1,3 @@
+export const offers = {};
+
+export const offerRefusals = {};

@@ -1,0 +1,3 @@
+export const templates = {};
+
+export const templateRefusals = {};

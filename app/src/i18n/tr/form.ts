@@ -1,0 +1,3 @@
+import type * as en from '../en/form';
+
+export const form: typeof en.form = {};

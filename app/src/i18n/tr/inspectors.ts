@@ -1,0 +1,3 @@
+import type * as en from '../en/inspectors';
+
+export const inspectors: typeof en.inspectors = {};

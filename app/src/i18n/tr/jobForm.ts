@@ -1,0 +1,3 @@
+import type * as en from '../en/jobForm';
+
+export const jobForm: typeof en.jobForm = {};

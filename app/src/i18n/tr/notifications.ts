@@ -1,0 +1,3 @@
+import type * as en from '../en/notifications';
+
+export const notifications: typeof en.notifications = {};

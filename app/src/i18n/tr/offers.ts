@@ -1,0 +1,5 @@
+import type * as en from '../en/offers';
+
+export const offers: typeof en.offers = {};
+
+export const offerRefusals: typeof en.offerRefusals = {};

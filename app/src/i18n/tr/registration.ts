@@ -1,0 +1,3 @@
+import type * as en from '../en/registration';
+
+export const registration: typeof en.registration = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/submitCheck';
+
+export const submitCheck: typeof en.submitCheck = {};
