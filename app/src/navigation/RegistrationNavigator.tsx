@@ -1,0 +1,16 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { PrivacyNoticeScreen } from '../screens/profile/PrivacyNoticeScreen';
+import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import type { RegistrationRoutes } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<RegistrationRoutes>();
+
+export function RegistrationNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Registration" component={RegistrationScreen} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+    </Stack.Navigator>
+  );
+}

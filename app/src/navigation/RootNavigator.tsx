@@ -1,0 +1,84 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import type { PropsWithChildren, Ref } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../contexts/ServicesContext';
+import { useColors, useThemeScheme } from '../contexts/ThemeContext';
+import { UserServicesProvider } from '../contexts/UserServicesProvider';
+import { useUser } from '../hooks/useAccount';
+import { useLanguageSync } from '../hooks/useLanguage';
+import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
+import { StorageErrorScreen } from '../screens/errors/StorageErrorScreen';
+import type { AccountState } from '../services/session/Account';
+import type { StackRoutes } from '../types/navigation';
+import { AdminNavigator } from './AdminNavigator';
+import { InspectorNavigator } from './InspectorNavigator';
+import { PendingNavigator } from './PendingNavigator';
+import { RegistrationNavigator } from './RegistrationNavigator';
+import { SignInNavigator } from './SignInNavigator';
+
+const FLOWS = {
+  loading: AccountLoadingScreen,
+  registration: RegistrationNavigator,
+  pending: PendingNavigator,
+  inspector: InspectorNavigator,
+  admin: AdminNavigator,
+};
+
+export interface RootNavigatorProps {
+  navigationRef?: Ref<NavigationContainerRef<StackRoutes>>;
+}
+
+function selectFlowName(user: AccountState['user']): keyof typeof FLOWS {
+  if (user === undefined) return 'loading';
+  if (user === null) return 'registration';
+  if (user.role === 'admin') return 'admin';
+  return user.status === 'approved' ? 'inspector' : 'pending';
+}
+
+/** Each flow has its own container, so that no route of one flow carries over to the next. */
+function FlowContainer({ navigationRef, children }: PropsWithChildren<RootNavigatorProps>) {
+  const { background } = useColors();
+  const baseTheme = useThemeScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}
+
+function SignedInFlow(props: RootNavigatorProps) {
+  const flowName = selectFlowName(useUser());
+  const Flow = FLOWS[flowName];
+  useLanguageSync();
+  return (
+    <FlowContainer key={flowName} {...props}>
+      <Flow />
+    </FlowContainer>
+  );
+}
+
+export function RootNavigator(props: RootNavigatorProps) {
+  const { status, userServices, isReauthenticating } = useStore(useServices().session.store);
+  if (status === 'storage_error') return <StorageErrorScreen />;
+  if (!userServices || isReauthenticating) {
+    return (
+      <FlowContainer {...props}>
+        <SignInNavigator knownEmail={userServices?.email} />
+      </FlowContainer>
+    );
+  }
+  return (
+    <UserServicesProvider key={userServices.userId} userServices={userServices}>
+      <SignedInFlow {...props} />
+    </UserServicesProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function InspectorDetailScreen() {
+  return null;
+}

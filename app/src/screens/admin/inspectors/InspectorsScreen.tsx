@@ -1,0 +1,3 @@
+export function InspectorsScreen() {
+  return null;
+}

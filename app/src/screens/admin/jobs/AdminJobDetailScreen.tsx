@@ -1,0 +1,3 @@
+export function AdminJobDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JobEditScreen() {
+  return null;
+}

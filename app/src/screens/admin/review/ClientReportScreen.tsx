@@ -1,0 +1,3 @@
+export function ClientReportScreen() {
+  return null;
+}

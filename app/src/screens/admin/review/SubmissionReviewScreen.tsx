@@ -1,0 +1,3 @@
+export function SubmissionReviewScreen() {
+  return null;
+}

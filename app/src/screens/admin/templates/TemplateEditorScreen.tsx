@@ -1,0 +1,3 @@
+export function TemplateEditorScreen() {
+  return null;
+}

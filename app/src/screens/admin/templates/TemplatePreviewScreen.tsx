@@ -1,0 +1,3 @@
+export function TemplatePreviewScreen() {
+  return null;
+}

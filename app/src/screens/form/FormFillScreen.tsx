@@ -1,0 +1,3 @@
+export function FormFillScreen() {
+  return null;
+}

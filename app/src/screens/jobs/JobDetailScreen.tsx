@@ -1,0 +1,3 @@
+export function JobDetailScreen() {
+  return null;
+}

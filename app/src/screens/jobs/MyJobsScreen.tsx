@@ -1,0 +1,3 @@
+export function MyJobsScreen() {
+  return null;
+}

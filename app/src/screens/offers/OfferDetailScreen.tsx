@@ -1,0 +1,3 @@
+export function OfferDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditExpertiseScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditIbanScreen() {
+  return null;
+}

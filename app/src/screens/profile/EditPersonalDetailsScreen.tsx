@@ -1,0 +1,3 @@
+export function EditPersonalDetailsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditWorkAreaScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrivacyNoticeScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditApplicationScreen() {
+  return null;
+}
