@@ -1,0 +1,11 @@
+const { testTimeout, ...emulatorProject } = require('./jest.emulator.config');
+const { createPhoneProject } = require('./jest.phone');
+
+module.exports = {
+  maxWorkers: 1,
+  testTimeout: 15 * testTimeout,
+  projects: [
+    { ...emulatorProject, displayName: 'node', testMatch: ['<rootDir>/benchmarks/*.benchmark.ts'] },
+    { ...createPhoneProject('android'), testMatch: ['<rootDir>/benchmarks/*.benchmark.tsx'] },
+  ],
+};
