@@ -73,6 +73,8 @@ export interface Work {
   /** Not null while `formStatus` is `ready`. */
   template: FormTemplate | null;
   formStatus: FormStatus;
+  /** Whether the latest attempt to download the form failed. It is retried automatically. */
+  hasDownloadFailed: boolean;
   /** Whether the form would open after a restart with no connection. */
   isReadyOffline: boolean;
   /** False while the form is not ready, queued, submitted or cancelled. Edits are then ignored. */

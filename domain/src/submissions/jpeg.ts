@@ -26,12 +26,12 @@ export function stripJpegMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> | 
   let offset = MARKER_LENGTH;
   while (offset + SEGMENT_HEADER_LENGTH <= bytes.length) {
     const marker = view.getUint16(offset);
-    const segmentEnd = offset + MARKER_LENGTH + view.getUint16(offset + MARKER_LENGTH);
-    if (marker < MIN_MARKER || segmentEnd > bytes.length) return null;
     if (marker === START_OF_SCAN) {
       copyRange(offset, bytes.length);
       return output.slice(0, outputLength);
     }
+    const segmentEnd = offset + MARKER_LENGTH + view.getUint16(offset + MARKER_LENGTH);
+    if (marker < MIN_MARKER || segmentEnd > bytes.length) return null;
     if (!METADATA_MARKERS.includes(marker)) copyRange(offset, segmentEnd);
     offset = segmentEnd;
   }

@@ -1,5 +1,7 @@
 import type { Adapters } from '../../types/adapters';
 import { createApiClient } from '../api/ApiClient';
+import { createFieldwork } from '../fieldwork/createFieldwork';
+import { createFieldworkServer } from '../fieldwork/FieldworkServer';
 import { UserQueryCache } from '../queryCache/UserQueryCache';
 import { Account } from './Account';
 
@@ -13,6 +15,8 @@ export function createUserServices(adapters: Adapters, { userId, email }: Identi
   const api = createApiClient(adapters.firebase, userId);
   const account = new Account(adapters, userId);
   const queryCache = new UserQueryCache(adapters.storage, userId);
+  const fieldworkServer = createFieldworkServer(adapters.firebase.firestore, api, userId);
+  const fieldwork = createFieldwork(adapters, userId, fieldworkServer, account.store);
 
   return {
     userId,
@@ -20,17 +24,20 @@ export function createUserServices(adapters: Adapters, { userId, email }: Identi
     api,
     account,
     queryCache,
+    fieldwork,
 
     /** Loads local data and starts listeners. Awaits no network call. */
     async start(onAccountDeleted: () => void): Promise<void> {
       await queryCache.start();
       await account.start(onAccountDeleted);
+      await fieldwork.start();
     },
 
     /** Resolves when no more writes to local storage can follow. */
     async stop(): Promise<void> {
       account.stop();
       queryCache.stop();
+      await fieldwork.stop();
     },
   };
 }

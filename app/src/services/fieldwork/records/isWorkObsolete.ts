@@ -1,0 +1,19 @@
+import type { Assignment } from '@orada/domain';
+
+import type { Records } from './Records';
+import { EMPTY_CAPTURE, EMPTY_DRAFT } from './schemas';
+
+function hasContent({ drafts, attempts, captures }: Records, assignmentId: string): boolean {
+  const { answers, photos } = drafts.get(assignmentId) ?? EMPTY_DRAFT;
+  const { pendingPhotos } = captures.get(assignmentId) ?? EMPTY_CAPTURE;
+  return (
+    Object.keys(answers).length + photos.length + pendingPhotos.length > 0 ||
+    drafts.getFault(assignmentId) !== undefined ||
+    attempts.listIds().includes(assignmentId)
+  );
+}
+
+/** Whether the local records can be removed without asking the inspector. */
+export function isWorkObsolete(records: Records, { id, status }: Assignment): boolean {
+  return status === 'approved' || (status === 'cancelled' && !hasContent(records, id));
+}
