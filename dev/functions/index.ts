@@ -1,22 +1,35 @@
+import { FUNCTIONS_REGION } from '@orada/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/createSmtpMailer';
+import { FirestoreMediaStore } from '../../functions/src/media/FirestoreMediaStore';
 import { FirestorePushGateway } from '../../functions/src/notifications/FirestorePushGateway';
-import { FakeMediaStore } from '../fakes/FakeMediaStore';
+import { createDevMediaStore, readMediaStoreMode } from '../backend/mediaStoreMode';
+import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../environment';
 import { FakePushGateway } from '../fakes/FakePushGateway';
 
 const app = initializeApp();
 const firestore = getFirestore(app);
-const mediaStore = new FakeMediaStore();
+const functionsUrl = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
+const productionPushGateway = new FirestorePushGateway(firestore, Date);
+const fakePushGateway = new FakePushGateway(productionPushGateway);
 
+// The mode is read on each call, so that the preview's panel can change it without a restart.
 export = createFunctions({
   firestore,
   auth: getAuth(app),
   clock: Date,
-  pushGateway: new FakePushGateway(new FirestorePushGateway(firestore, Date)),
+  get pushGateway() {
+    return readMediaStoreMode() === 'production' ? productionPushGateway : fakePushGateway;
+  },
   createMailer: (getSecret) => createSmtpMailer(getSecret, 'no-reply@example.com'),
-  createMediaStore: () => mediaStore,
+  createMediaStore(getSecret) {
+    const mode = readMediaStoreMode();
+    return mode === 'production'
+      ? new FirestoreMediaStore({ firestore, clock: Date, getSecret, functionsUrl })
+      : createDevMediaStore(mode);
+  },
 });

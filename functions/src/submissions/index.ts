@@ -1,1 +1,2 @@
-export {};
+export { startAssignment } from './startAssignment';
+export { submitForm } from './submitForm';
