@@ -1,3 +1,136 @@
 import type * as en from '../en/submitCheck';
 
-export const submitCheck: typeof en.submitCheck = {};
+export const submitCheck: typeof en.submitCheck = {
+  title: 'Gönderim kontrolü',
+  submit: 'Gönder',
+  backToForm: 'Forma dön',
+  backToJobs: 'İşlerime dön',
+  liveNote: 'Siz hareket ettikçe güncellenir.',
+  privacyNote: 'Konumunuz yalnızca bir kez, bu formla gönderilir.',
+  diagram: {
+    label: 'Ziyaret yerini ve {{radius}} çevresini gösteren şema',
+    north: 'K',
+    you: 'Siz',
+  },
+  positionFailures: {
+    services_off: 'Bu telefonda konum kapalı. Açıp tekrar deneyin.',
+    permission_denied: 'Orada’nın konumunuzu kullanma izni yok. Ayarlardan izin verin.',
+    no_fix: 'Konumunuz bulunamadı. Dışarı çıkın veya bir pencereye yaklaşıp tekrar deneyin.',
+  },
+  states: {
+    passed: { title: 'Ziyaret yerindesiniz', message: '{{company}} · {{address}}' },
+    searching: {
+      title: 'Konumunuz aranıyor',
+      message: 'Birkaç saniye sürer. Dışarıda veya pencere yanında daha hızlı bulunur.',
+    },
+    too_far: {
+      title: 'Ziyaret yerine {{distance}} uzaktasınız',
+      message: 'Göndermek için {{direction}} yönünde yaklaşık {{remainingDistance}} yürüyün.',
+      distantMessage: 'Ziyaret yeri {{direction}} yönünde: {{address}}.',
+    },
+    inaccurate: {
+      title: 'Konumunuz yeterince hassas değil',
+      message:
+        'Sapma en fazla {{maxAccuracy}} olmalı. Dışarı çıkın veya bir pencereye yaklaşıp biraz bekleyin.',
+    },
+    timed_out: {
+      title: 'Konumunuz bulunamadı',
+      message:
+        'Dışarı çıkın veya bir pencereye yaklaşın, Wi-Fi’yi açıp tekrar deneyin. Yanıtlarınız kayıtlı.',
+    },
+    mocked: {
+      title: 'Sahte konum algılandı',
+      message:
+        'Bir uygulama bu telefona sahte konum veriyor. Geliştirici seçeneklerinden sahte konumu kapatıp tekrar deneyin.',
+    },
+    window_not_started: {
+      title: 'Göndermek için henüz erken',
+      message:
+        'Ziyaret aralığı {{windowStart}} itibarıyla başlıyor. Yanıtlarınız o zamana kadar saklanır.',
+    },
+    window_ended: {
+      title: 'Ziyaret aralığı sona erdi',
+      message:
+        'Süre {{windowEnd}} itibarıyla doldu. Yanıtlarınız kayıtlı. Ajanstan süreyi uzatmasını isteyin.',
+    },
+    wrong_clock: {
+      title: 'Telefonunuzun saati yanlış',
+      message: 'Telefon ayarlarından otomatik tarih ve saati açıp tekrar deneyin.',
+    },
+    services_off: {
+      title: 'Konum kapalı',
+      message:
+        'Ziyaret yerinde olduğunuzu doğrulayabilmemiz için telefon ayarlarından Konum’u açın.',
+    },
+    approximate_permission: {
+      title: 'Tam konumu açın',
+      message:
+        'Yaklaşık konum, ziyaret yerinde olduğunuzu göstermeye yetmez. Ayarlardan Orada için tam konumu açın.',
+    },
+    permission_denied: {
+      title: 'Göndermek için konum izni verin',
+      message:
+        'Konumunuz, müşteri için ziyaretin kanıtıdır; konum olmadan form gönderilemez. Orada sizi arka planda asla izlemez.',
+    },
+    incomplete_form: {
+      title: 'Form tamamlanmadı',
+      message: 'Eksik veya düzeltilmesi gereken yanıtlar var. Göndermek için bunları tamamlayın.',
+    },
+  },
+  directions: {
+    north: 'kuzey',
+    northEast: 'kuzeydoğu',
+    east: 'doğu',
+    southEast: 'güneydoğu',
+    south: 'güney',
+    southWest: 'güneybatı',
+    west: 'batı',
+    northWest: 'kuzeybatı',
+  },
+  conditions: {
+    distance: 'Uzaklık',
+    accuracy: 'Hassasiyet',
+    fix: 'Konum alındı',
+    window: 'Ziyaret aralığı',
+    form: 'Form',
+  },
+  results: { met: 'uygun', failed: 'uygun değil', unknown: 'henüz bilinmiyor' },
+  values: {
+    unknown: 'Bilinmiyor',
+    justNow: 'Az önce',
+    mocked: 'Sahte konum',
+    wrongClock: 'Saat farklı',
+    until: 'Bitiş {{time}}',
+    opens: 'Başlangıç {{time}}',
+    closed: 'Bitti: {{time}}',
+  },
+  storageFailure: {
+    title: 'Form kaydedilemedi',
+    message:
+      'Telefonda biraz yer açıp Gönder’e basın. Form kaydedilene kadar ziyaret yerinden ayrılmayın.',
+  },
+  confirmation: {
+    queuedTitle: 'Artık ayrılabilirsiniz',
+    queuedMessage:
+      'Formunuzun gönderilmesi için Orada’yı <bold>{{deadline}}</bold> olmadan internete bağlıyken açın.',
+    sentTitle: 'Form gönderildi',
+    sentMessage: 'Artık ayrılabilirsiniz. İnceleme bitince size haber vereceğiz.',
+    locationConfirmed: 'Konum doğrulandı',
+    locationDetail: 'Ziyaret yerine {{distance}}, {{time}}',
+    form: {
+      queued: 'Form gönderilmeyi bekliyor',
+      sending: 'Form gönderiliyor',
+      sent: 'Form ulaştı',
+    },
+    savedAnswers_one: '{{count}} yanıt bu telefonda kayıtlı',
+    savedAnswers_other: '{{count}} yanıt bu telefonda kayıtlı',
+    receivedAnswers_one: '{{count}} yanıt alındı',
+    receivedAnswers_other: '{{count}} yanıt alındı',
+    photosPending: 'Kalanlar otomatik gönderilir',
+    photosDone: 'Bekleyen fotoğraf yok',
+    fee: 'İncelemeden sonra {{fee}}',
+    feeDetail: 'Kazançlar’dan takip edin',
+    workKept: 'Hiçbir şey kaybolmadı',
+    workKeptDetail: 'Yanıtlarınız ve fotoğraflarınız bu telefonda duruyor',
+  },
+};
