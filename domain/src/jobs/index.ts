@@ -1,1 +1,5 @@
 export * from './contracts';
+export * from './coordinates';
+export * from './jobRules';
+export * from './money';
+export * from './turkiyeOutline';

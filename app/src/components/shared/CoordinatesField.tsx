@@ -1,0 +1,75 @@
+import { type Coordinates, isInTurkiye, parseCoordinates } from '@orada/domain';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { formatCoordinates } from '../../i18n/numberFormatters';
+import { Banner, Column, IconButton, showToast, TextField, type TextFieldProps } from '../ui';
+import { SiteMap } from './SiteMap';
+
+/** Taksim, İstanbul. */
+const INITIAL_CENTER: Coordinates = { lat: 41.037, lng: 28.985 };
+
+interface CoordinatesFieldProps extends Pick<TextFieldProps, 'error' | 'onBlur' | 'ref'> {
+  /** The text as typed, for `parseCoordinates`. Dragging the map replaces it. */
+  value: string;
+  /** The radius of the circle around the pin. */
+  radiusM: number;
+  onChangeText: (text: string) => void;
+}
+
+/** A draggable map above a text field. Each follows the other. */
+export function CoordinatesField({ radiusM, ...fieldProps }: CoordinatesFieldProps) {
+  const { t } = useTranslation();
+  const { value, onChangeText } = fieldProps;
+  const result = parseCoordinates(useDebouncedValue(value));
+
+  // The map keeps its last valid position while the text is incomplete.
+  const [center, setCenter] = useState(result.ok ? result.value : INITIAL_CENTER);
+  if (result.ok && (result.value.lat !== center.lat || result.value.lng !== center.lng)) {
+    setCenter(result.value);
+  }
+
+  async function pasteCoordinates() {
+    const text = (await getStringAsync().catch(() => '')).trim();
+    if (text === '') showToast({ tone: 'primary', message: t('jobForm.clipboardEmpty') });
+    else onChangeText(text);
+  }
+
+  return (
+    <Column gap="md">
+      <SiteMap
+        center={center}
+        radiusM={radiusM}
+        onCenterChange={(coordinates) => onChangeText(formatCoordinates(coordinates))}
+        style={styles.map}
+      />
+      <TextField
+        label={t('jobForm.coordinates.label')}
+        hint={value === '' ? t('jobForm.coordinates.hint') : undefined}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        trailing={
+          <IconButton
+            icon={ClipboardPaste}
+            color="textMuted"
+            label={t('jobForm.paste')}
+            onPress={() => void pasteCoordinates()}
+          />
+        }
+        {...fieldProps}
+      />
+      {result.ok && !isInTurkiye(result.value) && (
+        <Banner tone="warning" message={t('jobForm.coordinates.outsideTurkiye')} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 190 },
+});
