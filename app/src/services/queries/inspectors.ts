@@ -1,0 +1,87 @@
+import {
+  ACTIVE_STATUSES,
+  type Assignment,
+  type AssignmentStatus,
+  getInspectorSearchTexts,
+  type Inspector,
+  type InspectorStatus,
+  matchesSearch,
+  selectSearchToken,
+} from '@orada/domain';
+import { type Firestore, query, where } from 'firebase/firestore';
+
+import { fetchCount, fetchDocumentsById, getCollection } from '../firestore/documents';
+import { type Subscribe, watchDocuments } from '../firestore/listeners';
+import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+
+/** A `searchText` that is not blank replaces `status`: a search covers every inspector. */
+export interface InspectorFilter {
+  status: InspectorStatus;
+  searchText: string;
+}
+
+/** Applications are listed oldest first, and everything else newest first. */
+export async function fetchInspectorPage(
+  firestore: Firestore,
+  { status, searchText }: InspectorFilter,
+  cursor: PageCursor | null,
+): Promise<Page<Inspector>> {
+  const searchToken = selectSearchToken(searchText);
+  const constraint = searchToken
+    ? where('searchTokens', 'array-contains', searchToken)
+    : where('status', '==', status);
+  const { items, nextCursor } = await fetchPage(
+    query(getCollection(firestore, 'users'), constraint),
+    {
+      sortField: 'appliedAt',
+      direction: status === 'pending' && !searchToken ? 'asc' : 'desc',
+      cursor,
+    },
+  );
+  const inspectors = items
+    .filter((user) => user.role === 'inspector')
+    .filter((inspector) => matchesSearch(searchText, ...getInspectorSearchTexts(inspector)));
+  return { items: inspectors, nextCursor };
+}
+
+export function fetchApplicationCount(firestore: Firestore): Promise<number> {
+  return fetchCount(query(getCollection(firestore, 'users'), where('status', '==', 'pending')));
+}
+
+/** Resolves to an entry for each of `ids`, which is null for a deleted account. */
+export async function fetchInspectorsById(
+  firestore: Firestore,
+  ids: string[],
+): Promise<Record<string, Inspector | null>> {
+  const users = await fetchDocumentsById(firestore, 'users', ids);
+  const inspectors = users.filter((user) => user.role === 'inspector');
+  const inspectorsById = new Map(inspectors.map((inspector) => [inspector.id, inspector]));
+  return Object.fromEntries(ids.map((id) => [id, inspectorsById.get(id) ?? null]));
+}
+
+function createAssignmentQuery(
+  firestore: Firestore,
+  inspectorId: string,
+  statuses: AssignmentStatus[],
+) {
+  return query(
+    getCollection(firestore, 'assignments'),
+    where('inspectorId', '==', inspectorId),
+    where('status', 'in', statuses),
+  );
+}
+
+export function watchUnfinishedAssignments(
+  firestore: Firestore,
+  inspectorId: string,
+): Subscribe<Assignment[]> {
+  return watchDocuments(createAssignmentQuery(firestore, inspectorId, ACTIVE_STATUSES));
+}
+
+export async function fetchFinishedAssignmentCounts(firestore: Firestore, inspectorId: string) {
+  const [approvedCount, cancelledCount] = await Promise.all([
+    fetchCount(createAssignmentQuery(firestore, inspectorId, ['approved'])),
+    fetchCount(createAssignmentQuery(firestore, inspectorId, ['cancelled'])),
+  ]);
+  return { approvedCount, cancelledCount };
+}
