@@ -119,13 +119,17 @@ describe('notifications', () => {
   });
 });
 
-describe.each(['ibans', 'signInCodes', 'rateLimits', 'deviceTokens', 'mediaChunks'])(
-  '%s',
-  (name) => {
-    beforeAll(() => seedDocument(`${name}/approved`, { userId: 'approved' }));
+describe.each([
+  'ibans',
+  'signInCodes',
+  'rateLimits',
+  'deviceTokens',
+  'mediaChunks',
+  'pendingUploads',
+])('%s', (name) => {
+  beforeAll(() => seedDocument(`${name}/approved`, { userId: 'approved' }));
 
-    test.each(['approved', 'admin', 'signedOut'])('%s cannot get one', async (userId) => {
-      await expectDenied(readDocument(userId, `${name}/approved`));
-    });
-  },
-);
+  test.each(['approved', 'admin', 'signedOut'])('%s cannot get one', async (userId) => {
+    await expectDenied(readDocument(userId, `${name}/approved`));
+  });
+});

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
 import { i18n } from '../i18n';
+import { reportUnexpectedError } from '../services/reportUnexpectedError';
 import { useConnectionStatus } from './useConnection';
 
 function isLanguage(code: string | null): code is Language {
@@ -40,6 +41,8 @@ export function useLanguageSync(): void {
   const canSave = useConnectionStatus() === 'online' && hasUser;
   useEffect(() => {
     if (!canSave || account.store.getState().user?.language === language) return;
-    account.updatePreferences({ language }).catch((error) => crashReporter.reportError(error));
+    account
+      .updatePreferences({ language })
+      .catch((error) => reportUnexpectedError(crashReporter, error));
   }, [account, canSave, crashReporter, language]);
 }
