@@ -1,3 +1,108 @@
 import type * as en from '../en/form';
 
-export const form: typeof en.form = {};
+export const form: typeof en.form = {
+  title: 'Form',
+  finish: 'Kontrol et ve gönder',
+  skip: 'Şimdilik geç',
+  openJob: 'İş ayrıntıları',
+  save: {
+    saved: 'Kaydedildi',
+    saving: 'Kaydediliyor',
+    error: 'Kaydedilmedi',
+    errorMessage: 'Son değişiklikler kaydedilmedi. Telefonda yer açın.',
+    offline: 'Her şey bu telefonda kayıtlı.',
+  },
+  section: {
+    position: 'Bölüm {{number}}/{{total}}',
+    choose: '{{title}}, başka bir bölüm seç',
+    pickerTitle: 'Bölümler',
+    progress: 'Yanıtlanan sorular',
+    answered: '{{answered}}/{{total}} yanıtlandı',
+    remaining: '{{count}} eksik',
+    complete: 'Tamamlandı',
+    noQuestions: 'Yanıtlanacak soru yok',
+    noQuestionsMessage: 'Önceki yanıtlarınıza göre bu bölümdeki sorular gerekmiyor.',
+    issues_one: 'Bu bölümde {{count}} soru yanıt bekliyor.',
+    issues_other: 'Bu bölümde {{count}} soru yanıt bekliyor.',
+  },
+  question: {
+    chooseOne: 'Birini seçin',
+    chooseMany: 'Uygun olanların hepsini seçin',
+    lowestRating: 'Çok kötü',
+    highestRating: 'Çok iyi',
+    textPlaceholder: 'Yanıtınızı yazın',
+    numberPlaceholder: 'Sayı girin',
+    changeSign: 'Artı ile eksi arasında geçiş yap',
+    clear: 'Temizle',
+    clearLabel: 'Yanıtı temizle: {{question}}',
+    flagged: 'Düzeltme istendi',
+  },
+  answer: {
+    yes: 'Evet',
+    no: 'Hayır',
+    rating: '{{max}} üzerinden {{value}}',
+    none: 'Yanıtlanmadı',
+  },
+  failure: {
+    chooseAnswer: 'Bir yanıt seçin.',
+    chooseAtLeastOne: 'En az birini seçin.',
+    writeAnswer: 'Bir yanıt yazın.',
+    enterNumber: '12 veya 2,5 gibi bir sayı girin.',
+    ambiguousNumber: 'Bu sayı iki türlü okunabilir. {{whole}} veya {{decimal}} yazın.',
+    textTooLong: 'En fazla {{limit}} karakter yazabilirsiniz. {{excess}} karakter silin.',
+    tooFewPhotos_one: '{{count}} fotoğraf daha ekleyin.',
+    tooFewPhotos_other: '{{count}} fotoğraf daha ekleyin.',
+    noPhotos_one: 'Bir fotoğraf ekleyin.',
+    noPhotos_other: '{{count}} fotoğraf ekleyin.',
+    tooManyPhotos_one: '{{count}} fotoğraf silin.',
+    tooManyPhotos_other: '{{count}} fotoğraf silin.',
+  },
+  missing: {
+    title_one: '{{count}} soru eksik',
+    title_other: '{{count}} soru eksik',
+    message: 'Bunları tamamlayınca formu gönderebilirsiniz.',
+  },
+  returned: {
+    title: 'Formda düzeltme istendi',
+    questions: 'Düzeltilecek sorular',
+  },
+  refusedTitle: 'Formunuz kabul edilmedi',
+  queued: {
+    title: 'Gönderilmeyi bekliyor',
+    message: 'Bu form, konum kontrolünüzle birlikte kaydedildi ve otomatik olarak gönderilecek.',
+    showStatus: 'Gönderim durumu',
+    editTitle: 'Form düzenlensin mi?',
+    editMessage:
+      'Düzenlerseniz konum kontrolünüz silinir. Formu denetim yerinde yeniden göndermeniz gerekir.',
+    editConfirm: 'Yine de düzenle',
+    editFailed: 'Form yeniden açılamadı. Telefonda yer açıp tekrar deneyin.',
+  },
+  submitted: {
+    title: 'Form gönderildi',
+    message: 'Yanıtlarınızı yalnızca form size geri gönderilirse değiştirebilirsiniz.',
+    unsentEdits:
+      'İncelemeye formun önceki hâli ulaştı. Buradaki değişiklikler, form geri gönderilirse diye bu telefonda saklanıyor.',
+  },
+  cancelled: {
+    message: 'Yanıtlarınızı okuyabilirsiniz, ancak değiştiremez veya gönderemezsiniz.',
+  },
+  unavailable: {
+    closedTitle: 'Bu form kapandı',
+    closedMessage: 'İş tamamlandı veya artık size ait değil.',
+    downloadTitle: 'Form henüz bu telefonda değil',
+    downloadMessage: 'İndirmek için bir kez bağlanın. Sonrasında bağlantı olmadan da çalışır.',
+    readFailedTitle: 'Yanıtlarınız açılamadı',
+    damagedTitle: 'Bu yanıtlar bozulmuş',
+    damagedMessage:
+      'Bu form için telefona kaydedilenler artık okunamıyor. Diğer işleriniz etkilenmedi.',
+    reset: 'Yeniden başla',
+    resetTitle: 'Forma yeniden başlansın mı?',
+    resetMessage:
+      'Bozulan yanıtlar silinecek. Bu formu daha önce gönderdiyseniz o kopyadan devam edersiniz.',
+  },
+  preview: {
+    badge: 'Önizleme',
+    message: 'Denetçiler formu böyle görür. Buraya girdikleriniz kaydedilmez.',
+    noPhotos: 'Denetçiler buraya fotoğraf ekler. Önizlemede fotoğraf eklenemez.',
+  },
+};

@@ -1,3 +1,48 @@
 import type * as en from '../en/photos';
 
-export const photos: typeof en.photos = {};
+export const photos: typeof en.photos = {
+  name: '{{number}}. fotoğraf',
+  delete: '{{number}}. fotoğrafı sil',
+  deleted: 'Fotoğraf silindi.',
+  retry: '{{number}}. fotoğrafı tekrar gönder',
+  refusedTitle: '{{number}}. fotoğraf gönderilemedi',
+  source: { camera: 'Kamera', library: 'Galeri' },
+  useLibrary: 'Galeriden seç',
+  status: {
+    processing: 'Hazırlanıyor',
+    waiting: 'Gönderilmeyi bekliyor',
+    offline: 'Bağlantı bekliyor',
+    uploading: 'Gönderiliyor',
+    sent: 'Gönderildi',
+    retrying: 'Henüz gönderilemedi, tekrar denenecek',
+    refused: 'Gönderilemedi',
+  },
+  summary: {
+    processing: '{{count}} tanesi hazırlanıyor',
+    waiting: '{{count}} tanesi sırada',
+    offline: '{{count}} tanesi bağlantı bekliyor',
+    uploading: '{{count}} tanesi gönderiliyor',
+    sent: '{{count}} tanesi gönderildi',
+    retrying: '{{count}} tanesi tekrar denenecek',
+    refused: '{{count}} tanesi gönderilemedi',
+  },
+  captureFailure: {
+    camera_denied:
+      'Orada’nın kamera izni yok. Ayarlardan izin verin veya galerinizden bir fotoğraf seçin.',
+    picker_failed: 'Kamera veya galeri açılamadı. Lütfen tekrar deneyin.',
+    unreadable_image: 'Bir görsel okunamadığı için eklenmedi. Başka bir fotoğraf çekin veya seçin.',
+    storage_full: 'Fotoğraf için yer kalmadı. Telefonda yer açıp tekrar deneyin.',
+    form_photo_limit:
+      'Bir forma en fazla {{limit}} fotoğraf eklenebilir. Yenisini eklemek için birini silin.',
+    interrupted: 'Fotoğraf kaydedilmeden telefon Orada’yı kapattı. Lütfen yeniden ekleyin.',
+  },
+  viewer: {
+    title: 'Fotoğraflar',
+    position: '{{number}} / {{total}}',
+    previous: 'Önceki fotoğraf',
+    next: 'Sonraki fotoğraf',
+    source: { camera: 'Kamerayla çekildi', library: 'Galeriden seçildi' },
+    unavailable: 'Bu fotoğraf şu anda gösterilemiyor.',
+    awaitingUpload: 'Bu fotoğraf henüz ulaşmadı.',
+  },
+};
