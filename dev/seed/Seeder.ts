@@ -19,7 +19,10 @@ import {
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { encryptIban } from '../../functions/src/accounts/ibanCipher';
+import { getIbanReference } from '../../functions/src/accounts/ibanStore';
 import { type Collections, createCollections } from '../../functions/src/core/collections';
+import { DEV_SECRETS } from '../environment';
 import {
   buildAdmin,
   buildAssignment,
@@ -31,6 +34,8 @@ import {
   buildSubmission,
   buildTemplate,
 } from './builders';
+
+const EXAMPLE_IBAN = 'TR330006100519786457841326';
 
 type JobOverrides = NonNullable<Parameters<typeof buildJob>[0]>;
 
@@ -53,10 +58,12 @@ export class Seeder {
     this.collections = createCollections(firestore);
   }
 
-  async addInspector(overrides?: Partial<Inspector>): Promise<Inspector> {
-    const inspector = buildInspector(overrides);
+  async addInspector(overrides?: Partial<Inspector>, iban = EXAMPLE_IBAN): Promise<Inspector> {
+    const inspector = buildInspector({ ibanLast4: iban.slice(-4), ...overrides });
     await this.auth.createUser({ uid: inspector.id, email: inspector.email, emailVerified: true });
     await this.collections.users.doc(inspector.id).set(inspector);
+    const encryptedIban = encryptIban(iban, inspector.id, DEV_SECRETS.IBAN_KEYS);
+    await getIbanReference(this.firestore, inspector.id).set(encryptedIban);
     return inspector;
   }
 

@@ -14,6 +14,7 @@ import {
   type FormTemplate,
   getOfferId,
   HOUR_MS,
+  indexInspector,
   type Inspector,
   type Job,
   jobTermsSchema,
@@ -22,7 +23,6 @@ import {
   type Question,
   type Submission,
   summarizeTemplate,
-  createMatchKeys,
 } from '@orada/domain';
 
 /** Builders return valid documents for the demo data and for tests. Times are relative to now. */
@@ -33,7 +33,7 @@ export function buildInspector(overrides: Partial<Inspector> = {}): Inspector {
   const id = overrides.id ?? randomUUID();
   const createdAt = Date.now() - 30 * DAY_MS;
   const consent = { version: 1, acceptedAt: createdAt };
-  const inspector: Omit<Inspector, 'matchKeys' | 'searchTokens'> = {
+  return indexInspector({
     id,
     authSubject: id,
     role: 'inspector',
@@ -61,12 +61,7 @@ export function buildInspector(overrides: Partial<Inspector> = {}): Inspector {
     suspendedAt: null,
     deletionStartedAt: null,
     ...overrides,
-  };
-  return {
-    matchKeys: createMatchKeys(inspector),
-    searchTokens: createSearchTokens(inspector.fullName, inspector.city),
-    ...inspector,
-  };
+  });
 }
 
 export function buildAdmin(overrides: Partial<Admin> = {}): Admin {

@@ -6,6 +6,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
+import { useApplicationCount } from '../hooks/useInspectors';
 import { InspectorsScreen } from '../screens/admin/inspectors/InspectorsScreen';
 import { JobsScreen } from '../screens/admin/jobs/JobsScreen';
 import { PayoutsScreen } from '../screens/admin/payouts/PayoutsScreen';
@@ -18,10 +19,11 @@ const Tabs = createBottomTabNavigator<AdminTabRoutes>();
 
 export function AdminTabs() {
   const { t } = useTranslation();
+  const applicationCount = useApplicationCount();
   const items = {
     Jobs: { label: t('tabs.jobs'), icon: Briefcase },
     Review: { label: t('tabs.review'), icon: ClipboardCheck },
-    Inspectors: { label: t('tabs.inspectors'), icon: UsersRound },
+    Inspectors: { label: t('tabs.inspectors'), icon: UsersRound, count: applicationCount },
     Payouts: { label: t('tabs.earnings'), icon: Wallet },
     Settings: { label: t('tabs.settings'), icon: Settings },
   };

@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
+import { useNotificationNavigation } from '../hooks/useNotificationNavigation';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
 import { OffersScreen } from '../screens/offers/OffersScreen';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator<InspectorTabRoutes>();
 
 export function InspectorTabs() {
   const { t } = useTranslation();
+  useNotificationNavigation();
   const items = {
     Offers: { label: t('tabs.offers'), icon: Inbox },
     MyJobs: { label: t('tabs.myJobs'), icon: ClipboardList },

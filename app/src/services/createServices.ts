@@ -43,6 +43,7 @@ export function createServices(adapters: Adapters) {
     /** The body of the periodic background task, which runs without React. */
     async runBackgroundWork(): Promise<void> {
       await session.restore();
+      await session.store.getState().userServices?.runBackgroundWork();
     },
   };
 }

@@ -15,6 +15,8 @@ export const earningSchema = z.object({
   amountMinor: amountMinorSchema,
   status: z.enum(EARNING_STATUSES),
   createdAt: instantSchema,
+  /** Time of the latest change of `status` or `paidAt`. */
+  updatedAt: instantSchema,
   approvedAt: instantSchema.nullable(),
   /** The payout export that contains this earning, unless that export was undone. */
   exportId: idSchema.nullable(),
@@ -31,6 +33,7 @@ export function createPendingEarning(assignment: Assignment, createdAt: number):
     amountMinor: assignment.job.feeMinor,
     status: 'pending',
     createdAt,
+    updatedAt: createdAt,
     approvedAt: null,
     exportId: null,
     paidAt: null,

@@ -8,7 +8,7 @@ type AuditFields = Pick<AuditEntry, 'action' | 'actorId' | 'subjectId'> &
 
 /** Records a change in the transaction that makes it. */
 export function writeAuditEntry(
-  context: ServerContext,
+  context: Pick<ServerContext, 'collections' | 'clock'>,
   transaction: Transaction,
   { inspectorId = null, reason = null, details = {}, ...fields }: AuditFields,
 ): void {

@@ -48,6 +48,18 @@ export class Account {
     this.stopUserListener?.();
   }
 
+  /** Resolves when `authStatus` is no longer `restoring`. */
+  async waitForAuthSession(): Promise<void> {
+    if (this.store.getState().authStatus !== 'restoring') return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = this.store.subscribe(({ authStatus }) => {
+        if (authStatus === 'restoring') return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   /** Reads the user document once. Unlike the listener, it fails when the server is unreachable. */
   async fetchUser(): Promise<User | null> {
     const user = await fetchDocument(this.adapters.firebase.firestore, 'users', this.userId);
