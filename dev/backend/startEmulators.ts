@@ -1,0 +1,51 @@
+import { writeFileSync } from 'node:fs';
+
+import { FUNCTIONS_REGION } from '@orada/domain';
+
+import { bundleFunctions } from '../../scripts/bundleFunctions';
+import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID, DEV_SECRETS } from '../environment';
+import { assertPortsFree, startService } from './childProcesses';
+
+type EmulatorName = 'auth' | 'firestore' | 'functions';
+
+/** The Functions emulator starts even if the code fails to load, so a callable must answer. */
+const READINESS_PROBES = {
+  auth: { path: '/', expectedStatus: 200 },
+  firestore: { path: '/', expectedStatus: 200 },
+  functions: {
+    path: `/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/requestSignInCode`,
+    expectedStatus: 400,
+  },
+};
+
+async function checkEmulator(name: EmulatorName): Promise<void> {
+  const { path, expectedStatus } = READINESS_PROBES[name];
+  const { status } = await fetch(`http://${DEV_HOST}:${DEV_PORTS[name]}${path}`);
+  if (status !== expectedStatus) {
+    throw new Error(`${name} emulator must answer ${expectedStatus}, received ${status}`);
+  }
+}
+
+async function prepareFunctions(): Promise<void> {
+  await bundleFunctions('dev/functions/index.ts', 'dev/functions');
+  const secretLines = Object.entries(DEV_SECRETS).map(([name, value]) => `${name}=${value}\n`);
+  writeFileSync('dev/functions/.secret.local', secretLines.join(''));
+}
+
+export async function startEmulators(names: EmulatorName[]): Promise<void> {
+  await assertPortsFree(names.map((name) => DEV_PORTS[name]));
+  if (names.includes('functions')) await prepareFunctions();
+  await startService({
+    command: 'firebase',
+    args: [
+      'emulators:start',
+      `--only=${names.join(',')}`,
+      `--project=${DEV_PROJECT_ID}`,
+      '--config=firebase.dev.json',
+    ],
+    // Without a limit, a burst of calls starts a worker process for each.
+    env: { FUNCTIONS_EMULATOR_PARALLEL: '4', METADATA_SERVER_DETECTION: 'none' },
+    logPath: 'emulators.log',
+    checkReady: () => Promise.all(names.map(checkEmulator)),
+  });
+}
