@@ -5,6 +5,29 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Chromium reads only the last `--disable-features`, so this list replaces Playwright's. */
+const DISABLED_FEATURES = [
+  // The window's own interface, which otherwise takes more CPU time per context than the app.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // Background requests.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'Translate',
+  // Features that interfere with automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 function findChromium(): string {
   const env: Record<string, string | undefined> = process.env;
   if (env.CHROMIUM_PATH) return env.CHROMIUM_PATH;
@@ -24,8 +47,10 @@ export function createLaunchOptions(): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
+      '--disable-software-rasterizer',
       '--disable-sync',
       '--no-proxy-server',
       // Firestore's transport probes google.com after a failed request.

@@ -20,6 +20,7 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
   const { violations } = await new AxeBuilder({ page })
     // The default mode opens another page to merge the results of iframes, and the app has none.
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .disableRules(Object.keys(WEB_ONLY_RULES))
     .analyze();
