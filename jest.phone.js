@@ -11,7 +11,6 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
     testMatch: [
       '<rootDir>/{app,dev,tests}/**/*.test.tsx',
       '<rootDir>/app/src/adapters/**/*.test.ts',

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+
+import type { SystemSettings } from '../types/adapters';
+
+export const systemSettings: SystemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,10 @@
+import type { DevicePlatform } from '@orada/domain';
+
+/** What the build embeds as `extra` in the Expo configuration. Upper-case keys are variables. */
+export interface EmbeddedSettings {
+  FIREBASE_API_KEY?: string;
+  FIREBASE_PROJECT_ID?: string;
+  FIREBASE_APP_ID?: string;
+  BUGSNAG_API_KEY?: string;
+  hasMapsKey: Record<DevicePlatform, boolean>;
+}
