@@ -1,0 +1,7 @@
+import { registerApp } from './registerApp';
+import { getFirebaseOptions } from './src/adapters/configuration';
+import { createPhoneAdapters } from './src/adapters/createPhoneAdapters';
+import { createServices } from './src/services/createServices';
+
+const adapters = createPhoneAdapters(getFirebaseOptions());
+registerApp(createServices(adapters));
