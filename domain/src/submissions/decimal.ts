@@ -16,6 +16,7 @@ const UNGROUPED_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,\s])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 
 function removeGrouping(magnitude: string): string {
+  if (UNGROUPED_PATTERN.test(magnitude)) return magnitude;
   const separator = GROUPED_PATTERN.exec(magnitude)?.[1];
   return separator ? magnitude.replaceAll(separator, '') : magnitude;
 }

@@ -23,22 +23,33 @@ export interface LocationProof extends Coordinates {
   isMocked: boolean;
 }
 
+type VisitWindow = Pick<JobTerms, 'windowStart' | 'windowEnd'>;
+
+/** Platforms report an unknown accuracy as null, zero or a negative value. */
+export function isAccuracyAcceptable(accuracyM: number | null): boolean {
+  return accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
+}
+
+export function findWindowFailure(job: VisitWindow, instant: number) {
+  if (instant < job.windowStart) return 'window_not_started';
+  return instant <= job.windowEnd ? null : 'window_ended';
+}
+
 /** Returns every failed condition. Each condition is stated positively, so that NaN fails it. */
 export function validateLocationProof(
   proof: LocationProof,
-  job: Site & Pick<JobTerms, 'windowStart' | 'windowEnd'>,
+  job: Site & VisitWindow,
 ): LocationFailure[] {
   const { accuracyM, fixTime, submittedAt, isMocked } = proof;
-  const conditions: [failure: LocationFailure, isMet: boolean][] = [
-    ['outside_radius', calculateDistanceM(proof, job) <= job.radiusM],
-    ['low_accuracy', accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M],
+  const results: (LocationFailure | null)[] = [
+    calculateDistanceM(proof, job) <= job.radiusM ? null : 'outside_radius',
+    isAccuracyAcceptable(accuracyM) ? null : 'low_accuracy',
     // The GPS clock can be ahead of the device clock.
-    ['stale_fix', Math.abs(submittedAt - fixTime) <= MAX_FIX_AGE_MS],
-    ['mocked_fix', !isMocked],
-    ['window_not_started', submittedAt >= job.windowStart],
-    ['window_ended', submittedAt <= job.windowEnd],
+    Math.abs(submittedAt - fixTime) <= MAX_FIX_AGE_MS ? null : 'stale_fix',
+    isMocked ? 'mocked_fix' : null,
+    findWindowFailure(job, submittedAt),
   ];
-  return conditions.filter(([, isMet]) => !isMet).map(([failure]) => failure);
+  return results.filter((failure) => failure !== null);
 }
 
 /** Returns the last instant at which the server accepts a proof made at `submittedAt`. */
