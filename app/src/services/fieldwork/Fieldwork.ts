@@ -1,4 +1,4 @@
-import type { AnswerValue, Assignment, Language, PhotoMetadata } from '@orada/domain';
+import type { AnswerValue, Assignment, FormTemplate, Language, PhotoMetadata } from '@orada/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { PositionFix } from '../../types/adapters';
@@ -15,8 +15,8 @@ export interface Fieldwork {
   /** Resolves when no more writes to local storage can follow. */
   stop: () => Promise<void>;
 
-  /** Stores an assignment that a callable returned, and starts the download of its template. */
-  storeAssignment: (assignment: Assignment) => void;
+  /** Stores an assignment that a callable returned. Without `template`, it is downloaded. */
+  storeAssignment: (assignment: Assignment, template?: FormTemplate) => void;
   /** Reads the list again and repeats failed downloads. */
   refreshAssignments: () => Promise<void>;
   /** Deletes the draft and photos of a cancelled or released job. Rejects if storage fails. */

@@ -24,7 +24,7 @@ export function createFieldwork(
     start: () => lifecycle.start(),
     stop: () => lifecycle.stop(),
 
-    storeAssignment: (assignment) => sync.applyResponse(assignment),
+    storeAssignment: (assignment, template) => sync.applyResponse(assignment, template),
     discardWork: (id) => sync.removeWork(id),
     async refreshAssignments() {
       await Promise.all([modules.listener.restart(), sync.worker.drain()]);
@@ -33,10 +33,7 @@ export function createFieldwork(
     setAnswer: (id, questionId, value) => drafts.setAnswer(id, questionId, value),
     setSectionIndex: (id, sectionIndex) => drafts.setSectionIndex(id, sectionIndex),
     retryStorage: () => lifecycle.retryStorage(),
-    async resetDamagedDraft(id) {
-      await modules.draftRecovery.resetDamagedDraft(id);
-      await lifecycle.retryStorage();
-    },
+    resetDamagedDraft: (id) => modules.draftRecovery.resetDamagedDraft(id),
 
     capturePhotos: (target, source) => capture.capturePhotos(target, source),
     dismissInterruptedCapture: () => capture.dismissInterruptedCapture(),

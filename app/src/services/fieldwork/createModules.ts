@@ -14,7 +14,7 @@ import { UploadQueue } from './queues/UploadQueue';
 export function createModules(context: FieldworkContext) {
   const files = new PhotoFiles(context);
   const uploads = new UploadQueue(context, files);
-  const draftRecovery = new DraftRecovery(context, files);
+  const draftRecovery = new DraftRecovery(context, settlePhotos);
   const sync = new AssignmentSync(context, files, draftRecovery);
   const listener = new AssignmentListener(context, (assignments) => {
     sync.applySnapshot(assignments);
@@ -26,10 +26,7 @@ export function createModules(context: FieldworkContext) {
   });
   const processor = new PhotoProcessor(context, files, drafts);
   const submissions = new SubmissionQueue(context, {
-    async settlePhotos(assignmentId) {
-      await processor.processPendingPhotos();
-      await files.detectMissingFiles(assignmentId);
-    },
+    settlePhotos,
     onReceived(assignment) {
       // A late response must not bring back work that has been removed.
       if (context.records.attempts.get(assignment.id)) sync.applyResponse(assignment);
@@ -38,6 +35,12 @@ export function createModules(context: FieldworkContext) {
   });
   const capture = new PhotoCapture(context, processor);
   const photoUris = new PhotoUris(context, files);
+
+  async function settlePhotos(assignmentId: string): Promise<void> {
+    await processor.processPendingPhotos();
+    await files.detectMissingFiles(assignmentId);
+    uploads.worker.requestPass();
+  }
 
   return {
     capture,

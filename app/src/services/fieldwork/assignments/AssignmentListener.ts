@@ -30,9 +30,9 @@ export class AssignmentListener {
     else if (!this.stopListener) void this.restart();
   }
 
-  /** Resolves at the first snapshot, error or timeout. The listener outlives a timeout. */
+  /** Resolves at the first snapshot, error or timeout, and at once offline. The listener stays. */
   restart(): Promise<void> {
-    const { server, view } = this.context;
+    const { network, server, view } = this.context;
     this.stop();
     return new Promise((resolve) => {
       const publishResult = (hasSyncError: boolean) => {
@@ -42,6 +42,7 @@ export class AssignmentListener {
       };
       const timer = setTimeout(() => publishResult(true), READ_TIMEOUT_MS);
       if (!this.isPermitted()) return publishResult(true);
+      if (!network.isOnline()) resolve();
 
       const unsubscribe = server.watchActiveAssignments(
         (assignments) => {

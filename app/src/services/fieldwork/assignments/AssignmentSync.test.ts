@@ -47,6 +47,15 @@ describe('the list of assignments', () => {
     expect(phone.getWork(acceptedId).isReadyOffline).toBe(true);
   });
 
+  test('keeps an accepted job and its form when the link drops right after Accept', async () => {
+    phone.setOnline(false);
+    const acceptedId = await addAssignment(NEXT_TEMPLATE);
+    phone.fieldwork.storeAssignment(server.assignments.get(acceptedId), NEXT_TEMPLATE);
+    await flushWork();
+    await phone.restart();
+    expect(phone.getWork(acceptedId).formStatus).toBe('ready');
+  });
+
   test('keeps each job on its own template version', async () => {
     const laterId = await addAssignment(NEXT_TEMPLATE);
     expect([getWork().template.version, phone.getWork(laterId).template.version]).toEqual([1, 2]);

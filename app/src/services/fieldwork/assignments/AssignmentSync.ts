@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES, type Assignment } from '@orada/domain';
+import { ACTIVE_STATUSES, type Assignment, type FormTemplate } from '@orada/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { type FieldworkContext, getInspectorStatus } from '../context';
@@ -36,8 +36,11 @@ export class AssignmentSync {
   }
 
   /** Stores the result of a callable, unless the listener has delivered a later state. */
-  applyResponse(assignment: Assignment): void {
-    const stored = this.context.records.assignments.get(assignment.id);
+  applyResponse(assignment: Assignment, template?: FormTemplate): void {
+    const { assignments, templates } = this.context.records;
+    const templateKey = getTemplateKey(assignment);
+    if (template && !templates.get(templateKey)) templates.set(templateKey, template);
+    const stored = assignments.get(assignment.id);
     const isNewer =
       !stored ||
       assignment.updatedAt > stored.updatedAt ||

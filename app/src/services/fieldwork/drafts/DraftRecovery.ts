@@ -1,7 +1,6 @@
 import type { FormTemplate, Language } from '@orada/domain';
 
 import type { FieldworkContext } from '../context';
-import type { PhotoFiles } from '../photos/PhotoFiles';
 import { EMPTY_DRAFT } from '../records/schemas';
 import { rebuildDraft, toDraftContent } from './rebuildDraft';
 
@@ -9,7 +8,7 @@ import { rebuildDraft, toDraftContent } from './rebuildDraft';
 export class DraftRecovery {
   constructor(
     private readonly context: FieldworkContext,
-    private readonly files: PhotoFiles,
+    private readonly onRecovered: (assignmentId: string) => Promise<void>,
   ) {}
 
   /** Rebuilds a returned form from the server. */
@@ -25,7 +24,7 @@ export class DraftRecovery {
     const localDraft = records.drafts.get(assignmentId) ?? EMPTY_DRAFT;
     const draft = rebuildDraft(template, submission, localDraft, this.getLanguage());
     records.drafts.set(assignmentId, draft);
-    await this.files.detectMissingFiles(assignmentId);
+    await this.onRecovered(assignmentId);
   }
 
   /** Replaces a damaged draft with the form of the latest Submit tap, or removes it. */
@@ -40,6 +39,7 @@ export class DraftRecovery {
       ...toDraftContent(work.template, attempt.form, this.getLanguage()),
       editedAt: attempt.draftEditedAt,
     });
+    await this.onRecovered(assignmentId);
   }
 
   private getLanguage(): Language {

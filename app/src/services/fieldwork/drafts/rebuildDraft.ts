@@ -11,10 +11,10 @@ export function toDraftContent(template: FormTemplate, form: Content, language: 
   return { answers, photos: form.photos };
 }
 
-/** Takes each question from `newer` if it is answered there, and from `older` if not. */
+/** Prefers the answers of `newer`. Keeps the photos of both, since one may exist nowhere else. */
 function mergeContent(older: Content, newer: Content): Content {
-  const newerQuestionIds = new Set(newer.photos.map((photo) => photo.questionId));
-  const olderPhotos = older.photos.filter((photo) => !newerQuestionIds.has(photo.questionId));
+  const newerPhotoIds = new Set(newer.photos.map((photo) => photo.id));
+  const olderPhotos = older.photos.filter((photo) => !newerPhotoIds.has(photo.id));
   return {
     answers: { ...older.answers, ...newer.answers },
     photos: [...olderPhotos, ...newer.photos],

@@ -42,8 +42,11 @@ export class PhotoProcessor {
 
   private async processPhoto(assignmentId: string, photo: PendingPhoto): Promise<void> {
     const { records, view } = this.context;
-    const isRecorded = records.drafts.get(assignmentId)?.photos.some(({ id }) => id === photo.id);
-    const failure = isRecorded ? null : await this.attachPhoto(assignmentId, photo);
+    const isRecorded = () =>
+      records.drafts.get(assignmentId)?.photos.some(({ id }) => id === photo.id);
+    const failure = isRecorded() ? null : await this.attachPhoto(assignmentId, photo);
+    // A draft that began to be rebuilt during compression takes no photo, so it stays pending.
+    if (!failure && !isRecorded()) return;
     if (failure) view.setCaptureFailure({ assignmentId, questionId: photo.questionId }, failure);
 
     const capture = records.captures.get(assignmentId);
