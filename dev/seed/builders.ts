@@ -6,18 +6,17 @@ import {
   calculateDestination,
   type Company,
   createAssignment,
+  createOffer,
   createPendingEarning,
   createSearchTokens,
   DAY_MS,
   DEFAULT_SITE_RADIUS_M,
   type Earning,
   type FormTemplate,
-  getOfferId,
   HOUR_MS,
   indexInspector,
   type Inspector,
   type Job,
-  jobTermsSchema,
   normalizeSearchText,
   type Offer,
   type Question,
@@ -162,20 +161,8 @@ export function buildJob({
 }
 
 export function buildOffer(job: Job, inspectorId: string, overrides: Partial<Offer> = {}): Offer {
-  return {
-    id: getOfferId(job.id, inspectorId, job.sendCount),
-    jobId: job.id,
-    inspectorId,
-    round: job.offerRound,
-    job: jobTermsSchema.parse(job),
-    status: 'sent',
-    sentAt: Date.now() - HOUR_MS,
-    expiresAt: job.offersExpireAt ?? job.windowEnd,
-    closedAt: null,
-    lostAt: null,
-    declineReason: null,
-    ...overrides,
-  };
+  const times = { sentAt: Date.now() - HOUR_MS, expiresAt: job.offersExpireAt ?? job.windowEnd };
+  return { ...createOffer(job, inspectorId, times), ...overrides };
 }
 
 export function buildAssignment(

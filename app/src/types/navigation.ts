@@ -26,7 +26,8 @@ export type PendingRoutes = AccountRoutes & {
 };
 
 export type InspectorTabRoutes = {
-  Offers: undefined;
+  /** `declinedOfferId` asks for the optional reason. */
+  Offers: { declinedOfferId?: string } | undefined;
   MyJobs: undefined;
   Earnings: undefined;
   Profile: undefined;

@@ -1,5 +1,5 @@
 import { LIMITS } from '@orada/domain';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,8 @@ import { ServerActionSheet, type ServerActionSheetProps } from './ServerActionSh
 interface ReasonSheetProps extends Omit<ServerActionSheetProps, 'onConfirm'> {
   fieldLabel: string;
   fieldHint?: string;
+  /** Shown above the field. */
+  notice?: ReactNode;
   onConfirm: (reason: string) => void;
 }
 
@@ -16,6 +18,7 @@ interface ReasonSheetProps extends Omit<ServerActionSheetProps, 'onConfirm'> {
 export function ReasonSheet({
   fieldLabel,
   fieldHint,
+  notice,
   onConfirm,
   children,
   ...sheetProps
@@ -29,6 +32,7 @@ export function ReasonSheet({
       onConfirm={() => void submitReason()}
       {...sheetProps}
     >
+      {notice}
       <FormTextField
         control={control}
         name="reason"

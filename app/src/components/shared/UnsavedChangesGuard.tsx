@@ -7,17 +7,24 @@ import { ConfirmSheet } from '../ui';
 /** The actions of the back arrow, the back gesture and Android's back button. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+interface UnsavedChangesGuardProps {
+  hasUnsavedChanges: boolean;
+  /** While set, going back calls it instead of leaving the screen. */
+  onStepBack?: () => void;
+}
+
 /**
  * Asks before the user goes back from a screen with unsaved input.
  * After saving, leave with `popTo` or `replace`, which it lets through.
  */
-export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function UnsavedChangesGuard({ hasUnsavedChanges, onStepBack }: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
+  usePreventRemove(hasUnsavedChanges || onStepBack !== undefined, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+    else if (onStepBack) onStepBack();
+    else setBlockedAction(action);
   });
 
   if (!blockedAction) return null;

@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@orada/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage, Unsubscribe } from '../../types/adapters';
@@ -15,6 +15,16 @@ const MAX_CACHE_LENGTH = 1_200_000;
 
 /** Options of a query that must be readable offline after a cold start. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** A paginated query fetches every restored page again, so only the first one is persisted. */
+function keepFirstPage(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
 
 /** The server state of one user. */
 export class UserQueryCache {
@@ -48,6 +58,7 @@ export class UserQueryCache {
       buster: CACHE_VERSION,
       maxAge: MAX_CACHE_AGE_MS,
       dehydrateOptions: {
+        serializeData: keepFirstPage,
         // The default keeps only successful queries, so one failed refetch would drop the data.
         shouldDehydrateQuery: (query) =>
           query.meta?.isPersisted === true && query.state.data !== undefined,
