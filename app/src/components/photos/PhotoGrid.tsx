@@ -23,7 +23,7 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
     const name = t('photos.name', { number: index + 1 });
     return (
       <View key={photo.id} style={styles.cell}>
-        <View>
+        <View style={styles.square}>
           <PhotoThumbnail
             photo={photo}
             loadUri={loadUri}
@@ -45,7 +45,15 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
   return (
     <View style={styles.grid}>
       {photos.map(renderThumbnail)}
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View style={styles.cell}>
+              <View style={styles.square}>{child}</View>
+            </View>
+          ),
+      )}
       {openIndex >= 0 && (
         <PhotoViewer
           initialIndex={openIndex}
@@ -60,4 +68,5 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
+  square: { aspectRatio: 1 },
 });

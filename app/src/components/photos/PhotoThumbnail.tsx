@@ -21,7 +21,7 @@ export function PhotoThumbnail({ photo, loadUri, label, onPress }: PhotoThumbnai
   const styles = useStyles();
   const { uri, isLoading, reportImageError } = usePhotoUri(photo, loadUri);
   return (
-    <Pressable aria-label={label} onPress={onPress} style={styles.thumbnail}>
+    <Pressable testID="thumbnail" aria-label={label} onPress={onPress} style={styles.thumbnail}>
       {uri !== null && (
         <Image
           source={{ uri }}
@@ -39,7 +39,7 @@ export function PhotoThumbnail({ photo, loadUri, label, onPress }: PhotoThumbnai
 
 const useStyles = createStyleHook((colors) => ({
   thumbnail: {
-    aspectRatio: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

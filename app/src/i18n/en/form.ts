@@ -1,8 +1,6 @@
 export const form = {
-  title: 'Form',
   finish: 'Check and submit',
   skip: 'Skip for now',
-  openJob: 'Job details',
   save: {
     saved: 'Saved',
     saving: 'Saving',
@@ -17,11 +15,11 @@ export const form = {
     progress: 'Answered questions',
     answered: '{{answered}} of {{total}} answered',
     remaining: '{{count}} to do',
-    complete: 'Complete',
     noQuestions: 'Nothing to answer',
     noQuestionsMessage: 'Given your earlier answers, no question in this section applies.',
-    issues_one: '{{count}} question here still needs an answer.',
-    issues_other: '{{count}} questions here still need an answer.',
+    issues_one: '{{count}} question to finish here',
+    issues_other: '{{count}} questions to finish here',
+    showIssue: 'Show',
   },
   question: {
     chooseOne: 'Choose one',
@@ -45,12 +43,14 @@ export const form = {
     chooseAnswer: 'Choose an answer.',
     chooseAtLeastOne: 'Choose at least one.',
     writeAnswer: 'Write an answer.',
+    addPhoto: 'Add a photo.',
     enterNumber: 'Enter a number, such as 12 or 2.5.',
-    ambiguousNumber: 'This can be read in two ways. Write {{whole}} or {{decimal}}.',
-    textTooLong: 'The limit is {{limit}} characters. Remove {{excess}}.',
+    ambiguousNumber:
+      'This can be read in two ways. Write {{leadingDigits}}{{trailingDigits}} or {{leadingDigits}}.{{trailingDigits}}.',
+    textTooLong: 'An answer can have up to {{limit}} characters.',
     tooFewPhotos_one: 'Add {{count}} more photo.',
     tooFewPhotos_other: 'Add {{count}} more photos.',
-    noPhotos_one: 'Add a photo.',
+    noPhotos_one: 'Add {{count}} photo.',
     noPhotos_other: 'Add {{count}} photos.',
     tooManyPhotos_one: 'Delete {{count}} photo.',
     tooManyPhotos_other: 'Delete {{count}} photos.',
@@ -63,6 +63,8 @@ export const form = {
   returned: {
     title: 'The reviewer asks for changes',
     questions: 'Questions to fix',
+    showQuestions_one: 'Show the question to fix',
+    showQuestions_other: 'Show {{count}} questions to fix',
   },
   refusedTitle: 'Your form was not accepted',
   queued: {
@@ -85,8 +87,6 @@ export const form = {
     message: 'You can still read your answers, but not change or submit them.',
   },
   unavailable: {
-    closedTitle: 'This form is closed',
-    closedMessage: 'The job is finished or no longer yours.',
     downloadTitle: 'The form is not on this phone yet',
     downloadMessage: 'Connect once to download it. After that, it works without a connection.',
     readFailedTitle: 'Your answers could not be opened',

@@ -4,7 +4,6 @@ export const photos = {
   name: 'Photo {{number}}',
   delete: 'Delete photo {{number}}',
   deleted: 'Photo deleted.',
-  retry: 'Retry photo {{number}}',
   refusedTitle: 'Photo {{number}} was not sent',
   source: { camera: 'Camera', library: 'Library' },
   useLibrary: 'Use the library',

@@ -1,10 +1,8 @@
 import type * as en from '../en/form';
 
 export const form: typeof en.form = {
-  title: 'Form',
   finish: 'Kontrol et ve gönder',
   skip: 'Şimdilik geç',
-  openJob: 'İş ayrıntıları',
   save: {
     saved: 'Kaydedildi',
     saving: 'Kaydediliyor',
@@ -19,11 +17,11 @@ export const form: typeof en.form = {
     progress: 'Yanıtlanan sorular',
     answered: '{{answered}}/{{total}} yanıtlandı',
     remaining: '{{count}} eksik',
-    complete: 'Tamamlandı',
     noQuestions: 'Yanıtlanacak soru yok',
     noQuestionsMessage: 'Önceki yanıtlarınıza göre bu bölümdeki sorular gerekmiyor.',
-    issues_one: 'Bu bölümde {{count}} soru yanıt bekliyor.',
-    issues_other: 'Bu bölümde {{count}} soru yanıt bekliyor.',
+    issues_one: 'Burada {{count}} soru eksik',
+    issues_other: 'Burada {{count}} soru eksik',
+    showIssue: 'Göster',
   },
   question: {
     chooseOne: 'Birini seçin',
@@ -47,12 +45,14 @@ export const form: typeof en.form = {
     chooseAnswer: 'Bir yanıt seçin.',
     chooseAtLeastOne: 'En az birini seçin.',
     writeAnswer: 'Bir yanıt yazın.',
+    addPhoto: 'Bir fotoğraf ekleyin.',
     enterNumber: '12 veya 2,5 gibi bir sayı girin.',
-    ambiguousNumber: 'Bu sayı iki türlü okunabilir. {{whole}} veya {{decimal}} yazın.',
-    textTooLong: 'En fazla {{limit}} karakter yazabilirsiniz. {{excess}} karakter silin.',
+    ambiguousNumber:
+      'Bu sayı iki türlü okunabilir. {{leadingDigits}}{{trailingDigits}} veya {{leadingDigits}},{{trailingDigits}} yazın.',
+    textTooLong: 'Bir yanıt en fazla {{limit}} karakter olabilir.',
     tooFewPhotos_one: '{{count}} fotoğraf daha ekleyin.',
     tooFewPhotos_other: '{{count}} fotoğraf daha ekleyin.',
-    noPhotos_one: 'Bir fotoğraf ekleyin.',
+    noPhotos_one: '{{count}} fotoğraf ekleyin.',
     noPhotos_other: '{{count}} fotoğraf ekleyin.',
     tooManyPhotos_one: '{{count}} fotoğraf silin.',
     tooManyPhotos_other: '{{count}} fotoğraf silin.',
@@ -65,6 +65,8 @@ export const form: typeof en.form = {
   returned: {
     title: 'Formda düzeltme istendi',
     questions: 'Düzeltilecek sorular',
+    showQuestions_one: 'İlgili soruyu göster',
+    showQuestions_other: 'İlgili {{count}} soruyu göster',
   },
   refusedTitle: 'Formunuz kabul edilmedi',
   queued: {
@@ -87,8 +89,6 @@ export const form: typeof en.form = {
     message: 'Yanıtlarınızı okuyabilirsiniz, ancak değiştiremez veya gönderemezsiniz.',
   },
   unavailable: {
-    closedTitle: 'Bu form kapandı',
-    closedMessage: 'İş tamamlandı veya artık size ait değil.',
     downloadTitle: 'Form henüz bu telefonda değil',
     downloadMessage: 'İndirmek için bir kez bağlanın. Sonrasında bağlantı olmadan da çalışır.',
     readFailedTitle: 'Yanıtlarınız açılamadı',

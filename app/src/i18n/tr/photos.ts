@@ -4,7 +4,6 @@ export const photos: typeof en.photos = {
   name: '{{number}}. fotoğraf',
   delete: '{{number}}. fotoğrafı sil',
   deleted: 'Fotoğraf silindi.',
-  retry: '{{number}}. fotoğrafı tekrar gönder',
   refusedTitle: '{{number}}. fotoğraf gönderilemedi',
   source: { camera: 'Kamera', library: 'Galeri' },
   useLibrary: 'Galeriden seç',
