@@ -13,9 +13,9 @@ const RINGS = [
 ];
 
 const FEE_LABELS = [
-  { feeMinor: 65_000, position: { left: '4%', top: '21%' } },
-  { feeMinor: 240_000, position: { right: '0%', top: '33%' } },
-  { feeMinor: 48_000, position: { left: '18%', top: '80%' } },
+  { feeMinor: 65_000, position: { right: '74%', top: '20%' } },
+  { feeMinor: 240_000, position: { left: '74%', top: '33%' } },
+  { feeMinor: 48_000, position: { right: '58%', top: '76%' } },
 ] as const;
 
 /** The logo at the centre of a radar, with fees around it. */

@@ -8,6 +8,9 @@ import { Pressable } from './Pressable';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
+/** Buttons are mostly pinned, so larger labels would leave no room for the content. */
+const MAX_LABEL_SCALE = 1.5;
+
 const LABEL_COLORS = {
   primary: 'onPrimary',
   accent: 'onAccent',
@@ -55,7 +58,7 @@ export function Button({
       ]}
     >
       {isLoading ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} />}
-      <Text weight="bold" color={color} align="center">
+      <Text weight="bold" color={color} align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
     </Pressable>

@@ -4,7 +4,7 @@ export const signIn = {
     'Take store visits and technical inspections nearby, report on site and follow your pay.',
   continueWithEmail: 'Continue with e-mail',
   noPassword: 'No password. We send you a code.',
-  emailTitle: 'What is your e-mail?',
+  emailTitle: 'Enter your e-mail',
   emailMessage:
     'We send a six-digit code to sign you in. New here? This also starts your application.',
   emailLabel: 'E-mail address',
