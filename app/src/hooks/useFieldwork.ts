@@ -1,7 +1,10 @@
+import { ACTIVE_STATUSES, calculateProgress, type Progress } from '@orada/domain';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useUserServices } from '../contexts/ServicesContext';
 import type { FieldworkState, Work } from '../types/fieldwork';
+import { useLanguage } from './useLanguage';
 
 export function useFieldworkState<Value>(selector: (state: FieldworkState) => Value): Value {
   return useStore(useUserServices().fieldwork.store, selector);
@@ -10,4 +13,26 @@ export function useFieldworkState<Value>(selector: (state: FieldworkState) => Va
 /** Returns undefined for an assignment that this phone holds no work for. */
 export function useWork(assignmentId: string): Work | undefined {
   return useFieldworkState((state) => state.workById[assignmentId]);
+}
+
+/** Returns null until the form is on this phone. */
+export function useWorkProgress(work: Work | undefined): Progress | null {
+  const language = useLanguage();
+  const template = work?.formStatus === 'ready' ? work.template : null;
+  const answers = work?.answers;
+  return useMemo(
+    () => (template && answers ? calculateProgress(template, answers, language) : null),
+    [template, answers, language],
+  );
+}
+
+/** Returns a value that changes when an assignment is accepted, approved or cancelled. */
+export function useActiveJobsRevision(): string | undefined {
+  return useFieldworkState(({ workById, syncedAt }) => {
+    if (syncedAt === null) return undefined;
+    const activeIds = Object.values(workById)
+      .filter(({ assignment }) => ACTIVE_STATUSES.includes(assignment.status))
+      .map(({ assignment }) => assignment.id);
+    return activeIds.sort().join();
+  });
 }

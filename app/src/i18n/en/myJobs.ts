@@ -1,1 +1,80 @@
-export const myJobs = {};
+export const myJobs = {
+  groups: { refused: 'Not sent', queued: 'Waiting to send' },
+  events: {
+    starts: 'Starts {{time}}',
+    due: 'Due {{time}}',
+    resubmitBy: 'Resubmit by {{time}}',
+    closed: 'Closed {{time}}',
+    completed: 'Completed {{time}}',
+    submitted: 'Submitted {{time}}',
+    approved: 'Approved {{time}}',
+    cancelled: 'Cancelled {{time}}',
+  },
+  progress: '{{answered}} of {{total}}',
+  readiness: {
+    ready: 'Ready offline',
+    downloading: 'Downloading the form',
+    notReady: 'Not ready offline',
+  },
+  downloadFailed:
+    'The form is not on this phone yet. Open Orada with a connection before you go to the site.',
+  windowEnded: 'The visit window has closed. Ask the agency to extend it before you visit.',
+  actions: {
+    startForm: 'Start form',
+    continueForm: 'Continue form',
+    correctForm: 'Correct form',
+    openForm: 'Open form',
+    viewAnswers: 'View answers',
+    sendNow: 'Send now',
+    sendAgain: 'Send again',
+  },
+  delivery: {
+    deadline: 'Open Orada with a connection before {{time}} to send this form.',
+    photos_one: '{{sent}} of {{count}} photo sent',
+    photos_other: '{{sent}} of {{count}} photos sent',
+    stillWaiting: 'Orada could not be reached. Your work is safe, and we will keep trying.',
+    refused: 'The form was not accepted',
+    expired: 'The location check has expired',
+    photoRefused: 'A photo was not sent',
+  },
+  cancelReasons: {
+    released: 'You released this job',
+    unassigned: 'The agency took this job back',
+    rejected: 'The agency rejected your form',
+    job_cancelled: 'The agency cancelled this job',
+    account_deleted: 'This job was released to delete your account',
+  },
+  empty: {
+    title: 'No jobs yet',
+    message: 'Accept an offer and it appears here, ready to fill in even without a connection.',
+    action: 'See offers',
+  },
+  notFound: {
+    title: 'Nothing to show',
+    message: 'This no longer exists. Go back to see your current jobs.',
+  },
+  detail: {
+    title: 'Job',
+    hint: 'Opens the job’s details',
+    brief: 'Your task',
+    distance: '{{distance}} away',
+  },
+  answersTitle: 'Your answers',
+  release: {
+    action: 'Release this job',
+    title: 'Release this job?',
+    message: 'It will be offered to other inspectors, and you will not be paid for it.',
+    draftMessage:
+      'It will be offered to other inspectors, and you will not be paid for it. Your answers and photos will be deleted.',
+    reasonRequired: 'Choose a reason first.',
+    confirm: 'Release',
+    done: 'Job released',
+  },
+  discard: {
+    action: 'Delete my draft',
+    title: 'Delete your draft?',
+    message:
+      'Your answers and photos for this job will be deleted from this phone. This cannot be undone.',
+    done: 'Draft deleted',
+  },
+};

@@ -96,15 +96,13 @@ export const submitCheck = {
     justNow: 'Just now',
     mocked: 'Simulated',
     wrongClock: 'Clock differs',
-    until: 'Until {{time}}',
-    opens: 'Opens {{time}}',
-    closed: 'Closed {{time}}',
+    window_open: 'Until {{time}}',
+    window_not_started: 'Opens {{time}}',
+    window_ended: 'Closed {{time}}',
   },
-  storageFailure: {
-    title: 'The form could not be saved',
-    message:
-      'Free up some space on this phone, then press Submit. Stay at the site until it is saved.',
-  },
+  notSubmitted: 'The form was not submitted',
+  storageFailure:
+    'It could not be saved on this phone. Stay at the site, free up some space and press Submit again.',
   confirmation: {
     queuedTitle: 'You can leave the site',
     queuedMessage:

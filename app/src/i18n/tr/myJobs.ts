@@ -1,3 +1,83 @@
 import type * as en from '../en/myJobs';
 
-export const myJobs: typeof en.myJobs = {};
+export const myJobs: typeof en.myJobs = {
+  groups: { refused: 'Gönderilemedi', queued: 'Gönderilmeyi bekliyor' },
+  events: {
+    starts: 'Başlangıç: {{time}}',
+    due: 'Teslim: {{time}}',
+    resubmitBy: 'Yeni teslim: {{time}}',
+    closed: 'Süre doldu: {{time}}',
+    completed: 'Dolduruldu: {{time}}',
+    submitted: 'Gönderim: {{time}}',
+    approved: 'Onay: {{time}}',
+    cancelled: 'İptal: {{time}}',
+  },
+  progress: '{{answered}}/{{total}}',
+  readiness: {
+    ready: 'Çevrimdışı hazır',
+    downloading: 'Form indiriliyor',
+    notReady: 'Çevrimdışı hazır değil',
+  },
+  downloadFailed:
+    'Form henüz bu telefonda değil. Ziyarete gitmeden önce Orada’yı internete bağlıyken açın.',
+  windowEnded: 'Ziyaret aralığı sona erdi. Gitmeden önce ajanstan süreyi uzatmasını isteyin.',
+  actions: {
+    startForm: 'Forma başla',
+    continueForm: 'Forma devam et',
+    correctForm: 'Formu düzelt',
+    openForm: 'Formu aç',
+    viewAnswers: 'Yanıtları gör',
+    sendNow: 'Şimdi gönder',
+    sendAgain: 'Tekrar gönder',
+  },
+  delivery: {
+    deadline: 'Bu formun gönderilmesi için Orada’yı {{time}} olmadan internete bağlıyken açın.',
+    photos_one: '{{sent}}/{{count}} fotoğraf gönderildi',
+    photos_other: '{{sent}}/{{count}} fotoğraf gönderildi',
+    stillWaiting: 'Orada’ya ulaşılamadı. Çalışmanız güvende, denemeye devam edeceğiz.',
+    refused: 'Form kabul edilmedi',
+    expired: 'Konum kontrolünün süresi doldu',
+    photoRefused: 'Bir fotoğraf gönderilemedi',
+  },
+  cancelReasons: {
+    released: 'Bu işi bıraktınız',
+    unassigned: 'Ajans bu işi geri aldı',
+    rejected: 'Ajans formunuzu reddetti',
+    job_cancelled: 'Ajans bu işi iptal etti',
+    account_deleted: 'Bu iş, hesabınızın silinmesi için bırakıldı',
+  },
+  empty: {
+    title: 'Henüz işiniz yok',
+    message:
+      'Kabul ettiğiniz teklifler burada görünür; formlarını internet olmadan da doldurabilirsiniz.',
+    action: 'Teklifleri gör',
+  },
+  notFound: {
+    title: 'Gösterilecek bir şey yok',
+    message: 'Bu kayıt artık yok. Güncel işlerinizi görmek için geri dönün.',
+  },
+  detail: {
+    title: 'İş',
+    hint: 'İşin ayrıntılarını açar',
+    brief: 'Göreviniz',
+    distance: '{{distance}} uzakta',
+  },
+  answersTitle: 'Yanıtlarınız',
+  release: {
+    action: 'Bu işi bırak',
+    title: 'Bu iş bırakılsın mı?',
+    message: 'İş başka denetçilere teklif edilir ve ücreti size ödenmez.',
+    draftMessage:
+      'İş başka denetçilere teklif edilir ve ücreti size ödenmez. Yanıtlarınız ve fotoğraflarınız silinir.',
+    reasonRequired: 'Önce bir neden seçin.',
+    confirm: 'İşi bırak',
+    done: 'İş bırakıldı',
+  },
+  discard: {
+    action: 'Taslağımı sil',
+    title: 'Taslağınız silinsin mi?',
+    message:
+      'Bu işe ait yanıtlarınız ve fotoğraflarınız bu telefondan silinir. Bu işlem geri alınamaz.',
+    done: 'Taslak silindi',
+  },
+};

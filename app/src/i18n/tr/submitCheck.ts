@@ -100,15 +100,13 @@ export const submitCheck: typeof en.submitCheck = {
     justNow: 'Az önce',
     mocked: 'Sahte konum',
     wrongClock: 'Saat farklı',
-    until: 'Bitiş {{time}}',
-    opens: 'Başlangıç {{time}}',
-    closed: 'Bitti: {{time}}',
+    window_open: 'Bitiş {{time}}',
+    window_not_started: 'Başlangıç {{time}}',
+    window_ended: 'Bitti: {{time}}',
   },
-  storageFailure: {
-    title: 'Form kaydedilemedi',
-    message:
-      'Telefonda biraz yer açıp Gönder’e basın. Form kaydedilene kadar ziyaret yerinden ayrılmayın.',
-  },
+  notSubmitted: 'Form gönderilmedi',
+  storageFailure:
+    'Form bu telefona kaydedilemedi. Ziyaret yerinden ayrılmadan biraz yer açın ve Gönder’e yeniden basın.',
   confirmation: {
     queuedTitle: 'Artık ayrılabilirsiniz',
     queuedMessage:

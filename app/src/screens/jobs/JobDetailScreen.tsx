@@ -1,3 +1,73 @@
-export function JobDetailScreen() {
-  return null;
+import { MINUTE_MS } from '@orada/domain';
+import { useTranslation } from 'react-i18next';
+
+import { JobFacts } from '../../components/myJobs/JobFacts';
+import { JobFallback } from '../../components/myJobs/JobFallback';
+import { JobNotices } from '../../components/myJobs/JobNotices';
+import { JobProgress } from '../../components/myJobs/JobProgress';
+import { JobStatusBadge } from '../../components/myJobs/JobStatusBadge';
+import { OfflineReadinessBadge } from '../../components/myJobs/OfflineReadinessBadge';
+import { RemoveJobButton } from '../../components/myJobs/RemoveJobButton';
+import { useFormAction } from '../../components/myJobs/useFormAction';
+import { useSendAction } from '../../components/myJobs/useSendAction';
+import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
+import { JobHeading } from '../../components/shared/JobHeading';
+import { SiteMap } from '../../components/shared/SiteMap';
+import { ActionRow, DetailSkeleton, Row, Screen, ScreenHeader } from '../../components/ui';
+import { useJobEntry } from '../../hooks/useAssignments';
+import { useNow } from '../../hooks/useNow';
+import { isFormDue, type JobEntry } from '../../services/myJobs/jobGroups';
+import type { ScreenProps } from '../../types/navigation';
+
+function DetailActions({ entry, onViewAnswers }: { entry: JobEntry; onViewAnswers: () => void }) {
+  const { t } = useTranslation();
+  const formAction = useFormAction(entry);
+  const sendAction = useSendAction(entry.work);
+  return (
+    <ActionRow
+      secondary={sendAction}
+      primary={formAction ?? { label: t('myJobs.actions.viewAnswers'), onPress: onViewAnswers }}
+    />
+  );
+}
+
+export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>) {
+  const { assignmentId } = route.params;
+  const { t } = useTranslation();
+  const { entry, query } = useJobEntry(assignmentId);
+  const now = useNow(MINUTE_MS);
+  const header = (
+    <ScreenHeader title={t('myJobs.detail.title')} onBack={() => navigation.goBack()} />
+  );
+  if (!entry) return <JobFallback header={header} query={query} skeleton={<DetailSkeleton />} />;
+
+  const { assignment, work } = entry;
+  const { job } = assignment;
+  const hasForm = work !== undefined || assignment.latestSubmissionId !== null;
+  const viewAnswers = () => navigation.navigate('SubmittedAnswers', { assignmentId });
+  const showMyJobs = () => navigation.popTo('InspectorTabs', { screen: 'MyJobs' });
+
+  return (
+    <Screen
+      header={header}
+      footer={hasForm && <DetailActions entry={entry} onViewAnswers={viewAnswers} />}
+    >
+      <ConnectionBanner />
+      <SiteMap center={job} radiusM={job.radiusM} />
+      <JobHeading
+        size="page"
+        title={job.title}
+        subtitle={`${job.companyName} · ${t(`catalogue.jobType.${job.type}`)}`}
+        feeMinor={job.feeMinor}
+      />
+      <Row wrap>
+        <JobStatusBadge entry={entry} />
+        {work && isFormDue(entry) && <OfflineReadinessBadge work={work} />}
+      </Row>
+      <JobNotices entry={entry} now={now} />
+      <JobProgress entry={entry} />
+      <JobFacts job={job} />
+      {work && <RemoveJobButton work={work} onRemoved={showMyJobs} />}
+    </Screen>
+  );
 }

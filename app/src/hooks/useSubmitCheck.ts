@@ -1,0 +1,42 @@
+import { type JobSnapshot, type Progress, SECOND_MS } from '@orada/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices, useUserServices } from '../contexts/ServicesContext';
+import { playSuccessHaptic } from '../services/haptics';
+import { evaluateSubmitCheck } from '../services/location/evaluateSubmitCheck';
+import { PositionTracker } from '../services/location/PositionTracker';
+import type { PositionFix } from '../types/adapters';
+import { useLanguage } from './useLanguage';
+import { useNow } from './useNow';
+
+/** Follows the position while the caller is mounted, and submits the form with it. */
+export function useSubmitCheck(assignmentId: string, job: JobSnapshot, progress: Progress) {
+  const services = useServices();
+  const { fieldwork } = useUserServices();
+  const language = useLanguage();
+  const now = useNow(SECOND_MS);
+  const [tracker] = useState(() => new PositionTracker(services));
+  const check = evaluateSubmitCheck({ ...useStore(tracker.store), job, progress, now });
+  const submission = useMutation({
+    mutationFn: (fix: PositionFix) => fieldwork.submitForm(assignmentId, fix, language),
+    onSuccess: playSuccessHaptic,
+  });
+
+  useEffect(() => tracker.start(), [tracker]);
+  useEffect(() => {
+    if (check.status === 'passed') playSuccessHaptic();
+  }, [check.status]);
+
+  return {
+    check,
+    isSubmitting: submission.isPending,
+    submitError: submission.error,
+    retryCheck: () => void tracker.retry(),
+    submitForm: () => {
+      const fix = tracker.recheckFix();
+      if (fix) submission.mutate(fix);
+    },
+  };
+}

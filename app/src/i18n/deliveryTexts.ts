@@ -1,0 +1,19 @@
+import type { TFunction } from 'i18next';
+
+import type { ActiveDelivery, Refusal } from '../types/fieldwork';
+
+export function formatRefusal(t: TFunction, { reason, parameters }: Refusal): string {
+  return t(`refusals.${reason}`, { replace: parameters });
+}
+
+export function formatRefusalTitle(t: TFunction, { reason }: Refusal): string {
+  return t(reason === 'proof_expired' ? 'myJobs.delivery.expired' : 'myJobs.delivery.refused');
+}
+
+/** `2 of 5 photos sent`. */
+export function formatPhotoProgress(t: TFunction, delivery: ActiveDelivery): string {
+  return t('myJobs.delivery.photos', {
+    sent: delivery.uploadedPhotoCount,
+    count: delivery.photoCount,
+  });
+}
