@@ -1,3 +1,4 @@
+import type { AssignmentStatus } from '@orada/domain';
 import type { TFunction } from 'i18next';
 
 import type { ActiveDelivery, Refusal } from '../types/fieldwork';
@@ -16,4 +17,12 @@ export function formatPhotoProgress(t: TFunction, delivery: ActiveDelivery): str
     sent: delivery.uploadedPhotoCount,
     count: delivery.photoCount,
   });
+}
+
+export function formatJobGroup(
+  t: TFunction,
+  group: AssignmentStatus | 'queued' | 'refused',
+): string {
+  if (group === 'queued' || group === 'refused') return t(`myJobs.groups.${group}`);
+  return t(`catalogue.assignmentStatus.${group}`);
 }

@@ -10,17 +10,15 @@ import { ListSkeleton, PageHeader, Screen, SectionHeader, StateMessage } from '.
 import { useMyJobs } from '../../hooks/useAssignments';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentPosition } from '../../hooks/usePosition';
+import { formatJobGroup } from '../../i18n/deliveryTexts';
 import type { JobGroup } from '../../services/myJobs/jobGroups';
 import type { TabScreenProps } from '../../types/navigation';
 
 function GroupHeader({ group, count }: { group: JobGroup; count: number }) {
   const { t } = useTranslation();
-  if (group === 'refused' || group === 'queued') {
-    return <SectionHeader title={t(`myJobs.groups.${group}`)} count={count} />;
-  }
   // The history is paginated, so its count would be only that of the loaded pages.
   const knownCount = group === 'approved' ? undefined : count;
-  return <SectionHeader title={t(`catalogue.assignmentStatus.${group}`)} count={knownCount} />;
+  return <SectionHeader title={formatJobGroup(t, group)} count={knownCount} />;
 }
 
 export function MyJobsScreen({ navigation }: TabScreenProps<'MyJobs'>) {
