@@ -5,6 +5,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
+import { useActionableJobCount } from '../hooks/useAssignments';
+import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
 import { useNotificationNavigation } from '../hooks/useNotificationNavigation';
 import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
@@ -17,6 +19,8 @@ const Tabs = createBottomTabNavigator<InspectorTabRoutes>();
 
 export function InspectorTabs() {
   const { t } = useTranslation();
+  const hasActionableJob = useActionableJobCount() > 0;
+  useCaptureRecovery();
   useNotificationNavigation();
   const items = {
     Offers: { label: t('tabs.offers'), icon: Inbox },
@@ -26,6 +30,7 @@ export function InspectorTabs() {
   };
   return (
     <Tabs.Navigator
+      initialRouteName={hasActionableJob ? 'MyJobs' : 'Offers'}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar items={items} {...props} />}

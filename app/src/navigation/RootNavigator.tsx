@@ -4,13 +4,14 @@ import {
   NavigationContainer,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import type { PropsWithChildren, Ref } from 'react';
+import { type PropsWithChildren, type Ref, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useColors, useThemeScheme } from '../contexts/ThemeContext';
 import { UserServicesProvider } from '../contexts/UserServicesProvider';
 import { useUser } from '../hooks/useAccount';
+import { useFieldworkState } from '../hooks/useFieldwork';
 import { useLanguageSync } from '../hooks/useLanguage';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { StorageErrorScreen } from '../screens/errors/StorageErrorScreen';
@@ -34,11 +35,13 @@ export interface RootNavigatorProps {
   navigationRef?: Ref<NavigationContainerRef<StackRoutes>>;
 }
 
-function selectFlowName(user: AccountState['user']): keyof typeof FLOWS {
+function selectFlowName(user: AccountState['user'], isAwaitingJobs: boolean): keyof typeof FLOWS {
   if (user === undefined) return 'loading';
   if (user === null) return 'registration';
   if (user.role === 'admin') return 'admin';
-  return user.status === 'approved' ? 'inspector' : 'pending';
+  if (user.status !== 'approved') return 'pending';
+  // The jobs decide which tab opens, and a first sign-in has none stored.
+  return isAwaitingJobs ? 'loading' : 'inspector';
 }
 
 /** Each flow has its own container, so that no route of one flow carries over to the next. */
@@ -56,7 +59,10 @@ function FlowContainer({ navigationRef, children }: PropsWithChildren<RootNaviga
 }
 
 function SignedInFlow(props: RootNavigatorProps) {
-  const flowName = selectFlowName(useUser());
+  const user = useUser();
+  const [isFirstSignIn] = useState(user === undefined);
+  const areJobsLoading = useFieldworkState((state) => !state.syncedAt && !state.hasSyncError);
+  const flowName = selectFlowName(user, isFirstSignIn && areJobsLoading);
   const Flow = FLOWS[flowName];
   useLanguageSync();
   return (
