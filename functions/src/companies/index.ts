@@ -1,1 +1,1 @@
-export {};
+export { saveCompany } from './saveCompany';

@@ -1,8 +1,51 @@
 import type * as en from '../en/jobForm';
 
 export const jobForm: typeof en.jobForm = {
+  steps: {
+    details: {
+      name: 'Ayrıntılar',
+      title: 'Nasıl bir iş?',
+    },
+    site: {
+      name: 'Konum',
+      title: 'İşletme nerede?',
+    },
+    terms: {
+      name: 'Tarih ve ücret',
+      title: 'Ne zaman, ne kadara?',
+    },
+  },
+  fixErrors: 'İşaretli alanları kontrol edin.',
+  sendNow: 'Teklifleri hemen gönder',
+  saveJob: 'İşi kaydet',
   paste: 'Yapıştır',
   clipboardEmpty: 'Yapıştırılacak bir şey yok. Önce kopyalayın.',
+  company: {
+    label: 'Şirket',
+    required: 'Şirketi seçin.',
+  },
+  type: 'İş türü',
+  title: {
+    label: 'Başlık',
+    hint: 'Denetçi işi kabul edene kadar gizli kalır.',
+    required: 'Bir başlık girin; örneğin şubenin adı.',
+  },
+  template: {
+    label: 'Form',
+    required: 'Doldurulacak formu seçin.',
+    outdated: 'Bu formun daha yeni bir sürümü var. Kullanmak için formu yeniden seçin.',
+    emptyTitle: 'Henüz form yok',
+    emptyMessage: 'Bir form yayımlayıp geri dönün. Buraya girdikleriniz korunur.',
+  },
+  brief: {
+    label: 'Görev tanımı',
+    hint: 'Tekliflerde görünür; müşterinin adını yazmayın.',
+    required: 'Denetçinin ne yapacağını yazın.',
+  },
+  address: {
+    label: 'Adres',
+    required: 'İşletmenin adresini girin.',
+  },
   coordinates: {
     label: 'Koordinatlar',
     hint: 'Haritayı kaydırarak işaretleyin veya 40.98412, 29.02631 gibi bir koordinat yapıştırın.',
@@ -12,5 +55,59 @@ export const jobForm: typeof en.jobForm = {
       invalid_format: 'Önce enlemi, sonra boylamı girin. Örnek: 40.98412, 29.02631.',
       out_of_range: 'Enlem en fazla 90, boylam en fazla 180 olabilir. Ondalıkları kontrol edin.',
     },
+  },
+  radius: {
+    label: 'Form gönderme mesafesi',
+    other: 'Diğer',
+    metres: 'Metre cinsinden mesafe',
+    outOfRange: '{{min}} ile {{max}} arasında bir tam sayı girin.',
+  },
+  window: {
+    label: 'Ziyaret aralığı',
+    startDate: 'İlk gün',
+    endDate: 'Son gün',
+    startTime: 'Başlangıç saati',
+    endTime: 'Bitiş saati',
+    hasTimes: 'Saat belirle',
+    allDayHint: 'Saat yoksa iki gün de tam sayılır.',
+    timesHint: 'Türkiye saatiyle.',
+  },
+  fee: {
+    label: 'Ücret',
+    hint: 'Denetçi {{fee}} kazanır.',
+    errors: {
+      empty: 'Ücreti girin.',
+      invalid_format: '650 veya 1.250,50 gibi bir tutar girin.',
+      out_of_range: 'Sıfırdan büyük, en fazla {{max}} olan bir ücret girin.',
+    },
+  },
+  expertise: {
+    label: 'Uzmanlık',
+    required: 'Yalnızca uzmanlar',
+    requiredHint: 'Teklifler yalnızca bunlardan birine sahip denetçilere gider.',
+  },
+  matches: {
+    counting: 'Denetçiler sayılıyor…',
+    failed: 'Denetçiler sayılamadı.',
+    mystery_one: 'Bu konuma {{count}} gizli müşteri gidebilir.',
+    mystery_other: 'Bu konuma {{count}} gizli müşteri gidebilir.',
+    technical_one: 'Bu konuma {{count}} teknik denetçi gidebilir.',
+    technical_other: 'Bu konuma {{count}} teknik denetçi gidebilir.',
+    expert_one: 'Bu konuma bu uzmanlığa sahip {{count}} denetçi gidebilir.',
+    expert_other: 'Bu konuma bu uzmanlığa sahip {{count}} denetçi gidebilir.',
+    none: {
+      mystery: 'Bu konuma gidebilecek gizli müşteri henüz yok.',
+      technical: 'Bu konuma gidebilecek teknik denetçi henüz yok.',
+      expert: 'Bu konuma gidebilecek, bu uzmanlığa sahip denetçi henüz yok.',
+    },
+  },
+  edit: {
+    title: 'İşi düzenle',
+    save: 'Değişiklikleri kaydet',
+    saved: 'Değişiklikler kaydedildi.',
+    withdrawsOffers:
+      'Değişikliği kaydedince mevcut teklifler geri çekilir. Ardından yenilerini gönderebilirsiniz.',
+    accepted:
+      'İş kabul edildiği için yalnızca süreyi uzatabilir, konumu düzeltebilir ve mesafeyi artırabilirsiniz. Denetçiye bildirim gider.',
   },
 };

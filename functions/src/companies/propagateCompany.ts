@@ -1,0 +1,71 @@
+import {
+  ACTIVE_STATUSES,
+  type Company,
+  createSearchTokens,
+  type JobSnapshot,
+  listJobSearchTexts,
+} from '@orada/domain';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '../core/context';
+import { requireDocument } from '../core/requireDocument';
+
+const PAGE_SIZE = 100;
+
+function isOutdated(job: JobSnapshot, company: Company): boolean {
+  return job.companyName !== company.name || job.companyCategory !== company.category;
+}
+
+function applyCompany<Job extends JobSnapshot>(job: Job, company: Company): Job {
+  return { ...job, companyName: company.name, companyCategory: company.category };
+}
+
+/**
+ * Replaces each document of `query` with the result of `transform`, unless that is null.
+ * Each page's transaction reads the company again, so concurrent renames end at the latest name.
+ */
+async function rewriteDocuments<Data>(
+  context: ServerContext,
+  companyId: string,
+  query: Query<Data>,
+  transform: (document: Data, company: Company) => Data | null,
+): Promise<void> {
+  const companyReference = context.collections.companies.doc(companyId);
+  const firstPageQuery = query.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
+  let cursorId: string | undefined;
+  do {
+    const pageQuery = cursorId ? firstPageQuery.startAfter(cursorId) : firstPageQuery;
+    cursorId = await context.firestore.runTransaction(async (transaction) => {
+      const company = requireDocument(await transaction.get(companyReference));
+      const { docs } = await transaction.get(pageQuery);
+      for (const document of docs) {
+        const replacement = transform(document.data(), company);
+        if (replacement) transaction.set(document.ref, replacement);
+      }
+      return docs[PAGE_SIZE - 1]?.id;
+    });
+  } while (cursorId);
+}
+
+/** Copies the company's current name and category to its jobs and assignments. Repeatable. */
+export async function propagateCompany(context: ServerContext, companyId: string): Promise<void> {
+  const jobs = context.collections.jobs.where('companyId', '==', companyId);
+  const assignments = context.collections.assignments.where('job.companyId', '==', companyId);
+
+  // Jobs come first, because a concurrent accept copies its job into a new assignment.
+  await rewriteDocuments(context, companyId, jobs, (job, company) => {
+    if (!isOutdated(job, company)) return null;
+    const updatedJob = applyCompany(job, company);
+    return { ...updatedJob, searchTokens: createSearchTokens(...listJobSearchTexts(updatedJob)) };
+  });
+  await rewriteDocuments(context, companyId, assignments, (assignment, company) => {
+    if (!isOutdated(assignment.job, company)) return null;
+    // Histories are sorted by `updatedAt`, so a finished assignment keeps its value.
+    const isActive = ACTIVE_STATUSES.includes(assignment.status);
+    return {
+      ...assignment,
+      job: applyCompany(assignment.job, company),
+      updatedAt: isActive ? context.clock.now() : assignment.updatedAt,
+    };
+  });
+}
