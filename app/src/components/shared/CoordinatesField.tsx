@@ -1,9 +1,8 @@
 import { type Coordinates, isInTurkiye, parseCoordinates } from '@orada/domain';
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatCoordinates } from '../../i18n/numberFormatters';
@@ -11,25 +10,37 @@ import { Banner, Column, IconButton, showToast, TextField, type TextFieldProps }
 import { SiteMap } from './SiteMap';
 
 /** Taksim, İstanbul. */
-const INITIAL_CENTER: Coordinates = { lat: 41.037, lng: 28.985 };
+const DEFAULT_CENTER: Coordinates = { lat: 41.037, lng: 28.985 };
+const DEFAULT_MAP_HEIGHT = 190;
 
 interface CoordinatesFieldProps extends Pick<TextFieldProps, 'error' | 'onBlur' | 'ref'> {
   /** The text as typed, for `parseCoordinates`. Dragging the map replaces it. */
   value: string;
   /** The radius of the circle around the pin. */
   radiusM: number;
+  /** The centre of the map until `value` is first valid. */
+  initialCenter?: Coordinates;
+  mapHeight?: number;
+  /** Shown between the map and the text field. */
+  children?: ReactNode;
   onChangeText: (text: string) => void;
 }
 
 /** A draggable map above a text field. Each follows the other. */
-export function CoordinatesField({ radiusM, ...fieldProps }: CoordinatesFieldProps) {
+export function CoordinatesField({
+  radiusM,
+  initialCenter = DEFAULT_CENTER,
+  mapHeight = DEFAULT_MAP_HEIGHT,
+  children,
+  ...fieldProps
+}: CoordinatesFieldProps) {
   const { t } = useTranslation();
   const { value, onChangeText } = fieldProps;
   const result = parseCoordinates(useDebouncedValue(value));
 
   // The map keeps its last valid position while the text is incomplete.
-  const [center, setCenter] = useState(result.ok ? result.value : INITIAL_CENTER);
-  if (result.ok && (result.value.lat !== center.lat || result.value.lng !== center.lng)) {
+  const [center, setCenter] = useState<Coordinates | null>(null);
+  if (result.ok && (result.value.lat !== center?.lat || result.value.lng !== center.lng)) {
     setCenter(result.value);
   }
 
@@ -42,11 +53,12 @@ export function CoordinatesField({ radiusM, ...fieldProps }: CoordinatesFieldPro
   return (
     <Column gap="md">
       <SiteMap
-        center={center}
+        center={center ?? initialCenter}
         radiusM={radiusM}
         onCenterChange={(coordinates) => onChangeText(formatCoordinates(coordinates))}
-        style={styles.map}
+        style={{ height: mapHeight }}
       />
+      {children}
       <TextField
         label={t('jobForm.coordinates.label')}
         hint={value === '' ? t('jobForm.coordinates.hint') : undefined}
@@ -69,7 +81,3 @@ export function CoordinatesField({ radiusM, ...fieldProps }: CoordinatesFieldPro
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 190 },
-});

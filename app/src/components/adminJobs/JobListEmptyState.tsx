@@ -1,0 +1,40 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+
+import type { JobFilter } from '../../services/queries/jobs';
+import { StateMessage } from '../ui';
+
+interface JobListEmptyStateProps {
+  filter: JobFilter;
+  isSearching: boolean;
+  onFilterChange: (filter: JobFilter) => void;
+}
+
+export function JobListEmptyState({ filter, isSearching, onFilterChange }: JobListEmptyStateProps) {
+  const { t } = useTranslation();
+  if (isSearching || filter === 'all') {
+    return (
+      <StateMessage
+        icon={SearchX}
+        tone="neutral"
+        title={t('common.noMatchesTitle')}
+        message={t('common.noMatchesMessage')}
+      />
+    );
+  }
+  const texts = {
+    title: t(`adminJobs.empty.${filter}.title`),
+    message: t(`adminJobs.empty.${filter}.message`),
+  };
+  if (filter !== 'needs_action') return <StateMessage icon={Briefcase} {...texts} />;
+  return (
+    <StateMessage
+      icon={CircleCheck}
+      tone="success"
+      action={{ label: t('adminJobs.showOpenJobs'), onPress: () => onFilterChange('open') }}
+      {...texts}
+    />
+  );
+}

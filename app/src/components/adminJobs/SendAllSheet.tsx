@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useBulkSend } from '../../hooks/useJobMutations';
+import { fetchUnsentJobIds } from '../../services/queries/jobs';
+import { SubmitFooter } from '../jobForm/SubmitFooter';
+import { Button, Sheet, Text } from '../ui';
+import { SendProgress } from './SendProgress';
+
+/** Sends every job that was never sent, such as the rest of an interrupted import. */
+export function SendAllSheet({
+  unsentCount,
+  onClose,
+}: {
+  unsentCount: number;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { firebase, clock } = useServices();
+  // The send itself lowers `unsentCount`.
+  const [initialCount] = useState(unsentCount);
+  const { offerSend, mutation, startOrResume } = useBulkSend(() =>
+    fetchUnsentJobIds(firebase.firestore, clock.now()),
+  );
+  const sendButton = {
+    label: t(mutation.isError ? 'adminJobs.bulkSend.resume' : 'adminJobs.actions.send'),
+    onPress: startOrResume,
+  };
+
+  return (
+    <Sheet
+      title={t('adminJobs.bulkSend.title', { count: initialCount })}
+      footer={
+        mutation.isSuccess ? (
+          <Button label={t('common.done')} onPress={onClose} />
+        ) : (
+          <SubmitFooter mutation={mutation} primary={sendButton} />
+        )
+      }
+      onClose={onClose}
+    >
+      <Text color="textMuted">{t('adminJobs.bulkSend.message')}</Text>
+      {offerSend && <SendProgress offerSend={offerSend} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { OfferSend } from '../../services/jobs/OfferSend';
+import { StatRow } from '../ui';
+import { BatchProgress } from './BatchProgress';
+
+export function SendProgress({ offerSend }: { offerSend: OfferSend }) {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const { results } = useStore(offerSend.store);
+  const offerCount = results.reduce((sum, result) => sum + result.offerCount, 0);
+  const unmatchedCount = results.filter((result) => result.offerCount === 0).length;
+  return (
+    <>
+      <BatchProgress
+        label={t('adminJobs.bulkSend.label')}
+        doneCount={results.length}
+        totalCount={offerSend.jobIds.length}
+      />
+      <StatRow
+        stats={[
+          { label: t('adminJobs.bulkSend.offerCount'), value: formatCount(offerCount) },
+          {
+            label: t('adminJobs.bulkSend.unmatchedCount'),
+            value: formatCount(unmatchedCount),
+            color: unmatchedCount > 0 ? 'warning' : 'text',
+          },
+        ]}
+      />
+    </>
+  );
+}

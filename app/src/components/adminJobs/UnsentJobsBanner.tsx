@@ -1,0 +1,40 @@
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../contexts/ThemeContext';
+import { Button, Row, Text } from '../ui';
+
+interface UnsentJobsBannerProps {
+  unsentCount: number;
+  onSendAll: () => void;
+}
+
+export function UnsentJobsBanner({ unsentCount, onSendAll }: UnsentJobsBannerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row wrap gap="none" justify="space-between" style={styles.banner}>
+      <Text variant="caption" weight="medium" color="primary" style={styles.message}>
+        {t('adminJobs.bulkSend.unsent', { count: unsentCount })}
+      </Text>
+      <Button
+        variant="link"
+        icon={Send}
+        label={t('adminJobs.bulkSend.action')}
+        onPress={onSendAll}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  banner: {
+    columnGap: SPACING.sm,
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.primaryTint,
+  },
+  message: { paddingVertical: SPACING.sm },
+}));

@@ -1,0 +1,87 @@
+import {
+  CLOCK_TOLERANCE_MS,
+  type CollectionName,
+  type Job,
+  type JobStatus,
+  listJobSearchTexts,
+  matchesSearch,
+  selectSearchToken,
+  type TemplateEntry,
+} from '@orada/domain';
+import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
+
+import { fetchCount, fetchDocuments, getCollection } from '../firestore/documents';
+import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+
+export type JobFilter = 'all' | 'needs_action' | JobStatus;
+
+function createFilterQuery(firestore: Firestore, filter: JobFilter, now: number) {
+  const jobs = getCollection(firestore, 'jobs');
+  if (filter === 'all') return jobs;
+  // The server's clock sets `actionDueAt`, so a phone that is behind would miss a new job.
+  return filter === 'needs_action'
+    ? query(jobs, where('actionDueAt', '<=', now + CLOCK_TOLERANCE_MS))
+    : query(jobs, where('status', '==', filter));
+}
+
+export async function fetchJobPage(
+  firestore: Firestore,
+  { filter, searchText, now }: { filter: JobFilter; searchText: string; now: number },
+  cursor: PageCursor | null,
+): Promise<Page<Job>> {
+  const jobs = createFilterQuery(firestore, filter, now);
+  const searchToken = selectSearchToken(searchText);
+  const page = await fetchPage(
+    searchToken ? query(jobs, where('searchTokens', 'array-contains', searchToken)) : jobs,
+    {
+      sortField: filter === 'needs_action' ? 'actionDueAt' : 'createdAt',
+      direction: 'desc',
+      cursor,
+    },
+  );
+  const items = page.items.filter((job) => matchesSearch(searchText, ...listJobSearchTexts(job)));
+  return { ...page, items };
+}
+
+export function fetchNeedsActionCount(firestore: Firestore, now: number): Promise<number> {
+  return fetchCount(createFilterQuery(firestore, 'needs_action', now));
+}
+
+function createUnsentJobQuery(firestore: Firestore, now: number) {
+  return query(
+    createFilterQuery(firestore, 'open', now),
+    where('sendCount', '==', 0),
+    where('windowEnd', '>', now),
+  );
+}
+
+export function fetchUnsentJobCount(firestore: Firestore, now: number): Promise<number> {
+  return fetchCount(createUnsentJobQuery(firestore, now));
+}
+
+/** Resolves to the ids of the open jobs that were never sent, earliest deadline first. */
+export async function fetchUnsentJobIds(firestore: Firestore, now: number): Promise<string[]> {
+  const jobIds: string[] = [];
+  let cursor: PageCursor | null = null;
+  do {
+    const page: Page<Job> = await fetchPage(createUnsentJobQuery(firestore, now), {
+      sortField: 'windowEnd',
+      direction: 'asc',
+      cursor,
+    });
+    jobIds.push(...page.items.map((job) => job.id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return jobIds;
+}
+
+export async function fetchHasDocuments(
+  firestore: Firestore,
+  name: CollectionName,
+): Promise<boolean> {
+  return (await fetchCount(query(getCollection(firestore, name), limit(1)))) > 0;
+}
+
+export function fetchTemplateEntries(firestore: Firestore): Promise<TemplateEntry[]> {
+  return fetchDocuments(query(getCollection(firestore, 'templates'), orderBy('updatedAt', 'desc')));
+}
