@@ -1,7 +1,7 @@
 import type { ParseResult } from '../parseResult';
 
 const COUNTRY_CODE = 'TR';
-export const IBAN_DIGIT_COUNT = 24;
+const IBAN_DIGIT_COUNT = 24;
 
 type IbanFailure =
   'empty' | 'invalid_country' | 'invalid_characters' | 'invalid_length' | 'invalid_checksum';
@@ -33,7 +33,7 @@ export function parseIban(text: string): ParseResult<string, IbanFailure> {
 /** Groups a partly typed IBAN in fours. Adds a missing `TR`, so that a number pad is enough. */
 export function formatIban(text: string): string {
   return compactIban(text)
-    .replace(/^(?=\d)/, COUNTRY_CODE)
+    .replace(/^T?(?=\d)/, COUNTRY_CODE)
     .replace(/.{4}(?=.)/g, '$& ');
 }
 

@@ -1,1 +1,9 @@
-export {};
+export { approveApplication } from './approveApplication';
+export { changeIban } from './changeIban';
+export { deleteAccount } from './deleteAccount';
+export { finishAccountDeletions } from './finishAccountDeletions';
+export { reinstateInspector } from './reinstateInspector';
+export { rejectApplication } from './rejectApplication';
+export { submitApplication } from './submitApplication';
+export { suspendInspector } from './suspendInspector';
+export { updateProfile } from './updateProfile';

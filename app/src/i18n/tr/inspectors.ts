@@ -1,3 +1,90 @@
 import type * as en from '../en/inspectors';
 
-export const inspectors: typeof en.inspectors = {};
+export const inspectors: typeof en.inspectors = {
+  search: 'Denetçi ara',
+  filters: {
+    pending: 'Başvurular',
+    approved: 'Onaylı',
+    suspended: 'Askıda',
+    rejected: 'Reddedilen',
+  },
+  empty: {
+    pending: {
+      title: 'Bekleyen başvuru yok',
+      message: 'Uygulamaya kaydolanlar kararınız için burada görünür.',
+    },
+    approved: {
+      title: 'Henüz denetçi yok',
+      message: 'Bir başvuruyu onayladığınızda o denetçi teklif almaya başlar.',
+    },
+    suspended: {
+      title: 'Askıda denetçi yok',
+      message: 'Birinin tekliflerini durdurmak için sayfasını açıp Askıya al’ı seçin.',
+    },
+    rejected: {
+      title: 'Reddedilen başvuru yok',
+      message: 'Reddedilen bir başvuru, düzeltilip yeniden gönderilene kadar burada kalır.',
+    },
+  },
+  bothTypes: 'Gizli müşteri ve teknik',
+  applicationAge: 'Başvuru: {{age}}',
+  selection: {
+    selectAll: 'Tümünü seç',
+    order: 'Önce en eski',
+    select: 'Seç: {{name}}',
+    clear: 'Temizle',
+    approve: 'Onayla ({{count}})',
+    limit: 'Bir seferde en fazla {{limit}} başvuru onaylayabilirsiniz.',
+  },
+  detail: {
+    applicationTitle: 'Başvuru',
+    inspectorTitle: 'Denetçi',
+    deletedMessage: 'Bu kişi hesabını sildi. Onaylanmış raporlar ve ödenmiş kazançlar saklanır.',
+    jobs: 'İşler',
+    unfinishedCount: 'Süren',
+    approvedCount: 'Onaylanan',
+    cancelledCount: 'İptal',
+    jobsUnavailable: 'İşler yüklenemedi.',
+    unfinishedJobs: 'Süren işler',
+    unassignHint:
+      'Askıdaki denetçi bunları bitiremez. Atamayı kaldırmak veya incelemek için işi açın.',
+    noExpertise: 'Uzmanlık alanı seçilmemiş',
+    contact: 'İletişim ve ödeme',
+    call: 'Telefonla ara',
+    sendEmail: 'E-posta gönder',
+    noContactApp: 'Bu telefonda bunu açabilecek bir uygulama yok.',
+    ibanChanged: 'IBAN, {{date}} tarihinde değişti',
+  },
+  approve: {
+    label: 'Onayla',
+    done_one: 'Başvuru onaylandı.',
+    done_other: '{{count}} başvuru onaylandı.',
+    skipped: '{{count}} başvuru atlandı: reddedilmiş veya silinmiş.',
+  },
+  reject: {
+    label: 'Reddet',
+    title: 'Başvuru reddedilsin mi?',
+    message: '{{name}} başvurusunu düzeltip yeniden gönderebilir.',
+    confirm: 'Başvuruyu reddet',
+    done: 'Başvuru reddedildi.',
+  },
+  suspend: {
+    label: 'Askıya al',
+    title: 'Denetçi askıya alınsın mı?',
+    message:
+      '{{name}} için açık teklifler geri çekilir ve yenisi gönderilmez. Onaylanmış kazançlar ödenebilir kalır.',
+    unfinishedWarning_one: 'Süren {{count}} iş atanmış kalır. Ardından atamayı kaldırabilirsiniz.',
+    unfinishedWarning_other:
+      'Süren {{count}} iş atanmış kalır. Ardından atamaları kaldırabilirsiniz.',
+    confirm: 'Denetçiyi askıya al',
+    done: 'Denetçi askıya alındı.',
+  },
+  reinstate: {
+    label: 'Yeniden etkinleştir',
+    title: 'Denetçi etkinleştirilsin mi?',
+    message: '{{name}} işlerini yeniden açabilir ve yakınındaki açık işler için teklif alır.',
+    confirm: 'Etkinleştir',
+    done: 'Denetçi yeniden etkin.',
+  },
+  reasonHint: 'Bunu uygulamada ve e-postayla görür.',
+};

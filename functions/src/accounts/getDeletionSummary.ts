@@ -1,0 +1,59 @@
+import {
+  ACTIVE_STATUSES,
+  type Assignment,
+  type EarningStatus,
+  INSPECTOR_STATUSES,
+} from '@orada/domain';
+import { sumBy } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '../core/context';
+import { defineCallable } from '../core/defineFunction';
+
+export async function readEarningTotal(
+  { collections }: ServerContext,
+  transaction: Transaction,
+  inspectorId: string,
+  status: EarningStatus,
+): Promise<number> {
+  const { docs } = await transaction.get(
+    collections.earnings.where('inspectorId', '==', inspectorId).where('status', '==', status),
+  );
+  return sumBy(docs, (document) => document.data().amountMinor);
+}
+
+export async function readActiveAssignments(
+  { collections }: ServerContext,
+  transaction: Transaction,
+  inspectorId: string,
+): Promise<Assignment[]> {
+  const { docs } = await transaction.get(
+    collections.assignments
+      .where('inspectorId', '==', inspectorId)
+      .where('status', 'in', ACTIVE_STATUSES),
+  );
+  return docs.map((document) => document.data());
+}
+
+/** A callable, because the rules do not let a suspended inspector read these documents. */
+export const getDeletionSummary = defineCallable(
+  'getDeletionSummary',
+  { callers: INSPECTOR_STATUSES },
+  (context, _input, { id }) =>
+    context.firestore.runTransaction(
+      async (transaction) => {
+        const [unpaidMinor, forfeitedMinor, assignments] = await Promise.all([
+          readEarningTotal(context, transaction, id, 'approved'),
+          readEarningTotal(context, transaction, id, 'pending'),
+          readActiveAssignments(context, transaction, id),
+        ]);
+        const releasedJobs = assignments.map((assignment) => ({
+          assignmentId: assignment.id,
+          title: assignment.job.title,
+          status: assignment.status,
+        }));
+        return { unpaidMinor, forfeitedMinor, releasedJobs };
+      },
+      { readOnly: true },
+    ),
+);
