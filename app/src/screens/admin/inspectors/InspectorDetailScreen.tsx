@@ -1,3 +1,98 @@
-export function InspectorDetailScreen() {
-  return null;
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type ConfirmedDecision,
+  DecisionActions,
+} from '../../../components/inspectors/DecisionActions';
+import {
+  ReinstateSheet,
+  RejectSheet,
+  SuspendSheet,
+} from '../../../components/inspectors/DecisionSheets';
+import { InspectorDetails } from '../../../components/inspectors/InspectorDetails';
+import { useApproveApplications } from '../../../components/inspectors/useApproveApplications';
+import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
+import { QueryFallback } from '../../../components/shared/QueryFallback';
+import {
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  showToast,
+  StateMessage,
+} from '../../../components/ui';
+import { useUserById } from '../../../hooks/useInspectors';
+import type { ScreenProps } from '../../../types/navigation';
+
+const DECISION_SHEETS = { reject: RejectSheet, suspend: SuspendSheet, reinstate: ReinstateSheet };
+
+export function InspectorDetailScreen({ navigation, route }: ScreenProps<'InspectorDetail'>) {
+  const { t } = useTranslation();
+  const userQuery = useUserById(route.params.inspectorId);
+  const [decision, setDecision] = useState<ConfirmedDecision | null>(null);
+  const goBack = () => navigation.goBack();
+  const { approveApplications, isApproving } = useApproveApplications(goBack);
+  const user = userQuery.data;
+
+  if (user?.role !== 'inspector' || user.deletionStartedAt !== null) {
+    return (
+      <Screen header={<ScreenHeader onBack={goBack} />}>
+        {user === undefined ? (
+          <QueryFallback query={userQuery} skeleton={<ListSkeleton lineCount={2} />} />
+        ) : (
+          <StateMessage
+            icon={UserRoundX}
+            tone="neutral"
+            title={t('common.deletedAccount')}
+            message={t('inspectors.detail.deletedMessage')}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  function completeDecision(completedDecision: ConfirmedDecision) {
+    setDecision(null);
+    showToast({ message: t(`inspectors.${completedDecision}.done`) });
+    // A suspension stays here, where the jobs to unassign are listed.
+    if (completedDecision === 'reject') goBack();
+  }
+
+  const isApplication = user.status === 'pending' || user.status === 'rejected';
+  const DecisionSheet = decision && DECISION_SHEETS[decision];
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(
+            isApplication
+              ? 'inspectors.detail.applicationTitle'
+              : 'inspectors.detail.inspectorTitle',
+          )}
+          onBack={goBack}
+        />
+      }
+      footer={
+        user.status !== 'rejected' && (
+          <DecisionActions
+            status={user.status}
+            isApproving={isApproving}
+            onApprove={() => approveApplications([user.id])}
+            onOpenSheet={setDecision}
+          />
+        )
+      }
+    >
+      <ConnectionBanner query={userQuery} />
+      <InspectorDetails inspector={user} />
+      {DecisionSheet && (
+        <DecisionSheet
+          inspector={user}
+          onDecided={() => completeDecision(decision)}
+          onClose={() => setDecision(null)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageRow } from '../shared/LanguageRow';
+import { Button, ListCard, MenuRow } from '../ui';
+import { SignOutRow } from './SignOutRow';
+
+/** The entries that an inspector has in every status. `children` are rows above them. */
+export function AccountMenu({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <ListCard>
+        {children}
+        <LanguageRow />
+        <MenuRow
+          icon={ShieldCheck}
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+        <SignOutRow />
+      </ListCard>
+      <Button
+        variant="dangerLink"
+        label={t('profile.deletion.label')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Inspector } from '@orada/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { SiteMap } from '../shared/SiteMap';
+import { Button, type ButtonProps, Card, Column, Row, Text } from '../ui';
+
+interface WorkAreaCardProps {
+  inspector: Inspector;
+  action?: ButtonProps;
+}
+
+export function WorkAreaCard({ inspector, action }: WorkAreaCardProps) {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const { homeLat, homeLng, radiusKm, city, locationUpdatedAt } = inspector;
+  return (
+    <Card>
+      <SiteMap
+        center={{ lat: homeLat, lng: homeLng }}
+        radiusM={radiusKm * 1000}
+        style={styles.map}
+      />
+      <Row wrap justify="space-between" style={styles.summary}>
+        <Column style={styles.texts}>
+          <Text weight="bold">{`${city} · ${radiusKm} km`}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('profile.locationAge', { age: formatAge(locationUpdatedAt) })}
+          </Text>
+        </Column>
+        {action && <Button variant="link" {...action} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 116 },
+  summary: { rowGap: 0 },
+  texts: { maxWidth: '100%' },
+});

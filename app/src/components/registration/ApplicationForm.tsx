@@ -1,0 +1,134 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useCallable } from '../../hooks/useCallable';
+import { useOfflineReason } from '../../hooks/useConnection';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useLanguage } from '../../hooks/useLanguage';
+import {
+  type ApplicationValues,
+  toApplicationInput,
+} from '../../services/registration/applicationValues';
+import type { RegistrationDraft } from '../../services/registration/RegistrationDraftStorage';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+import { ActionRow, Banner, type ButtonProps, PageIntro, Screen, StepHeader } from '../ui';
+import { APPLICATION_STEPS } from './applicationSteps';
+import { PrivacyNoticeLink } from './PrivacyNoticeLink';
+
+interface ApplicationFormProps extends PropsWithChildren {
+  initialDraft: RegistrationDraft;
+  submitLabel: string;
+  /** Replaces the Back button on the first step. */
+  exitAction: ButtonProps;
+  /** Saves each change. Without it, leaving a changed form asks for confirmation. */
+  onDraftChange?: (draft: RegistrationDraft) => void;
+  /** Also called if the new status has already unmounted the form. */
+  onSubmitted: () => void;
+}
+
+/** The four steps of an application. `children` appear above the fields of every step. */
+export function ApplicationForm({
+  initialDraft,
+  submitLabel,
+  exitAction,
+  onDraftChange,
+  onSubmitted,
+  children,
+}: ApplicationFormProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const offlineReason = useOfflineReason();
+  const getErrorMessage = useErrorMessage();
+  const submission = useCallable('submitApplication');
+  const form = useForm<ApplicationValues>({
+    defaultValues: initialDraft.values,
+    mode: 'onTouched',
+  });
+  const { getValues, setValue, subscribe, trigger } = form;
+  const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
+  const step = APPLICATION_STEPS[stepIndex] ?? APPLICATION_STEPS[0];
+  const nextStep = APPLICATION_STEPS[stepIndex + 1];
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onDraftChange?.({ stepIndex, values }),
+      }),
+    [onDraftChange, stepIndex, subscribe],
+  );
+
+  function openStep(index: number) {
+    setStepIndex(index);
+    onDraftChange?.({ stepIndex: index, values: getValues() });
+  }
+
+  const openPreviousStep = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
+  useAndroidBackButton(openPreviousStep);
+
+  async function completeStep() {
+    Keyboard.dismiss();
+    // Only a touched field is validated again on each change, which clears its error at once.
+    for (const name of step.fieldNames) setValue(name, getValues(name), { shouldTouch: true });
+    if (!(await trigger(step.fieldNames, { shouldFocus: true }))) return;
+    if (nextStep) return openStep(stepIndex + 1);
+    // A failure is shown through `submission.error`.
+    await submission
+      .mutateAsync(toApplicationInput(getValues(), language))
+      .then(onSubmitted, () => undefined);
+  }
+
+  const disabledReason = nextStep ? null : offlineReason;
+  return (
+    <FormProvider {...form}>
+      <Screen
+        scrollKey={stepIndex}
+        header={
+          <StepHeader
+            title={t('registration.title')}
+            stepIndex={stepIndex}
+            stepCount={APPLICATION_STEPS.length}
+            onBack={openPreviousStep}
+          />
+        }
+        footer={
+          <>
+            {submission.isError && !nextStep && (
+              <Banner tone="danger" message={getErrorMessage(submission.error)} />
+            )}
+            <ActionRow
+              note={disabledReason}
+              secondary={
+                openPreviousStep
+                  ? { label: t('common.back'), onPress: openPreviousStep }
+                  : exitAction
+              }
+              primary={{
+                label: nextStep
+                  ? t('common.nextStep', { step: t(`registration.steps.${nextStep.name}.label`) })
+                  : submitLabel,
+                isLoading: submission.isPending,
+                isDisabled: disabledReason !== null,
+                onPress: () => void completeStep(),
+              }}
+            />
+          </>
+        }
+      >
+        <ConnectionBanner />
+        <PageIntro
+          title={t(`registration.steps.${step.name}.title`)}
+          message={t(`registration.steps.${step.name}.message`)}
+        />
+        {children}
+        <step.Fields />
+        {step.hasPrivacyLink && <PrivacyNoticeLink />}
+      </Screen>
+      {!onDraftChange && <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />}
+    </FormProvider>
+  );
+}

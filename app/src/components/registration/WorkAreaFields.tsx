@@ -1,0 +1,69 @@
+import { LIMITS, parseCoordinates } from '@orada/domain';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRequestPosition } from '../../hooks/usePosition';
+import { formatCoordinates } from '../../i18n/numberFormatters';
+import type { ApplicationValues } from '../../services/registration/applicationValues';
+import { PositionErrorBanner } from '../location/PositionErrorBanner';
+import { CoordinatesField } from '../shared/CoordinatesField';
+import { Button, Card, Slider } from '../ui';
+
+const RADIUS_STEP_KM = 5;
+
+export function WorkAreaFields() {
+  const { t } = useTranslation();
+  const positionRequest = useRequestPosition();
+  const { field: radiusField } = useController<ApplicationValues, 'radiusKm'>({ name: 'radiusKm' });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<ApplicationValues, 'coordinates'>({
+    name: 'coordinates',
+    rules: {
+      validate: (text) => {
+        const result = parseCoordinates(text);
+        return result.ok || t(`jobForm.coordinates.errors.${result.reason}`);
+      },
+    },
+  });
+
+  function fillCurrentPosition() {
+    positionRequest.mutate(undefined, {
+      onSuccess: (position) => onChange(formatCoordinates(position)),
+    });
+  }
+
+  return (
+    <>
+      <CoordinatesField
+        ref={ref}
+        value={value}
+        error={fieldState.error?.message}
+        radiusM={radiusField.value * 1000}
+        onChangeText={onChange}
+        onBlur={onBlur}
+      />
+      <Button
+        variant="secondary"
+        icon={LocateFixed}
+        label={t('registration.workArea.useCurrentPosition')}
+        isLoading={positionRequest.isPending}
+        onPress={fillCurrentPosition}
+      />
+      <PositionErrorBanner error={positionRequest.error} />
+      <Card>
+        <Slider
+          label={t('registration.workArea.radiusLabel')}
+          value={radiusField.value}
+          minValue={LIMITS.minRadiusKm}
+          maxValue={LIMITS.maxRadiusKm}
+          step={RADIUS_STEP_KM}
+          formatValue={(radiusKm) => `${radiusKm} km`}
+          onChange={radiusField.onChange}
+        />
+      </Card>
+    </>
+  );
+}
