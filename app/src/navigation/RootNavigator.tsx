@@ -15,6 +15,7 @@ import { useFieldworkState } from '../hooks/useFieldwork';
 import { useLanguageSync } from '../hooks/useLanguage';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { StorageErrorScreen } from '../screens/errors/StorageErrorScreen';
+import { DeletionProgressScreen } from '../screens/profile/DeletionProgressScreen';
 import type { AccountState } from '../services/session/Account';
 import type { StackRoutes } from '../types/navigation';
 import { AdminNavigator } from './AdminNavigator';
@@ -28,6 +29,7 @@ const FLOWS = {
   registration: RegistrationNavigator,
   pending: PendingNavigator,
   inspector: InspectorNavigator,
+  deleting: DeletionProgressScreen,
   admin: AdminNavigator,
 };
 
@@ -39,6 +41,7 @@ function selectFlowName(user: AccountState['user'], isAwaitingJobs: boolean): ke
   if (user === undefined) return 'loading';
   if (user === null) return 'registration';
   if (user.role === 'admin') return 'admin';
+  if (user.deletionStartedAt !== null) return 'deleting';
   if (user.status !== 'approved') return 'pending';
   // The jobs decide which tab opens, and a first sign-in has none stored.
   return isAwaitingJobs ? 'loading' : 'inspector';
