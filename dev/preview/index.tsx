@@ -1,12 +1,12 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
+import { DesktopPage } from './DesktopPage';
 import { installThemeVariables } from './installThemeVariables';
 import { PanelDrawer } from './panel/PanelDrawer';
 import { launchApp } from './phone/launchApp';
 import { SystemBars } from './phone/SystemBars';
 import { PHONE_SCREEN_QUERY } from './PreviewControl';
-import { DesktopPage } from './DesktopPage';
 import './index.css';
 
 const phoneWidthQuery = matchMedia('(max-width: 699px)');

@@ -6,13 +6,13 @@ import { controlClient } from '../../backend/controlClient';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocumentFiles, browserTemporaryFiles } from './browserFiles';
 import { browserFileSharer } from './browserFileSharer';
+import { browserLifecycle } from './browserLifecycle';
 import { browserNetworkStatus, installNetworkSwitch } from './browserNetwork';
 import { BrowserNotificationCenter } from './BrowserNotificationCenter';
 import { browserDocumentPicker, browserPhotoPicker } from './browserPickers';
-import { createBrowserStorage } from './createBrowserStorage';
 import { createBrowserFirebase } from './createBrowserFirebase';
 import { createBrowserLocation } from './createBrowserLocation';
-import { browserLifecycle } from './browserLifecycle';
+import { createBrowserStorage } from './createBrowserStorage';
 import { deviceSettingsStore } from './deviceSettingsStore';
 import { BrowserMapView } from './map/BrowserMapView';
 

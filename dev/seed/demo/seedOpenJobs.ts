@@ -27,7 +27,7 @@ export async function seedOpenJobs(seeder: Seeder): Promise<void> {
   await Promise.all([
     addSentJob(planJob('supermarket', 'acibadem', createWindowUntilTomorrow(2)), 6),
     addSentJob(planJob('shoppingCentre', 'altunizade', createWindow(2, 4)), 3),
-    addSentJob(planJob('clothingStore', 'suadiye', createWindowUntilTomorrow(-1)), 2),
+    addSentJob(planJob('clothingStore', 'suadiye', createWindowUntilTomorrow(-4)), 2),
     addSentJob(planJob('coffeeShop', 'besiktas', createWindow(3)), 1),
     addSentJob(planJob('restaurant', 'karakoy', createWindow(4, 6)), 9),
     addSentJob(planJob('hotel', 'levent', createWindow(5, 9)), 5),

@@ -1,3 +1,4 @@
+import { COLORS, FONT_FAMILIES } from '../../../../app/src/constants/theme';
 import { CITY_LABELS } from './cityLabels';
 import {
   createPixelPath,
@@ -17,7 +18,7 @@ export const MAP_PALETTES = {
     avenue: '#FFFFFF',
     border: '#A9C6D1',
     label: '#57534C',
-    circle: '#0B4150',
+    circle: COLORS.light.primary,
   },
   dark: {
     land: '#1F3138',
@@ -27,7 +28,7 @@ export const MAP_PALETTES = {
     avenue: '#41585F',
     border: '#35525F',
     label: '#B7C5C9',
-    circle: '#6FDCCA',
+    circle: COLORS.dark.primary,
   },
 };
 
@@ -92,7 +93,7 @@ export function drawMap(context: CanvasRenderingContext2D, scene: MapScene): voi
   function drawCityLabels() {
     // The app's pin covers the centre and the area above it.
     const occupiedPixels = [centerPixel, { x: centerPixel.x, y: centerPixel.y - 20 }];
-    context.font = '600 11px system-ui, sans-serif';
+    context.font = `11px ${FONT_FAMILIES.medium}`;
     context.textAlign = 'center';
     context.fillStyle = palette.label;
     context.strokeStyle = palette.land;
@@ -103,7 +104,10 @@ export function drawMap(context: CanvasRenderingContext2D, scene: MapScene): voi
         (pixel) =>
           Math.abs(pixel.x - x) < LABEL_SPACING_PX.x && Math.abs(pixel.y - y) < LABEL_SPACING_PX.y,
       );
-      if (isOverlapping) continue;
+      const isNearEdge =
+        Math.min(x, viewport.widthPx - x) < LABEL_SPACING_PX.x / 2 ||
+        Math.min(y, viewport.heightPx - y) < LABEL_SPACING_PX.y / 2;
+      if (isOverlapping || isNearEdge) continue;
       occupiedPixels.push({ x, y });
       context.strokeText(city.name, x, y);
       context.fillText(city.name, x, y);

@@ -17,6 +17,13 @@ const COUNTRY_NAMES = [
   'Turkey',
 ];
 
+/** The atlas draws İstanbul's coast about 2 km to the north-east, which puts Moda in the sea. */
+const ATLAS_OFFSET = { lat: 0.008, lng: 0.02 };
+
+function projectPosition([lng = 0, lat = 0]: Position): Point {
+  return projectCoordinates({ lat: lat - ATLAS_OFFSET.lat, lng: lng - ATLAS_OFFSET.lng });
+}
+
 function listRings(geometry: Geometry): Position[][] {
   if (geometry.type === 'MultiPolygon') return geometry.coordinates.flat();
   return geometry.type === 'Polygon' ? geometry.coordinates : [];
@@ -28,5 +35,5 @@ export async function loadCountryOutlines(): Promise<Point[][]> {
   return feature(atlas, atlas.objects.countries)
     .features.filter((country) => COUNTRY_NAMES.includes(country.properties.name))
     .flatMap((country) => listRings(country.geometry))
-    .map((ring) => ring.map(([lng = 0, lat = 0]) => projectCoordinates({ lat, lng })));
+    .map((ring) => ring.map(projectPosition));
 }

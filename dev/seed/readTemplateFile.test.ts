@@ -1,0 +1,39 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { buildTemplate } from './builders';
+import { readTemplateFile } from './readTemplateFile';
+
+const directory = mkdtempSync(join(tmpdir(), 'orada-template-'));
+
+function writeTemplateFile(content: string): string {
+  const path = join(directory, 'template.json');
+  writeFileSync(path, content);
+  return path;
+}
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+test('reads the name and the sections', async () => {
+  const { name, sections } = buildTemplate();
+  const path = writeTemplateFile(JSON.stringify({ name, sections }));
+
+  await expect(readTemplateFile(path)).resolves.toEqual({ name, sections });
+});
+
+test('names a file that does not exist', async () => {
+  const path = join(directory, 'missing.json');
+
+  await expect(readTemplateFile(path)).rejects.toThrow(`cannot load template file ${path}`);
+});
+
+test('reports a file that is not JSON', async () => {
+  await expect(readTemplateFile(writeTemplateFile('name,type'))).rejects.toThrow('not valid JSON');
+});
+
+test('names the field that is missing', async () => {
+  const path = writeTemplateFile('{ "name": "Audit", "sections": [{ "title": "Roof" }] }');
+
+  await expect(readTemplateFile(path)).rejects.toThrow('sections.0.questions: Required');
+});
