@@ -1,8 +1,10 @@
 import { LIMITS, parseCoordinates } from '@orada/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { PROVINCE_CENTERS } from '../../constants/provinceCenters';
 import { useRequestPosition } from '../../hooks/usePosition';
 import { formatCoordinates } from '../../i18n/numberFormatters';
 import type { ApplicationValues } from '../../services/registration/applicationValues';
@@ -11,10 +13,14 @@ import { CoordinatesField } from '../shared/CoordinatesField';
 import { Button, Card, Slider } from '../ui';
 
 const RADIUS_STEP_KM = 5;
+/** The map takes every drag inside it, so it leaves most of the window for scrolling. */
+const MAP_HEIGHT_FRACTION = 0.28;
 
 export function WorkAreaFields() {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const positionRequest = useRequestPosition();
+  const city = useWatch<ApplicationValues, 'city'>({ name: 'city' });
   const { field: radiusField } = useController<ApplicationValues, 'radiusKm'>({ name: 'radiusKm' });
   const {
     field: { ref, value, onChange, onBlur },
@@ -36,15 +42,16 @@ export function WorkAreaFields() {
   }
 
   return (
-    <>
-      <CoordinatesField
-        ref={ref}
-        value={value}
-        error={fieldState.error?.message}
-        radiusM={radiusField.value * 1000}
-        onChangeText={onChange}
-        onBlur={onBlur}
-      />
+    <CoordinatesField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      radiusM={radiusField.value * 1000}
+      initialCenter={city ? PROVINCE_CENTERS[city] : undefined}
+      mapHeight={Math.round(windowHeight * MAP_HEIGHT_FRACTION)}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    >
       <Button
         variant="secondary"
         icon={LocateFixed}
@@ -64,6 +71,6 @@ export function WorkAreaFields() {
           onChange={radiusField.onChange}
         />
       </Card>
-    </>
+    </CoordinatesField>
   );
 }
