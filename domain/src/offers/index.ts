@@ -1,3 +1,4 @@
 export * from './contracts';
 export * from './matching';
+export * from './offerList';
 export * from './offerRules';

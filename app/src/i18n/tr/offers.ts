@@ -1,6 +1,46 @@
 import type * as en from '../en/offers';
 
-export const offers: typeof en.offers = {};
+export const offers: typeof en.offers = {
+  sortedFromPosition: 'Konumunuza göre, en yakın önce',
+  sortedFromHome: 'Evinize göre, en yakın önce',
+  showMap: 'Harita',
+  showList: 'Liste',
+  filters: { all: 'Tümü', near_me: 'Yakınımda', my_expertise: 'Uzmanlığım' },
+  timeLeft: '{{duration}} kaldı',
+  lostTitle: 'Başkasının aldığı işler',
+  selection: '{{number}} / {{total}}',
+  previousOffer: 'Önceki teklif',
+  nextOffer: 'Sonraki teklif',
+
+  emptyTitle: 'Yakınınızda henüz iş yok',
+  emptyMessage: 'Şu anda teklif yok; konumunuzu güncel tutun.',
+  updateLocation: 'Konumu güncelle',
+  filteredOut: {
+    near_me: { title: 'Bu kadar yakında iş yok', message: 'Size {{distance}} mesafe içinde bir teklif bulunmuyor.' },
+    my_expertise: { title: 'Alanınızda iş yok', message: 'Uzmanlığınızla eşleşen teklif yok. Diğer teklifleri yine de kabul edebilirsiniz.' },
+  },
+  showAll: 'Tüm teklifleri göster',
+  farFromHomeTitle: 'Evinizden {{distance}} uzaktasınız',
+  farFromHomeMessage: 'Teklifler ev konumunuza göre gelir. Buradaki işler için konumunuzu güncelleyin.',
+  notNow: 'Şimdi değil',
+
+  detailTitle: 'Teklif',
+  distance: 'Uzaklık',
+  distanceFromHome: 'Eve uzaklık',
+  starts: 'Başlangıç',
+  deadline: 'Son teslim',
+  accept: 'Kabul et',
+  decline: 'Reddet',
+  accepted: 'İş artık sizin.',
+  openMyJobs: 'İşlerim’e git',
+  alreadyDeclined: 'Bu teklifi reddettiniz.',
+  missingMessage: 'Yeni teklifler gönderildiği anda listenizde görünür.',
+  backToOffers: 'Tekliflere dön',
+
+  declinedTitle: 'Teklif reddedildi',
+  declinedMessage: 'İsterseniz nedenini belirtin.',
+  reasonSent: 'Bildirdiğiniz için teşekkürler.',
+};
 
 export const offerRefusals: typeof en.offerRefusals = {
   offer_not_declined: 'Bu teklif reddedilmediği için neden belirtmeniz gerekmiyor.',

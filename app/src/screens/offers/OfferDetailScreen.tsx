@@ -1,3 +1,44 @@
-export function OfferDetailScreen() {
-  return null;
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import { useTranslation } from 'react-i18next';
+
+import { OfferReview } from '../../components/offers/OfferReview';
+import { QueryFallback } from '../../components/shared/QueryFallback';
+import { DetailSkeleton, Screen, ScreenHeader, StateMessage } from '../../components/ui';
+import { useOffer } from '../../hooks/useOffers';
+import type { ScreenProps } from '../../types/navigation';
+
+export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetail'>) {
+  const { t } = useTranslation();
+  const { offerId } = route.params;
+  const { offer, query } = useOffer(offerId);
+  const goBack = () => navigation.goBack();
+
+  if (offer) {
+    return (
+      <OfferReview
+        key={offerId}
+        offer={offer}
+        onBack={goBack}
+        onOpenMyJobs={() => navigation.popTo('InspectorTabs', { screen: 'MyJobs' })}
+        onDeclined={() =>
+          navigation.popTo('InspectorTabs', { screen: 'Offers', params: { declinedOfferId: offerId } })
+        }
+      />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('offers.detailTitle')} onBack={goBack} />}>
+      {offer === null ? (
+        <StateMessage
+          icon={CircleSlash}
+          tone="neutral"
+          title={t('refusals.unavailable')}
+          message={t('offers.missingMessage')}
+          action={{ label: t('offers.backToOffers'), onPress: goBack }}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,88 @@
+import { DECLINE_REASONS, type DeclineReason } from '@orada/domain';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCallable } from '../../hooks/useCallable';
+import { useOfflineReason } from '../../hooks/useConnection';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { Banner, Chip, IconButton, Row, showToast, Text } from '../ui';
+
+interface DeclineReasonPromptProps {
+  offerId: string;
+  onClose: () => void;
+  onHeightChange: (height: number) => void;
+}
+
+/** Floats over the list without blocking it, because the reason is optional. */
+export function DeclineReasonPrompt({ offerId, onClose, onHeightChange }: DeclineReasonPromptProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getErrorMessage = useErrorMessage();
+  const offlineReason = useOfflineReason();
+  const mutation = useCallable('setDeclineReason');
+  useAnnouncement(t('offers.declinedTitle'));
+
+  function sendReason(reason: DeclineReason) {
+    mutation.mutate(
+      { offerId, reason },
+      {
+        onSuccess: () => {
+          showToast({ message: t('offers.reasonSent') });
+          onClose();
+        },
+      },
+    );
+  }
+
+  return (
+    <View style={styles.card} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+      <Row style={styles.titleRow}>
+        <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.3} fill>
+          {t('offers.declinedTitle')}
+        </Text>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {mutation.error ? (
+          <Banner tone="danger" message={getErrorMessage(mutation.error)} />
+        ) : (
+          <Text variant="caption" color="textMuted">
+            {offlineReason ?? t('offers.declinedMessage')}
+          </Text>
+        )}
+        <Row wrap>
+          {DECLINE_REASONS.map((reason) => (
+            <Chip
+              key={reason}
+              label={t(`catalogue.declineReason.${reason}`)}
+              isSelected={mutation.isPending && mutation.variables.reason === reason}
+              isDisabled={mutation.isPending || offlineReason !== null}
+              onPress={() => sendReason(reason)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    left: SPACING.md,
+    maxHeight: '90%',
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  titleRow: { padding: SPACING.xs, paddingLeft: SPACING.lg, marginBottom: -SPACING.md },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+}));

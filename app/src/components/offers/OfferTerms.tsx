@@ -1,0 +1,56 @@
+import { calculateDistanceM, type JobTerms } from '@orada/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useInspector } from '../../hooks/useAccount';
+import { useDistanceOrigin } from '../../hooks/useOffers';
+import { useServerFormatters } from '../../hooks/useServerClock';
+import { FormSummaryCard } from '../shared/FormSummaryCard';
+import { JobHeading } from '../shared/JobHeading';
+import { SiteMap } from '../shared/SiteMap';
+import { Card, Column, Row, StatRow, Text } from '../ui';
+import { TagBadge } from './TagBadge';
+
+/** Everything that an inspector reviews before deciding. */
+export function OfferTerms({ job }: { job: JobTerms }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDistance } = useServerFormatters();
+  const { expertise } = useInspector();
+  const { origin, isFromHome } = useDistanceOrigin();
+  return (
+    <>
+      <SiteMap center={job} radiusM={job.radiusM} />
+      <JobHeading
+        size="page"
+        title={t(`catalogue.category.${job.companyCategory}`)}
+        subtitle={job.address}
+        feeMinor={job.feeMinor}
+      />
+      <Card>
+        <StatRow
+          stats={[
+            {
+              label: t(isFromHome ? 'offers.distanceFromHome' : 'offers.distance'),
+              value: formatDistance(calculateDistanceM(origin, job)),
+            },
+            { label: t('offers.starts'), value: formatDateTime(job.windowStart) },
+            { label: t('offers.deadline'), value: formatDateTime(job.windowEnd) },
+          ]}
+        />
+      </Card>
+      <Column>
+        <Text role="heading" weight="bold">
+          {t(`catalogue.jobType.${job.type}`)}
+        </Text>
+        <Text color="textMuted">{job.brief}</Text>
+      </Column>
+      {job.tags.length > 0 && (
+        <Row wrap>
+          {job.tags.map((tag) => (
+            <TagBadge key={tag} tag={tag} isShared={expertise.includes(tag)} />
+          ))}
+        </Row>
+      )}
+      <FormSummaryCard form={job.form} radiusM={job.radiusM} />
+    </>
+  );
+}
