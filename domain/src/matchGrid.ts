@@ -50,12 +50,16 @@ export function createMatchKeys({ status, types, homeLat, homeLng, radiusKm }: W
   const radiusM = radiusKm * 1000 + MARGIN_M;
   const angle = radiusM / EARTH_RADIUS_M;
   const latSpan = toDegrees(angle);
-  const lngSpan = toDegrees(Math.asin(Math.min(1, Math.sin(angle) / Math.cos(toRadians(homeLat)))));
-  const lastRow = getCellIndex(homeLat + latSpan);
+  const containsPole = Math.abs(homeLat) + latSpan >= 90;
+  const lngSpan = containsPole
+    ? 180
+    : toDegrees(Math.asin(Math.min(1, Math.sin(angle) / Math.cos(toRadians(homeLat)))));
+  const firstRow = getCellIndex(Math.max(-90, homeLat - latSpan));
+  const lastRow = getCellIndex(Math.min(90, homeLat + latSpan));
   const lastColumn = getCellIndex(homeLng + lngSpan);
 
   const keys: string[] = [];
-  for (let row = getCellIndex(homeLat - latSpan); row <= lastRow; row++) {
+  for (let row = firstRow; row <= lastRow; row++) {
     for (let column = getCellIndex(homeLng - lngSpan); column <= lastColumn; column++) {
       if (calculateDistanceToCellM(home, row, column) <= radiusM) {
         keys.push(...types.map((type) => formatMatchKey(type, row, column)));

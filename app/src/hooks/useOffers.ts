@@ -137,5 +137,10 @@ export function useOfferDecision(offer: Offer) {
     return isOpen && !isUnavailableRefusal(mutation.error) ? 'open' : 'unavailable';
   }
 
-  return { state: getState(), pendingDecision, error: mutation.error, sendDecision: mutation.mutate };
+  return {
+    state: getState(),
+    pendingDecision,
+    error: mutation.error,
+    sendDecision: mutation.mutate,
+  };
 }

@@ -18,7 +18,11 @@ interface DeclineReasonPromptProps {
 }
 
 /** Floats over the list without blocking it, because the reason is optional. */
-export function DeclineReasonPrompt({ offerId, onClose, onHeightChange }: DeclineReasonPromptProps) {
+export function DeclineReasonPrompt({
+  offerId,
+  onClose,
+  onHeightChange,
+}: DeclineReasonPromptProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();

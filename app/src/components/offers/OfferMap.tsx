@@ -48,8 +48,8 @@ export function OfferMap({ offers, emptyState, onOpen }: OfferMapProps) {
   }
 
   if (!selectedJob) {
- return <ScrollView contentContainerStyle={styles.content}>{emptyState}</ScrollView>;
-}
+    return <ScrollView contentContainerStyle={styles.content}>{emptyState}</ScrollView>;
+  }
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <SiteMap center={selectedJob} radiusM={selectedJob.radiusM} style={styles.map} />
@@ -69,7 +69,11 @@ export function OfferMap({ offers, emptyState, onOpen }: OfferMapProps) {
               />
             </View>
           )}
-          getItemLayout={(_data, index) => ({ length: pageWidth, offset: pageWidth * index, index })}
+          getItemLayout={(_data, index) => ({
+            length: pageWidth,
+            offset: pageWidth * index,
+            index,
+          })}
           initialNumToRender={2}
           windowSize={5}
           snapToInterval={pageWidth}

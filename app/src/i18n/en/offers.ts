@@ -14,8 +14,14 @@ export const offers = {
   emptyMessage: 'No offers right now; keep your location current.',
   updateLocation: 'Update location',
   filteredOut: {
-    near_me: { title: 'Nothing this close', message: 'All your offers are more than {{distance}} away.' },
-    my_expertise: { title: 'Nothing in your fields', message: 'None of your offers matches your expertise. You can still take any of them.' },
+    near_me: {
+      title: 'Nothing this close',
+      message: 'All your offers are more than {{distance}} away.',
+    },
+    my_expertise: {
+      title: 'Nothing in your fields',
+      message: 'None of your offers matches your expertise. You can still take any of them.',
+    },
   },
   showAll: 'Show all offers',
   farFromHomeTitle: 'You are {{distance}} from home',

@@ -16,12 +16,19 @@ export const offers: typeof en.offers = {
   emptyMessage: 'Şu anda teklif yok; konumunuzu güncel tutun.',
   updateLocation: 'Konumu güncelle',
   filteredOut: {
-    near_me: { title: 'Bu kadar yakında iş yok', message: 'Size {{distance}} mesafe içinde bir teklif bulunmuyor.' },
-    my_expertise: { title: 'Alanınızda iş yok', message: 'Uzmanlığınızla eşleşen teklif yok. Diğer teklifleri yine de kabul edebilirsiniz.' },
+    near_me: {
+      title: 'Bu kadar yakında iş yok',
+      message: 'Size {{distance}} mesafe içinde bir teklif bulunmuyor.',
+    },
+    my_expertise: {
+      title: 'Alanınızda iş yok',
+      message: 'Uzmanlığınızla eşleşen teklif yok. Diğer teklifleri yine de kabul edebilirsiniz.',
+    },
   },
   showAll: 'Tüm teklifleri göster',
   farFromHomeTitle: 'Evinizden {{distance}} uzaktasınız',
-  farFromHomeMessage: 'Teklifler ev konumunuza göre gelir. Buradaki işler için konumunuzu güncelleyin.',
+  farFromHomeMessage:
+    'Teklifler ev konumunuza göre gelir. Buradaki işler için konumunuzu güncelleyin.',
   notNow: 'Şimdi değil',
 
   detailTitle: 'Teklif',

@@ -21,7 +21,10 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
         onBack={goBack}
         onOpenMyJobs={() => navigation.popTo('InspectorTabs', { screen: 'MyJobs' })}
         onDeclined={() =>
-          navigation.popTo('InspectorTabs', { screen: 'Offers', params: { declinedOfferId: offerId } })
+          navigation.popTo('InspectorTabs', {
+            screen: 'Offers',
+            params: { declinedOfferId: offerId },
+          })
         }
       />
     );

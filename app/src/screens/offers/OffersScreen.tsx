@@ -35,7 +35,8 @@ export function OffersScreen({ navigation, route }: TabScreenProps<'Offers'>) {
   }, [closePrompt, declinedOfferId, navigation]);
 
   function renderContent() {
-    if (!query.data) return <QueryFallback query={query} skeleton={<ListSkeleton lineCount={3} />} />;
+    if (!query.data)
+      return <QueryFallback query={query} skeleton={<ListSkeleton lineCount={3} />} />;
     const emptyState = (
       <OffersEmptyState
         filter={openOffers.length > 0 ? filter : 'all'}
