@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFieldworkState } from '../../hooks/useFieldwork';
 import { useDisplayedSaveState } from '../../hooks/useOpenDraft';
+import { formatRefusal, formatRefusalTitle } from '../../i18n/deliveryTexts';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { Banner } from '../ui';
 import { ReturnNotice, type ReturnNoticeProps } from './ReturnNotice';
@@ -20,11 +21,9 @@ export function FormNotices(props: ReturnNoticeProps) {
       />
       {delivery?.status === 'refused' && (
         <Banner
-          tone="warning"
-          title={t('form.refusedTitle')}
-          message={t(`refusals.${delivery.refusal.reason}`, {
-            replace: delivery.refusal.parameters,
-          })}
+          tone="danger"
+          title={formatRefusalTitle(t, delivery.refusal)}
+          message={formatRefusal(t, delivery.refusal)}
         />
       )}
       {status === 'returned' && <ReturnNotice {...props} />}

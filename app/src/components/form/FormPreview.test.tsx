@@ -8,7 +8,11 @@ import { FormPreview } from './FormPreview';
 function renderPreview() {
   const questions = [
     buildQuestion({ id: 'clean', type: 'yes_no' }),
-    buildQuestion({ id: 'reason', type: 'text', visibleIf: { questionId: 'clean', equals: false } }),
+    buildQuestion({
+      id: 'reason',
+      type: 'text',
+      visibleIf: { questionId: 'clean', equals: false },
+    }),
   ];
   const template = buildTemplate({ sections: [{ title: 'Shelves', questions }] });
   return renderWithServices(<FormPreview template={template} onClose={jest.fn()} />);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatRefusal } from '../../i18n/deliveryTexts';
 import type { Refusal } from '../../types/fieldwork';
 import { Banner } from '../ui';
 
@@ -21,7 +22,7 @@ export function RefusedPhotoBanner({
     <Banner
       tone="danger"
       title={t('photos.refusedTitle', { number: photoNumber })}
-      message={t(`refusals.${refusal.reason}`, { replace: refusal.parameters })}
+      message={formatRefusal(t, refusal)}
       actions={[
         { label: t('common.retry'), onPress: onRetry },
         { label: t('common.delete'), onPress: onDelete },

@@ -66,7 +66,6 @@ export const form = {
     showQuestions_one: 'Show the question to fix',
     showQuestions_other: 'Show {{count}} questions to fix',
   },
-  refusedTitle: 'Your form was not accepted',
   queued: {
     title: 'Waiting to send',
     message: 'This form is saved with your location check, and will be sent automatically.',
@@ -80,8 +79,6 @@ export const form = {
   submitted: {
     title: 'Already submitted',
     message: 'You can change your answers only if the reviewer returns the form.',
-    unsentEdits:
-      'An earlier version reached the reviewer first. The changes shown here stay on this phone, in case the form is returned.',
   },
   cancelled: {
     message: 'You can still read your answers, but not change or submit them.',

@@ -68,7 +68,6 @@ export const form: typeof en.form = {
     showQuestions_one: 'İlgili soruyu göster',
     showQuestions_other: 'İlgili {{count}} soruyu göster',
   },
-  refusedTitle: 'Formunuz kabul edilmedi',
   queued: {
     title: 'Gönderilmeyi bekliyor',
     message: 'Bu form, konum kontrolünüzle birlikte kaydedildi ve otomatik olarak gönderilecek.',
@@ -82,8 +81,6 @@ export const form: typeof en.form = {
   submitted: {
     title: 'Form gönderildi',
     message: 'Yanıtlarınızı yalnızca form size geri gönderilirse değiştirebilirsiniz.',
-    unsentEdits:
-      'İncelemeye formun önceki hâli ulaştı. Buradaki değişiklikler, form geri gönderilirse diye bu telefonda saklanıyor.',
   },
   cancelled: {
     message: 'Yanıtlarınızı okuyabilirsiniz, ancak değiştiremez veya gönderemezsiniz.',
