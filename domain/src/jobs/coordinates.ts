@@ -15,7 +15,7 @@ const ARITHMETIC_SIGNS: Record<string, number> = { '': 1, '+': 1, '-': -1, '−'
 
 /** Captures a sign or hemisphere before the magnitude, the magnitude, and a hemisphere after it. */
 const SIGNED_PATTERN = /^([-−+A-Z]?)\s*(.*?)\s*([A-Z]?)$/;
-const DECIMAL_PATTERN = /^(\d+(?:[.,]\d+)?)\s*[°º]?$/;
+const DECIMAL_PATTERN = /^(\d+(?:[.,]\d+)?(?:E[-+]?\d+)?)\s*[°º]?$/;
 const SEXAGESIMAL_PATTERN =
   /^(\d+)[°º]\s*([0-5]?\d(?:[.,]\d+)?)['′’]\s*(?:([0-5]?\d(?:[.,]\d+)?)(?:["″”]|''))?$/;
 

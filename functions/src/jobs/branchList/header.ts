@@ -6,6 +6,8 @@ import type { TableRow } from './table';
 
 /** The header is expected among this many non-blank rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
+/** The width of an Excel sheet. A longer row is not examined. */
+const MAX_HEADER_CELL_COUNT = 16_384;
 
 /** Normalized names without spaces. An earlier name has priority over a later one. */
 const COLUMN_NAMES = {
@@ -55,7 +57,10 @@ export function countColumns(header: Header | undefined): number {
 
 /** Returns the first of the rows that name the most columns. */
 export function findHeader(rows: TableRow[]): Header | undefined {
-  const header = maxBy(rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(parseHeader), countColumns);
+  const candidates = rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .filter((row) => row.cells.length <= MAX_HEADER_CELL_COUNT);
+  const header = maxBy(candidates.map(parseHeader), countColumns);
   return countColumns(header) > 0 ? header : undefined;
 }
 

@@ -4,11 +4,14 @@ export interface TableRow {
   cells: string[];
 }
 
+/** Format characters, except the zero-width joiner that emoji sequences need. */
+const INVISIBLE_CHARACTER_PATTERN = /(?!\u200d)\p{Cf}/gu;
+
 /** Removes invisible characters and collapses white space, line breaks included. */
 function normalizeCell(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }

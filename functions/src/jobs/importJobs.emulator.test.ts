@@ -1,0 +1,73 @@
+import {
+  type Admin,
+  type Branch,
+  DAY_MS,
+  IMPORT_BATCH_SIZE,
+  type JobSettings,
+  jobSettingsSchema,
+} from '@orada/domain';
+
+import { seedJobInput } from '../../../tests/support/jobs/seedJobInput';
+import { expectRefusal, server } from '../../../tests/support/server';
+
+const MODA = { title: 'Moda', address: 'Moda Cd. 42', lat: 40.98412, lng: 29.02631 };
+const ERENKOY = { title: 'Erenköy', address: 'Bağdat Cd. 1', lat: 40.96312, lng: 29.06431 };
+let admin: Admin;
+let settings: JobSettings;
+
+beforeEach(async () => {
+  admin = await server.seeder.addAdmin();
+  settings = jobSettingsSchema.parse(await seedJobInput(server.seeder));
+});
+
+function importJobs(branches: Branch[], changes: Partial<JobSettings> = {}) {
+  return server.call(admin, 'importJobs', { settings: { ...settings, ...changes }, branches });
+}
+
+test('a preview creates nothing', async () => {
+  const text = 'Title,Address,Lat,Lng\nModa,Moda Cd. 42,40.98412,29.02631';
+  await server.call(admin, 'previewJobImport', { source: { kind: 'text', text } });
+  expect(await server.readCollection('jobs')).toEqual([]);
+});
+
+test('each branch becomes an open job with the shared settings', async () => {
+  const { unsentJobIds } = await importJobs([MODA, ERENKOY]);
+  expect(
+    await Promise.all(unsentJobIds.map((id) => server.readDocument('jobs', id))),
+  ).toMatchObject([
+    { ...settings, ...MODA, status: 'open' },
+    { ...settings, ...ERENKOY, status: 'open' },
+  ]);
+});
+
+test('a retry returns the same jobs and creates none', async () => {
+  const { unsentJobIds } = await importJobs([MODA, ERENKOY]);
+  expect(await importJobs([MODA, ERENKOY])).toEqual({ createdCount: 0, unsentJobIds });
+});
+
+test('importing an extended list adds only its new branch', async () => {
+  await importJobs([MODA]);
+  await importJobs([ERENKOY, MODA]);
+  expect(await server.readCollection('jobs')).toHaveLength(2);
+});
+
+test('the same list for another window creates new jobs', async () => {
+  await importJobs([MODA]);
+  expect(await importJobs([MODA], { windowEnd: settings.windowEnd + DAY_MS })).toMatchObject({
+    createdCount: 1,
+  });
+});
+
+test('a job that was already sent is not returned for sending', async () => {
+  const { unsentJobIds } = await importJobs([MODA]);
+  await server.call(admin, 'sendOffers', { sendId: 'send-1', jobIds: unsentJobIds });
+  expect(await importJobs([MODA])).toMatchObject({ unsentJobIds: [] });
+});
+
+test('a past window is refused', async () => {
+  await expectRefusal(importJobs([MODA], { windowStart: 1, windowEnd: 2 }), 'window_in_past');
+});
+
+test('a batch above the limit is refused', async () => {
+  await expectRefusal(importJobs(Array(IMPORT_BATCH_SIZE + 1).fill(MODA)), 'invalid_input');
+});
