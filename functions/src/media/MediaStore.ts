@@ -1,5 +1,5 @@
 export interface MediaStore {
-  /** Repeating an upload with the same `file` and `key` changes nothing. */
+  /** `storageKey` equals `key`. Repeating an upload with the same `file` changes nothing. */
   upload(file: Uint8Array, key: string): Promise<{ storageKey: string }>;
   /** Resolves to a URL that expires. */
   getUrl(key: string): Promise<string>;
