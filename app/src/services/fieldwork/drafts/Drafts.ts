@@ -31,13 +31,9 @@ export class Drafts {
     }
   }
 
-  /**
-   * Resolves after the write, whose result `saveState` shows. The photo is recorded even if the job
-   * was cancelled after it was picked.
-   */
-  async addPhoto(assignmentId: string, photo: PhotoMetadata): Promise<void> {
+  /** Records the photo even if the job was cancelled after it was picked. */
+  addPhoto(assignmentId: string, photo: PhotoMetadata): void {
     this.insertPhoto(assignmentId, photo, this.getDraft(assignmentId).photos.length);
-    await this.context.records.drafts.flush(assignmentId);
   }
 
   /** The file stays until the next start, so the returned function can restore the photo. */

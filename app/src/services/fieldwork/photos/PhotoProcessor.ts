@@ -49,6 +49,8 @@ export class PhotoProcessor {
     if (!failure && !isRecorded()) return;
     if (failure) view.setCaptureFailure({ assignmentId, questionId: photo.questionId }, failure);
 
+    // Until the draft is written, only the pending entry leads to the photo after a kill.
+    await records.drafts.flush(assignmentId);
     const capture = records.captures.get(assignmentId);
     if (capture) {
       const pendingPhotos = capture.pendingPhotos.filter(({ id }) => id !== photo.id);
@@ -78,7 +80,7 @@ export class PhotoProcessor {
     }
     if (sha256 === null) return 'unreadable_image';
 
-    await this.drafts.addPhoto(assignmentId, { ...photo, sha256 });
+    this.drafts.addPhoto(assignmentId, { ...photo, sha256 });
     return null;
   }
 

@@ -5,6 +5,7 @@ import {
   attachPhotos,
   completeAndSubmit,
   flushWork,
+  getStorageKey,
   getWork,
   phone,
   reconnectPhone,
@@ -53,6 +54,17 @@ test('the photos of a submitted form upload days later', async () => {
   await jest.advanceTimersByTimeAsync(3 * DAY_MS);
   await reconnectPhone();
   expect(getWork().delivery).toMatchObject({ status: 'sent', uploadedPhotoCount: 2 });
+});
+
+test('the photos of a submitted form upload although its queue entry is damaged', async () => {
+  phone.connection.requestFaults.failCalls('uploadPhoto');
+  const photoIds = await attachPhotos(2);
+  await completeAndSubmit();
+  await phone.storage.setItem(getStorageKey('attempts'), '{');
+  phone.connection.requestFaults.clearFaults();
+  await phone.restart();
+  await flushWork();
+  expect([...server.photos.keys()]).toEqual(photoIds);
 });
 
 describe('when the store fails on photo 4 of 5', () => {

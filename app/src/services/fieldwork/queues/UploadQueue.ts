@@ -60,10 +60,12 @@ export class UploadQueue {
     const acceptsDraftPhotos =
       EDITABLE_STATUSES.includes(assignment.status) &&
       getInspectorStatus(this.context) === 'approved';
+    // If the record of what was submitted is damaged, the draft is the closest copy.
+    const usesDraft = acceptsDraftPhotos || records.attempts.getFault(assignment.id) === 'damaged';
     const forms = [
       findReceivedAttempt(assignment, attempts)?.form,
       currentAttempt?.status === 'refused' ? undefined : currentAttempt?.form,
-      acceptsDraftPhotos ? records.drafts.get(assignment.id) : undefined,
+      usesDraft ? records.drafts.get(assignment.id) : undefined,
     ];
     const photos = forms.flatMap((form) => form?.photos ?? []);
     return [...new Map(photos.map((photo) => [photo.id, photo])).values()];
