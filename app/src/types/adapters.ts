@@ -164,8 +164,10 @@ export interface SystemSettings {
 /** A map that fills its parent. The caller draws the pin over its centre. */
 export interface MapViewProps {
   center: Coordinates;
-  /** The radius of a circle drawn around `center`. The zoom level fits it. */
+  /** The radius of a circle drawn around `center`. */
   radiusM: number;
+  /** The zoom level fits a circle of this radius. Defaults to `radiusM`. */
+  viewRadiusM?: number;
   /** Enables pan and zoom. Called with the new centre when a gesture ends. */
   onCenterChange?: (center: Coordinates) => void;
 }

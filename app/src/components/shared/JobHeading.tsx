@@ -2,22 +2,19 @@ import type { CompanyCategory } from '@orada/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CATEGORY_ICONS } from '../../constants/categoryIcons';
-import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Column, IconTile, Row, Text } from '../ui';
 
-/** With less room than this for the title, the fee moves to its own line. */
-const MIN_TITLE_WIDTH = 108;
-
-const TEXT_VARIANTS_BY_SIZE = {
-  row: { title: 'cardTitle', subtitle: 'caption', fee: 'body' },
-  offer: { title: 'cardTitle', subtitle: 'caption', fee: 'heading' },
-  page: { title: 'heading', subtitle: 'body', fee: 'pageTitle' },
+/** With less room than `minTitleWidth` for the title, the fee moves to its own line. */
+const VARIANTS_BY_SIZE = {
+  row: { title: 'cardTitle', subtitle: 'caption', fee: 'body', minTitleWidth: 124 },
+  offer: { title: 'cardTitle', subtitle: 'caption', fee: 'heading', minTitleWidth: 108 },
+  page: { title: 'heading', subtitle: 'body', fee: 'pageTitle', minTitleWidth: 180 },
 } as const;
 
 interface JobHeadingProps {
-  size?: keyof typeof TEXT_VARIANTS_BY_SIZE;
+  size?: keyof typeof VARIANTS_BY_SIZE;
   /** Shows the category's icon. */
   category?: CompanyCategory;
   title: string;
@@ -30,29 +27,34 @@ export function JobHeading({ size = 'row', category, title, subtitle, feeMinor }
   const { formatMoney } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const variants = TEXT_VARIANTS_BY_SIZE[size];
+  const variants = VARIANTS_BY_SIZE[size];
   const isPage = size === 'page';
+  const subtitleText = (
+    <Text variant={variants.subtitle} color="textMuted">
+      {subtitle}
+    </Text>
+  );
   return (
     <Row gap="md">
       {category && !isLargeText && <IconTile icon={CATEGORY_ICONS[category]} />}
-      <Row fill wrap gap="none" align={isPage ? 'flex-start' : 'center'} style={styles.texts}>
-        <Column style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text role={isPage ? 'heading' : undefined} variant={variants.title}>
-            {title}
+      <Column fill>
+        <Row wrap lineGap="none">
+          <Column style={[styles.titles, { flexBasis: variants.minTitleWidth * fontScale }]}>
+            <Text role={isPage ? 'heading' : undefined} variant={variants.title}>
+              {title}
+            </Text>
+            {!isPage && subtitleText}
+          </Column>
+          <Text variant={variants.fee} weight="bold">
+            {formatMoney(feeMinor)}
           </Text>
-          <Text variant={variants.subtitle} color="textMuted">
-            {subtitle}
-          </Text>
-        </Column>
-        <Text variant={variants.fee} weight="bold">
-          {formatMoney(feeMinor)}
-        </Text>
-      </Row>
+        </Row>
+        {isPage && subtitleText}
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { columnGap: SPACING.sm },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -53,7 +53,7 @@ export function Banner({
           {message}
         </Text>
         {actions.length > 0 && (
-          <Row wrap gap="none" style={styles.actions}>
+          <Row wrap gap="xl" lineGap="none" style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} variant="link" {...action} />
             ))}
@@ -66,5 +66,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: RADIUS.input },
-  actions: { columnGap: SPACING.xl, marginTop: -SPACING.xs, marginBottom: -10 },
+  actions: { marginTop: -SPACING.xs, marginBottom: -10 },
 });

@@ -15,7 +15,12 @@ export function Column({ gap = 'none', align, justify, fill, style, ...props }: 
   return (
     <View
       style={[
-        { gap: SPACING[gap], alignItems: align, justifyContent: justify },
+        {
+          rowGap: SPACING[gap],
+          columnGap: SPACING[gap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         fill && { flex: 1 },
         style,
       ]}
@@ -24,18 +29,28 @@ export function Column({ gap = 'none', align, justify, fill, style, ...props }: 
   );
 }
 
+interface RowProps extends LayoutProps {
+  wrap?: boolean;
+  /** The gap between wrapped lines. Defaults to `gap`. */
+  lineGap?: SpacingName;
+}
+
 export function Row({
   gap = 'sm',
   align = 'center',
   wrap = false,
+  lineGap = gap,
   style,
   ...props
-}: LayoutProps & { wrap?: boolean }) {
+}: RowProps) {
   return (
     <Column
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[
+        { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap', rowGap: SPACING[lineGap] },
+        style,
+      ]}
       {...props}
     />
   );
