@@ -28,6 +28,13 @@ export class AssignmentListener {
   applyAccountState(): void {
     if (!this.isPermitted()) this.stop();
     else if (!this.stopListener) void this.restart();
+
+    // With no stored list, screens wait for a snapshot or an error, so the error must not wait.
+    const { account, network, view } = this.context;
+    const isUnreachable = !network.isOnline() || account.getState().authStatus === 'lost';
+    if (isUnreachable && view.store.getState().syncedAt === null) {
+      view.store.setState({ hasSyncError: true });
+    }
   }
 
   /** Resolves at the first snapshot, error or timeout, and at once offline. The listener stays. */

@@ -1,4 +1,4 @@
-import { buildAssignment, buildJob } from '../../../../../dev/seed/builders';
+import { buildAssignment, buildInspector, buildJob } from '../../../../../dev/seed/builders';
 import {
   addAssignment,
   assignmentId,
@@ -36,6 +36,19 @@ describe('the list of assignments', () => {
     phone.connection.isListenerConnected = false;
     await phone.restart();
     await jest.advanceTimersByTimeAsync(READ_TIMEOUT_MS);
+    expect(phone.fieldwork.store.getState().hasSyncError).toBe(true);
+  });
+
+  test('reports an error at once if it was never loaded and the phone is offline', async () => {
+    phone.setOnline(false);
+    await phone.launch(buildInspector());
+    expect(phone.fieldwork.store.getState().hasSyncError).toBe(true);
+  });
+
+  test('reports an error at once if it was never loaded and the auth session is lost', async () => {
+    phone.connection.isListenerConnected = false;
+    await phone.launch(buildInspector());
+    phone.account.setState({ authStatus: 'lost' });
     expect(phone.fieldwork.store.getState().hasSyncError).toBe(true);
   });
 
