@@ -31,6 +31,7 @@ export function PhotoPage({ photo, loadUri, pageSize }: PhotoPageProps) {
         <Image
           source={{ uri }}
           contentFit="contain"
+          accessibilityLabel=""
           cachePolicy="memory"
           // Zooming needs every pixel, but a picked file can have 50 megapixels.
           allowDownscaling={Boolean(photo.previewUri)}

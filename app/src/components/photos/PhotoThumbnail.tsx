@@ -25,6 +25,7 @@ export function PhotoThumbnail({ photo, loadUri, label, onPress }: PhotoThumbnai
       {uri !== null && (
         <Image
           source={{ uri }}
+          accessibilityLabel=""
           cachePolicy="memory"
           onError={reportImageError}
           style={StyleSheet.absoluteFill}
