@@ -1,13 +1,32 @@
-import { DAY_MS, fromTurkiyeDateTime, HOUR_MS, type Job, toTurkiyeDate } from '@orada/domain';
+import {
+  DAY_MS,
+  fromTurkiyeDateTime,
+  getDayEnd,
+  getDayStart,
+  HOUR_MS,
+  type Job,
+  toTurkiyeDate,
+} from '@orada/domain';
 
 import { type ClientName, CLIENTS } from './clients';
 import { type SiteName, SITES } from './sites';
 
 type VisitWindow = Pick<Job, 'windowStart' | 'windowEnd'>;
 
-/** Returns the window from 09:00 on one day to 18:00 on another. Today has the offset 0. */
+/** Today has the offset 0. */
+function getDate(dayOffset: number): string {
+  return toTurkiyeDate(Date.now() + dayOffset * DAY_MS);
+}
+
+export function createAllDayWindow(firstDayOffset: number, lastDayOffset: number): VisitWindow {
+  return {
+    windowStart: getDayStart(getDate(firstDayOffset)),
+    windowEnd: getDayEnd(getDate(lastDayOffset)),
+  };
+}
+
+/** Returns the window from 09:00 on one day to 18:00 on another. */
 export function createWindow(firstDayOffset: number, lastDayOffset = firstDayOffset): VisitWindow {
-  const getDate = (dayOffset: number) => toTurkiyeDate(Date.now() + dayOffset * DAY_MS);
   return {
     windowStart: fromTurkiyeDateTime(getDate(firstDayOffset), '09:00'),
     windowEnd: fromTurkiyeDateTime(getDate(lastDayOffset), '18:00'),

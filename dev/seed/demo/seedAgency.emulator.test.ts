@@ -3,9 +3,9 @@ import { createHash } from 'node:crypto';
 import {
   ASSIGNMENT_STATUSES,
   EARNING_STATUSES,
+  getJobStage,
   isMatch,
   isOfferOpen,
-  JOB_STATUSES,
   validateLocationProof,
 } from '@orada/domain';
 
@@ -25,13 +25,43 @@ beforeAll(() => seedAgency(server.context, extraTemplate), SEED_TIMEOUT_MS);
 afterAll(() => server.close());
 
 test.each([
-  ['jobs', JOB_STATUSES],
   ['assignments', ASSIGNMENT_STATUSES],
   ['earnings', EARNING_STATUSES],
 ] as const)('there are %s in every status', async (collectionName, expectedStatuses) => {
   const documents = await server.readCollection(collectionName);
 
   expect(new Set(documents.map(({ status }) => status))).toEqual(new Set(expectedStatuses));
+});
+
+test('there are jobs in every stage', async () => {
+  const jobs = await server.readCollection('jobs');
+
+  expect(new Set(jobs.map((job) => getJobStage(job, Date.now())))).toEqual(
+    new Set([
+      'not_sent',
+      'offered',
+      'no_active_offers',
+      'reopened',
+      'window_ended',
+      'assigned',
+      'overdue',
+      'in_review',
+      'completed',
+      'cancelled',
+    ]),
+  );
+});
+
+test('the jobs shown as offered are those with open offers', async () => {
+  const jobs = await server.readCollection('jobs');
+  const offers = await server.readCollection('offers');
+
+  const offeredJobs = jobs.filter((job) => getJobStage(job, Date.now()) === 'offered');
+  const openOffers = offers.filter((offer) => isOfferOpen(offer, Date.now()));
+
+  expect(new Set(offeredJobs.map(({ id }) => id))).toEqual(
+    new Set(openOffers.map(({ jobId }) => jobId)),
+  );
 });
 
 test('every test login has an account', async () => {

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@orada/domain';
 
 import { INSPECTORS } from './inspectors';
-import { createWindow, createWindowUntilTomorrow, planJob } from './jobPlan';
+import { createAllDayWindow, createWindow, createWindowUntilTomorrow, planJob } from './jobPlan';
 import type { VisitSeeder } from './VisitSeeder';
 
 const { ayse, cagla, deniz, emre, gizem, irem, kerem, mert, onur, umut, zeynep } = INSPECTORS;
@@ -10,7 +10,7 @@ export async function seedUnfinishedVisits(visits: VisitSeeder): Promise<void> {
   const openWindow = createWindowUntilTomorrow(-1);
   await Promise.all([
     visits.addVisit(deniz, planJob('supermarket', 'moda', openWindow)),
-    visits.addVisit(deniz, planJob('shoppingCentre', 'umraniye', createWindow(2, 4))),
+    visits.addVisit(deniz, planJob('shoppingCentre', 'levent', createAllDayWindow(2, 4))),
     visits.addVisit(deniz, planJob('fuelStation', 'atasehir', createWindow(-1, 3)), {
       status: 'returned',
       assignment: {
@@ -74,7 +74,7 @@ export async function seedCancelledVisits(visits: VisitSeeder, adminId: string):
 
   const unassigned = await visits.addVisit(
     onur,
-    planJob('fuelStation', 'beylikduzu', createWindow(1, 5)),
+    planJob('fuelStation', 'beylikduzu', createAllDayWindow(1, 5)),
   );
   await visits.cancelVisit(unassigned, {
     actorId: adminId,
@@ -95,7 +95,7 @@ export async function seedCancelledVisits(visits: VisitSeeder, adminId: string):
 
   const withdrawn = await visits.addVisit(
     deniz,
-    planJob('coffeeShop', 'bostanci', createWindow(3, 4)),
+    planJob('coffeeShop', 'bostanci', createAllDayWindow(3, 4)),
   );
   await visits.cancelVisit(withdrawn, {
     actorId: adminId,

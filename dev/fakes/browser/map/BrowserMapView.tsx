@@ -6,7 +6,7 @@ import { drawMap, isRegionalScale, MAP_PALETTES } from './drawMap';
 import { loadCountryOutlines } from './loadCountryOutlines';
 import { type Point, projectCoordinates, projectDistance, unprojectPoint } from './projection';
 
-/** The circle's radius as a fraction of the map's shorter side, before any zoom gesture. */
+/** `viewRadiusM` as a fraction of the map's shorter side, before any zoom gesture. */
 const RADIUS_FRACTION = 0.38;
 const UNITS_PER_PIXEL_RANGE = { min: 0.5, max: 4_000 };
 const WHEEL_DELTA_PER_DOUBLING = 200;
@@ -16,19 +16,26 @@ interface Drag {
   center: Point;
 }
 
-export function BrowserMapView({ center, radiusM, onCenterChange }: MapViewProps) {
+export function BrowserMapView({
+  center,
+  radiusM,
+  viewRadiusM = radiusM,
+  onCenterChange,
+}: MapViewProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const palette = useColorScheme() === 'dark' ? MAP_PALETTES.dark : MAP_PALETTES.light;
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [countryOutlines, setCountryOutlines] = useState<Point[][] | null>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
-  const [zoom, setZoom] = useState<{ radiusM: number; unitsPerPixel: number } | null>(null);
+  const [zoom, setZoom] = useState<{ viewRadiusM: number; unitsPerPixel: number } | null>(null);
 
   const isInteractive = onCenterChange !== undefined;
   const hasSize = width > 0 && height > 0;
   const radius = projectDistance(radiusM, center.lat);
-  const fittedUnitsPerPixel = radius / (RADIUS_FRACTION * Math.min(width, height));
-  const unitsPerPixel = zoom?.radiusM === radiusM ? zoom.unitsPerPixel : fittedUnitsPerPixel;
+  const fittedUnitsPerPixel =
+    projectDistance(viewRadiusM, center.lat) / (RADIUS_FRACTION * Math.min(width, height));
+  const unitsPerPixel =
+    zoom?.viewRadiusM === viewRadiusM ? zoom.unitsPerPixel : fittedUnitsPerPixel;
   const needsOutlines = hasSize && isRegionalScale(unitsPerPixel) && !countryOutlines;
 
   useEffect(() => {
@@ -56,11 +63,11 @@ export function BrowserMapView({ center, radiusM, onCenterChange }: MapViewProps
       event.preventDefault();
       const { min, max } = UNITS_PER_PIXEL_RANGE;
       const requested = unitsPerPixel * 2 ** (event.deltaY / WHEEL_DELTA_PER_DOUBLING);
-      setZoom({ radiusM, unitsPerPixel: Math.min(max, Math.max(min, requested)) });
+      setZoom({ viewRadiusM, unitsPerPixel: Math.min(max, Math.max(min, requested)) });
     }
     canvas.addEventListener('wheel', handleWheel, { passive: false });
     return () => canvas.removeEventListener('wheel', handleWheel);
-  }, [isInteractive, radiusM, unitsPerPixel]);
+  }, [isInteractive, viewRadiusM, unitsPerPixel]);
 
   function startDrag(event: PointerEvent) {
     event.currentTarget.setPointerCapture(event.pointerId);
