@@ -30,7 +30,6 @@ export async function seedOpenJobs(seeder: Seeder): Promise<void> {
       ...(expiresAt < Date.now() && { status: 'expired', closedAt: expiresAt }),
       ...offerOverrides,
     };
-    const recipients = Object.values(INSPECTORS).filter((inspector) => isMatch(job, inspector));
     await Promise.all(recipients.map(({ id }) => seeder.addOffer(job, id, offer)));
   }
 

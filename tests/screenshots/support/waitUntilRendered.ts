@@ -7,9 +7,10 @@ const MAX_FRAME_COUNT = 90;
 
 /** Runs in the page. */
 function hasLoadedContent(): boolean {
+  const loadingMaps = Array.from(document.querySelectorAll('[data-loading=true]'));
   return (
     document.fonts.status === 'loaded' &&
-    document.querySelector('[data-loading=true]') === null &&
+    !loadingMaps.some((map) => map.checkVisibility()) &&
     Array.from(document.images).every((image) => {
       const { top, bottom, left, right } = image.getBoundingClientRect();
       const isOnScreen = bottom > 0 && top < innerHeight && right > 0 && left < innerWidth;
@@ -21,7 +22,9 @@ function hasLoadedContent(): boolean {
 /** Runs in the page. */
 async function waitForAnimations(limits: { stableFrameCount: number; maxFrameCount: number }) {
   let stableFrameCount = 0;
-  const observer = new MutationObserver(() => (stableFrameCount = 0));
+  const recordActivity = () => (stableFrameCount = 0);
+  const observer = new MutationObserver(recordActivity);
+  document.addEventListener('scroll', recordActivity, { capture: true });
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   for (let frameIndex = 0; frameIndex < limits.maxFrameCount; frameIndex++) {
     await new Promise(requestAnimationFrame);
@@ -29,6 +32,7 @@ async function waitForAnimations(limits: { stableFrameCount: number; maxFrameCou
     if (stableFrameCount === limits.stableFrameCount) break;
   }
   observer.disconnect();
+  document.removeEventListener('scroll', recordActivity, { capture: true });
 
   const finiteAnimations = document
     .getAnimations()
