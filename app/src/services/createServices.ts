@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
+import { i18n } from '../i18n';
 import type { Adapters } from '../types/adapters';
 import { createApiClient } from './api/ApiClient';
 import { LanguagePreference } from './session/LanguagePreference';
@@ -42,8 +43,12 @@ export function createServices(adapters: Adapters) {
 
     /** The body of the periodic background task, which runs without React. */
     async runBackgroundWork(): Promise<void> {
+      const isHeadless = session.store.getState().status === 'loading';
       await session.restore();
-      await session.store.getState().userServices?.runBackgroundWork();
+      const { userServices } = session.store.getState();
+      const language = userServices?.account.store.getState().user?.language;
+      if (isHeadless && language) await i18n.changeLanguage(language);
+      await userServices?.runBackgroundWork();
     },
   };
 }
