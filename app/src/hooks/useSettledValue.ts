@@ -1,9 +1,13 @@
+import { SECOND_MS } from '@orada/domain';
 import { useEffect, useMemo, useState } from 'react';
 
 import { ANIMATION_DURATION_MS } from '../constants/theme';
 
+/** The end of a touch is never reported if the touched view unmounts or the system takes over. */
+const TOUCH_TIMEOUT_MS = 15 * SECOND_MS;
+
 /**
- * Follows `value` after one animation's duration, and never during a touch on the scroll view that
+ * Follows `value` after one animation's duration, and not during a touch on the scroll view that
  * has `touchHandlers`. A list that renders `settledValue` therefore does not move under a finger.
  * `onBeforeChange` must keep its identity between renders.
  */
@@ -14,11 +18,12 @@ export function useSettledValue<Value>(value: Value, onBeforeChange?: () => void
   const [isDragged, setIsDragged] = useState(false);
 
   useEffect(() => {
-    if (isTouched || isDragged || value === settledValue) return;
+    if (value === settledValue) return;
+    const delayMs = isTouched || isDragged ? TOUCH_TIMEOUT_MS : ANIMATION_DURATION_MS;
     const timer = setTimeout(() => {
       onBeforeChange?.();
       setSettledValue(value);
-    }, ANIMATION_DURATION_MS);
+    }, delayMs);
     return () => clearTimeout(timer);
   }, [isDragged, isTouched, onBeforeChange, settledValue, value]);
 

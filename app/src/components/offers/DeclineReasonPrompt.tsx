@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCallable } from '../../hooks/useCallable';
 import { useOfflineReason } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { Banner, Chip, IconButton, Row, showToast, Text } from '../ui';
+import { Chip, IconButton, Row, showToast, Text } from '../ui';
 
 interface DeclineReasonPromptProps {
   offerId: string;
@@ -28,7 +28,8 @@ export function DeclineReasonPrompt({
   const getErrorMessage = useErrorMessage();
   const offlineReason = useOfflineReason();
   const mutation = useCallable('setDeclineReason');
-  useAnnouncement(t('offers.declinedTitle'));
+  const errorMessage = mutation.error && getErrorMessage(mutation.error);
+  useAnnouncement(errorMessage ?? t('offers.declinedTitle'));
 
   function sendReason(reason: DeclineReason) {
     mutation.mutate(
@@ -51,13 +52,9 @@ export function DeclineReasonPrompt({
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {mutation.error ? (
-          <Banner tone="danger" message={getErrorMessage(mutation.error)} />
-        ) : (
-          <Text variant="caption" color="textMuted">
-            {offlineReason ?? t('offers.declinedMessage')}
-          </Text>
-        )}
+        <Text variant="caption" color={errorMessage ? 'danger' : 'textMuted'}>
+          {errorMessage ?? offlineReason ?? t('offers.declinedMessage')}
+        </Text>
         <Row wrap>
           {DECLINE_REASONS.map((reason) => (
             <Chip

@@ -1,4 +1,4 @@
-import { calculateDistanceM, type JobTerms } from '@orada/domain';
+import { calculateDistanceM, type JobTerms, toTurkiyeTime } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useInspector } from '../../hooks/useAccount';
@@ -13,9 +13,11 @@ import { TagBadge } from './TagBadge';
 /** Everything that an inspector reviews before deciding. */
 export function OfferTerms({ job }: { job: JobTerms }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatDistance } = useServerFormatters();
+  const { formatDay, formatDistance } = useServerFormatters();
   const { expertise } = useInspector();
   const { origin, isFromHome } = useDistanceOrigin();
+  // Two lines keep the three columns side by side for any date.
+  const formatDayAndTime = (instant: number) => `${formatDay(instant)}\n${toTurkiyeTime(instant)}`;
   return (
     <>
       <SiteMap center={job} radiusM={job.radiusM} />
@@ -32,8 +34,8 @@ export function OfferTerms({ job }: { job: JobTerms }) {
               label: t(isFromHome ? 'offers.distanceFromHome' : 'offers.distance'),
               value: formatDistance(calculateDistanceM(origin, job)),
             },
-            { label: t('offers.starts'), value: formatDateTime(job.windowStart) },
-            { label: t('offers.deadline'), value: formatDateTime(job.windowEnd) },
+            { label: t('offers.starts'), value: formatDayAndTime(job.windowStart) },
+            { label: t('offers.deadline'), value: formatDayAndTime(job.windowEnd) },
           ]}
         />
       </Card>
@@ -43,6 +45,7 @@ export function OfferTerms({ job }: { job: JobTerms }) {
         </Text>
         <Text color="textMuted">{job.brief}</Text>
       </Column>
+      <FormSummaryCard form={job.form} radiusM={job.radiusM} />
       {job.tags.length > 0 && (
         <Row wrap>
           {job.tags.map((tag) => (
@@ -50,7 +53,6 @@ export function OfferTerms({ job }: { job: JobTerms }) {
           ))}
         </Row>
       )}
-      <FormSummaryCard form={job.form} radiusM={job.radiusM} />
     </>
   );
 }

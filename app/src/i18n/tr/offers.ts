@@ -33,7 +33,7 @@ export const offers: typeof en.offers = {
 
   detailTitle: 'Teklif',
   distance: 'Uzaklık',
-  distanceFromHome: 'Eve uzaklık',
+  distanceFromHome: 'Evden',
   starts: 'Başlangıç',
   deadline: 'Son teslim',
   accept: 'Kabul et',
