@@ -12,6 +12,7 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-constants', () => {
   const extra = {
