@@ -68,3 +68,9 @@ it('zooms out to fit a larger radius', () => {
   // 0.45 degrees of latitude are 50 km.
   expect(mockAnimateToRegion.mock.lastCall[0].latitudeDelta).toBeCloseTo(0.45);
 });
+
+it('fits the view radius instead of the circle when it has one', () => {
+  render(<GoogleMapView center={MODA} radiusM={200} viewRadiusM={20_000} />);
+
+  expect(screen.getByTestId('map').props.initialRegion.latitudeDelta).toBeCloseTo(0.45);
+});

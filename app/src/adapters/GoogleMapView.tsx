@@ -12,7 +12,7 @@ import MapView, { Circle, type Details, PROVIDER_GOOGLE, type Region } from 'rea
 import { ANIMATION_DURATION_MS, COLORS } from '../constants/theme';
 import type { MapViewProps } from '../types/adapters';
 
-/** The width of the visible region, as a multiple of the circle's radius. */
+/** The width of the visible region, as a multiple of `viewRadiusM`. */
 const REGION_TO_RADIUS_RATIO = 2.5;
 /** The caller may round the centre that a gesture reported, which must not reset the zoom. */
 const CENTER_TOLERANCE_M = 2;
@@ -27,31 +27,36 @@ const DARK_MAP_STYLE = [
   { featureType: 'water', elementType: 'geometry', stylers: [{ color: COLORS.dark.background }] },
 ];
 
-function calculateRegion({ lat, lng }: Coordinates, radiusM: number): Region {
-  const latitudeDelta = toDegrees((radiusM * REGION_TO_RADIUS_RATIO) / EARTH_RADIUS_M);
+function calculateRegion({ lat, lng }: Coordinates, viewRadiusM: number): Region {
+  const latitudeDelta = toDegrees((viewRadiusM * REGION_TO_RADIUS_RATIO) / EARTH_RADIUS_M);
   const longitudeDelta = latitudeDelta / Math.cos(toRadians(lat));
   return { latitude: lat, longitude: lng, latitudeDelta, longitudeDelta };
 }
 
 /** Android crashes if this mounts in a build without a Google Maps key. */
-export function GoogleMapView({ center, radiusM, onCenterChange }: MapViewProps) {
+export function GoogleMapView({
+  center,
+  radiusM,
+  viewRadiusM = radiusM,
+  onCenterChange,
+}: MapViewProps) {
   const { lat, lng } = center;
   const isDark = useColorScheme() === 'dark';
   const circleColor = COLORS[isDark ? 'dark' : 'light'].primary;
   const mapRef = useRef<MapView>(null);
-  const displayedAreaRef = useRef({ center, radiusM });
+  const displayedAreaRef = useRef({ center, viewRadiusM });
   // Android ignores camera commands until the map is ready.
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     const displayedArea = displayedAreaRef.current;
     const hasMoved = calculateDistanceM(displayedArea.center, { lat, lng }) > CENTER_TOLERANCE_M;
-    if (isReady && (hasMoved || radiusM !== displayedArea.radiusM)) {
-      displayedAreaRef.current = { center: { lat, lng }, radiusM };
-      const region = calculateRegion({ lat, lng }, radiusM);
+    if (isReady && (hasMoved || viewRadiusM !== displayedArea.viewRadiusM)) {
+      displayedAreaRef.current = { center: { lat, lng }, viewRadiusM };
+      const region = calculateRegion({ lat, lng }, viewRadiusM);
       mapRef.current?.animateToRegion(region, ANIMATION_DURATION_MS);
     }
-  }, [isReady, lat, lng, radiusM]);
+  }, [isReady, lat, lng, viewRadiusM]);
 
   function handleRegionChange({ latitude, longitude }: Region, { isGesture }: Details) {
     if (!isGesture) return;
@@ -65,7 +70,7 @@ export function GoogleMapView({ center, radiusM, onCenterChange }: MapViewProps)
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
-        initialRegion={calculateRegion(center, radiusM)}
+        initialRegion={calculateRegion(center, viewRadiusM)}
         userInterfaceStyle="light"
         customMapStyle={isDark ? DARK_MAP_STYLE : []}
         rotateEnabled={false}
