@@ -1,6 +1,6 @@
 import type { Branch, CallableInput, JobSettings } from '@orada/domain';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
 import { JobImport } from '../services/jobs/JobImport';
@@ -13,8 +13,11 @@ const SEND_MUTATION_KEY = ['sendOffers'];
 /** Returns a function that refetches jobs, with their offers and assignments. */
 export function useRefreshJobs() {
   const queryClient = useQueryClient();
-  return () =>
-    Promise.all(JOB_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  return useCallback(
+    () =>
+      Promise.all(JOB_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    [queryClient],
+  );
 }
 
 export function useJobCallable<Name extends 'updateJob' | 'amendJob' | 'unassignJob' | 'cancelJob'>(

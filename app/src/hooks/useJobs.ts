@@ -1,9 +1,10 @@
 import type { Job, JobCriteria } from '@orada/domain';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { type InfiniteData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
 import { fetchDocument } from '../services/firestore/documents';
 import { watchDocument } from '../services/firestore/listeners';
+import type { Page } from '../services/firestore/pages';
 import {
   fetchHasDocuments,
   fetchJobPage,
@@ -45,6 +46,17 @@ export function useJob(jobId: string) {
     queryKey: ['jobs', 'detail', jobId],
     subscribe: watchDocument(firestore, 'jobs', jobId),
   });
+}
+
+/** Returns the newest copy of the job in the cached lists, which are readable offline. */
+export function useListedJob(jobId: string): Job | undefined {
+  return useQueryClient()
+    .getQueryCache()
+    .findAll({ queryKey: ['jobs', 'list'] })
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as InfiniteData<Page<Job>> | undefined)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((job) => job.id === jobId);
 }
 
 /** Reads the job once per mount, so that a form starts from current values and then keeps them. */

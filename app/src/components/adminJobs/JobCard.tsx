@@ -49,7 +49,7 @@ export function JobCard({ job, now, onReassign }: JobCardProps) {
         />
       </Pressable>
       <Divider />
-      <Row wrap gap="none" justify="space-between" style={styles.footer}>
+      <Row wrap gap="md" lineGap="none" justify="space-between" style={styles.footer}>
         <Row style={styles.badge}>
           <JobStageBadge job={job} assignment={assignment} now={now} />
         </Row>
@@ -76,7 +76,7 @@ export function JobCard({ job, now, onReassign }: JobCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: SPACING.xs },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },
-  footer: { columnGap: SPACING.md, paddingTop: 2 },
+  footer: { paddingTop: 2 },
   badge: { minHeight: SIZES.touchTarget, maxWidth: '100%', paddingVertical: SPACING.sm },
   note: { paddingVertical: SPACING.sm },
 });

@@ -1,9 +1,9 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import type { JobFilter } from '../../services/queries/jobs';
+import { NoMatchesMessage } from '../shared/NoMatchesMessage';
 import { StateMessage } from '../ui';
 
 interface JobListEmptyStateProps {
@@ -15,14 +15,7 @@ interface JobListEmptyStateProps {
 export function JobListEmptyState({ filter, isSearching, onFilterChange }: JobListEmptyStateProps) {
   const { t } = useTranslation();
   if (isSearching || filter === 'all') {
-    return (
-      <StateMessage
-        icon={SearchX}
-        tone="neutral"
-        title={t('common.noMatchesTitle')}
-        message={t('common.noMatchesMessage')}
-      />
-    );
+    return <NoMatchesMessage />;
   }
   const texts = {
     title: t(`adminJobs.empty.${filter}.title`),

@@ -14,7 +14,7 @@ export function UnsentJobsBanner({ unsentCount, onSendAll }: UnsentJobsBannerPro
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row wrap gap="none" justify="space-between" style={styles.banner}>
+    <Row wrap lineGap="none" justify="space-between" style={styles.banner}>
       <Text variant="caption" weight="medium" color="primary" style={styles.message}>
         {t('adminJobs.bulkSend.unsent', { count: unsentCount })}
       </Text>
@@ -30,7 +30,6 @@ export function UnsentJobsBanner({ unsentCount, onSendAll }: UnsentJobsBannerPro
 
 const useStyles = createStyleHook((colors) => ({
   banner: {
-    columnGap: SPACING.sm,
     marginBottom: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,

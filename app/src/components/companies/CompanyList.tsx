@@ -1,6 +1,5 @@
 import type { Company } from '@orada/domain';
 import Building from 'lucide-react-native/icons/building';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { SPACING } from '../../constants/theme';
 import { useCompanies } from '../../hooks/useCompanies';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { NoMatchesMessage } from '../shared/NoMatchesMessage';
 import { PagedList } from '../shared/PagedList';
 import { ChoiceRow, Column, InfoRow, ListCardItem, SearchField, StateMessage } from '../ui';
 
@@ -70,12 +70,7 @@ export function CompanyList({ selectedId, onSelect }: CompanyListProps) {
               message={t('companies.emptyMessage')}
             />
           ) : (
-            <StateMessage
-              icon={SearchX}
-              tone="neutral"
-              title={t('common.noMatchesTitle')}
-              message={t('common.noMatchesMessage')}
-            />
+            <NoMatchesMessage />
           )
         }
       />

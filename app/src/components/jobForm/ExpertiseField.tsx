@@ -1,10 +1,11 @@
-import { EXPERTISE_TAGS, type ExpertiseTag } from '@orada/domain';
+import type { ExpertiseTag } from '@orada/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { JobFormValues } from '../../services/jobs/jobFormValues';
-import { Button, Chip, Column, Row, SelectField, Sheet, SwitchRow } from '../ui';
+import { ExpertiseChips } from '../shared/ExpertiseChips';
+import { Button, Column, SelectField, Sheet, SwitchRow } from '../ui';
 
 export function ExpertiseField() {
   const { t } = useTranslation();
@@ -13,8 +14,7 @@ export function ExpertiseField() {
   const { tags, requiresExpertise } = field.value;
   const closePicker = () => setIsPickerOpen(false);
 
-  function toggleTag(tag: ExpertiseTag) {
-    const nextTags = tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag];
+  function changeTags(nextTags: ExpertiseTag[]) {
     field.onChange({ tags: nextTags, requiresExpertise: requiresExpertise && nextTags.length > 0 });
   }
 
@@ -41,17 +41,7 @@ export function ExpertiseField() {
           footer={<Button label={t('common.done')} onPress={closePicker} />}
           onClose={closePicker}
         >
-          <Row wrap>
-            {EXPERTISE_TAGS.map((tag) => (
-              <Chip
-                key={tag}
-                role="checkbox"
-                label={t(`catalogue.expertise.${tag}`)}
-                isSelected={tags.includes(tag)}
-                onPress={() => toggleTag(tag)}
-              />
-            ))}
-          </Row>
+          <ExpertiseChips value={tags} onChange={changeTags} />
         </Sheet>
       )}
     </Column>

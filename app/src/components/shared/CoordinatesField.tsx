@@ -4,6 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../contexts/ServicesContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatCoordinates } from '../../i18n/numberFormatters';
 import { Banner, Column, IconButton, showToast, TextField, type TextFieldProps } from '../ui';
@@ -21,7 +22,7 @@ interface CoordinatesFieldProps extends Pick<TextFieldProps, 'error' | 'onBlur' 
   /** The centre of the map until `value` is first valid. */
   initialCenter?: Coordinates;
   mapHeight?: number;
-  /** Shown between the map and the text field. */
+  /** Shown between the map and the text field, or last in a build without a map. */
   children?: ReactNode;
   onChangeText: (text: string) => void;
 }
@@ -35,6 +36,7 @@ export function CoordinatesField({
   ...fieldProps
 }: CoordinatesFieldProps) {
   const { t } = useTranslation();
+  const hasMap = useServices().MapView !== null;
   const { value, onChangeText } = fieldProps;
   const result = parseCoordinates(useDebouncedValue(value));
 
@@ -52,16 +54,22 @@ export function CoordinatesField({
 
   return (
     <Column gap="md">
-      <SiteMap
-        center={center ?? initialCenter}
-        radiusM={radiusM}
-        onCenterChange={(coordinates) => onChangeText(formatCoordinates(coordinates))}
-        style={{ height: mapHeight }}
-      />
-      {children}
+      {hasMap && (
+        <SiteMap
+          center={center ?? initialCenter}
+          radiusM={radiusM}
+          onCenterChange={(coordinates) => onChangeText(formatCoordinates(coordinates))}
+          style={{ height: mapHeight }}
+        />
+      )}
+      {hasMap && children}
       <TextField
         label={t('jobForm.coordinates.label')}
-        hint={value === '' ? t('jobForm.coordinates.hint') : undefined}
+        hint={
+          value === ''
+            ? t(hasMap ? 'jobForm.coordinates.mapHint' : 'jobForm.coordinates.hint')
+            : undefined
+        }
         autoCapitalize="characters"
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
@@ -78,6 +86,7 @@ export function CoordinatesField({
       {result.ok && !isInTurkiye(result.value) && (
         <Banner tone="warning" message={t('jobForm.coordinates.outsideTurkiye')} />
       )}
+      {!hasMap && children}
     </Column>
   );
 }

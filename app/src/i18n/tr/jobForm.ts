@@ -48,10 +48,12 @@ export const jobForm: typeof en.jobForm = {
   },
   coordinates: {
     label: 'Koordinatlar',
-    hint: 'Haritayı kaydırarak işaretleyin veya 40.98412, 29.02631 gibi bir koordinat yapıştırın.',
+    hint: 'Bir harita uygulamasından kopyalayın. Örnek: 40.98412, 29.02631.',
+    mapHint:
+      'Haritayı kaydırarak işaretleyin veya 40.98412, 29.02631 gibi bir koordinat yapıştırın.',
     outsideTurkiye: 'Bu nokta Türkiye dışında. Önce enlemi yazdığınızdan emin olun.',
     errors: {
-      empty: 'Haritayı kaydırarak konumu işaretleyin veya koordinatları girin.',
+      empty: 'Devam etmek için konumu belirleyin.',
       invalid_format: 'Önce enlemi, sonra boylamı girin. Örnek: 40.98412, 29.02631.',
       out_of_range: 'Enlem en fazla 90, boylam en fazla 180 olabilir. Ondalıkları kontrol edin.',
     },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { JobFallbackScreen } from '../../../components/adminJobs/JobFallbackScreen';
 import { JobCreateForm } from '../../../components/jobForm/JobCreateForm';
-import { useJob, useTemplateEntries } from '../../../hooks/useJobs';
+import { useJobSnapshot, useTemplateEntries } from '../../../hooks/useJobs';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useNow } from '../../../hooks/useNow';
 import { createDuplicateValues, createEmptyValues } from '../../../services/jobs/jobFormValues';
@@ -18,7 +18,7 @@ interface DuplicateJobFormProps {
 function DuplicateJobForm({ sourceJobId, now, onCreated }: DuplicateJobFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const jobQuery = useJob(sourceJobId);
+  const jobQuery = useJobSnapshot(sourceJobId);
   const entriesQuery = useTemplateEntries();
   const { data: job } = jobQuery;
   const { data: entries } = entriesQuery;

@@ -1,7 +1,8 @@
 import { type Assignment, JOB_STATUSES, MINUTE_MS } from '@orada/domain';
+import { useFocusEffect } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -53,6 +54,9 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>) {
   const query = useJobs(filter, searchText);
   const hasJobsQuery = useHasDocuments('jobs');
   const { needsActionCount = 0, unsentCount = 0 } = useJobCounts().data ?? {};
+
+  // Inspectors and reviews change jobs while the tab stays mounted.
+  useFocusEffect(useCallback(() => void refreshJobs(), [refreshJobs]));
 
   function changeSearchText(text: string) {
     if (typedText === '') setSearchFilter('all');
