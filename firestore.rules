@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Anything that no rule allows is denied. That covers every business write, which only functions
-// make, and all access to ibans, signInCodes, rateLimits, deviceTokens and photo bytes.
+// make, and all access to IBANs, payout rows, sign-in codes, device tokens and photo bytes.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(userId) {
@@ -85,6 +85,10 @@ service cloud.firestore {
     }
 
     match /jobs/{jobId} {
+      allow read: if isAdmin();
+    }
+
+    match /payoutExports/{exportId} {
       allow read: if isAdmin();
     }
 

@@ -50,7 +50,7 @@ describe.each(['offers', 'assignments', 'submissions', 'photos', 'earnings'])('%
   });
 });
 
-describe.each(['jobs', 'companies', 'templates', 'auditEntries'])('%s', (name) => {
+describe.each(['jobs', 'companies', 'templates', 'payoutExports', 'auditEntries'])('%s', (name) => {
   beforeAll(() => seedDocument(`${name}/first`, { inspectorId: 'approved' }));
 
   test('an administrator lists them', async () => {
@@ -126,6 +126,10 @@ describe.each([
   'deviceTokens',
   'mediaChunks',
   'pendingUploads',
+  'payoutRows',
+  'payoutBatches',
+  'offerSends',
+  'offerSendRecipients',
 ])('%s', (name) => {
   beforeAll(() => seedDocument(`${name}/approved`, { userId: 'approved' }));
 

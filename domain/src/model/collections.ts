@@ -7,6 +7,7 @@ import { earningSchema } from './earning';
 import { jobSchema } from './job';
 import { deviceTokenSchema, userNotificationSchema } from './notification';
 import { offerSchema } from './offer';
+import { payoutExportSchema } from './payoutExport';
 import { photoSchema } from './photo';
 import { submissionSchema } from './submission';
 import { formTemplateSchema, templateEntrySchema } from './template';
@@ -21,6 +22,7 @@ const COLLECTION_SCHEMAS = {
   jobs: jobSchema,
   notifications: userNotificationSchema,
   offers: offerSchema,
+  payoutExports: payoutExportSchema,
   photos: photoSchema,
   submissions: submissionSchema,
   templates: templateEntrySchema,

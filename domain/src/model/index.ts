@@ -6,6 +6,7 @@ export * from './earning';
 export * from './job';
 export * from './notification';
 export * from './offer';
+export * from './payoutExport';
 export * from './photo';
 export * from './primitives';
 export * from './submission';

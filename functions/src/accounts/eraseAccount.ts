@@ -5,6 +5,7 @@ import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/
 import type { ServerContext } from '../core/context';
 import { deleteAssignmentPhotos } from '../media/assignmentPhotos';
 import { withdrawInspectorOffers } from '../offers/closeOffers';
+import { getPayoutRows } from '../payouts/payoutRows';
 import { getEmailRecordReference } from '../signIn/signInRecords';
 import { findAuthUser } from './findAuthUser';
 import { getIbanReference } from './ibanStore';
@@ -64,6 +65,8 @@ export async function eraseAccount(context: ServerContext, userId: string): Prom
   });
   await forEachDocument(deviceTokens.where('userId', '==', userId), ({ ref }) => ref.delete());
   await forEachDocument(notifications.where('userId', '==', userId), ({ ref }) => ref.delete());
+  const payoutRows = getPayoutRows(context.firestore);
+  await forEachDocument(payoutRows.where('inspectorId', '==', userId), ({ ref }) => ref.delete());
   await eraseSignInData(context, userId);
   // The user document goes last, because only it records that the deletion is unfinished.
   await users.doc(userId).delete();

@@ -1,0 +1,12 @@
+import type { CollectionReference, DocumentData, Transaction } from 'firebase-admin/firestore';
+
+/** Reads each distinct id in one request, and leaves out the documents that do not exist. */
+export async function readDocuments<Data extends DocumentData>(
+  transaction: Transaction,
+  collection: CollectionReference<Data, Data>,
+  ids: string[],
+): Promise<Data[]> {
+  if (ids.length === 0) return [];
+  const snapshots = await transaction.getAll(...[...new Set(ids)].map((id) => collection.doc(id)));
+  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+}
