@@ -64,7 +64,7 @@ export class Notifications {
   private updateListener(): void {
     const { accountStore, api, source, userId } = this.dependencies;
     const { user, authStatus } = accountStore.getState();
-    if (authStatus !== 'active' || user?.role !== 'inspector') {
+    if (authStatus !== 'active' || user?.role !== 'inspector' || user.deletionStartedAt !== null) {
       this.stopListener?.();
       this.stopListener = null;
     } else if (!this.stopListener) {

@@ -1,0 +1,53 @@
+import { toTurkiyeDate } from '@orada/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { usePayoutBatches } from '../../hooks/usePayouts';
+import { BatchProgress } from '../adminJobs/BatchProgress';
+import { DateTimeField } from '../shared/DateTimeField';
+import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { type BatchSheetProps, showBatchResult } from './batchSheets';
+import { SelectionSummary } from './SelectionSummary';
+
+export function MarkPaidSheet({ earnings, onDone, onClose }: BatchSheetProps) {
+  const { t } = useTranslation();
+  const today = toTurkiyeDate(useServices().clock.now());
+  const [date, setDate] = useState(today);
+  const { mutation, doneCount } = usePayoutBatches(earnings, (api, batch, paidAt: string) =>
+    api.call('markEarningsPaid', { ...batch, paidAt }),
+  );
+
+  function handleSuccess(changedCount: number) {
+    showBatchResult(t('payouts.markPaid.done'), earnings.length - changedCount);
+    onDone();
+  }
+
+  return (
+    <ServerActionSheet
+      title={t('payouts.markPaid.title')}
+      message={t('payouts.markPaid.message')}
+      confirmLabel={t('payouts.markPaid.confirm')}
+      mutation={mutation}
+      onConfirm={() => mutation.mutate(date, { onSuccess: handleSuccess })}
+      onClose={mutation.isIdle ? onClose : onDone}
+    >
+      <SelectionSummary earnings={earnings} />
+      <DateTimeField
+        mode="date"
+        label={t('payouts.markPaid.dateLabel')}
+        value={date}
+        maxDate={today}
+        isDisabled={doneCount > 0 || mutation.isPending}
+        onChange={setDate}
+      />
+      {!mutation.isIdle && (
+        <BatchProgress
+          label={t('payouts.markPaid.progress')}
+          doneCount={doneCount}
+          totalCount={earnings.length}
+        />
+      )}
+    </ServerActionSheet>
+  );
+}

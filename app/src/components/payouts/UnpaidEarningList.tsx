@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useEarningGroups, useRefreshPayouts } from '../../hooks/usePayouts';
+import { fetchUnpaidEarnings } from '../../services/queries/payouts';
+import { toggleItem } from '../../services/toggleItem';
+import type { EarningSelection } from '../../store/earningSelection';
+import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { PagedList } from '../shared/PagedList';
+import { Column, ListCardItem } from '../ui';
+import { InspectorGroupRow } from './InspectorGroupRow';
+import { SelectAllHeader } from './SelectAllHeader';
+
+interface UnpaidEarningListProps {
+  /** Null lists the earnings that are in no export. */
+  exportId: string | null;
+  selection: EarningSelection;
+  header?: ReactNode;
+  emptyState: ReactNode;
+}
+
+/** Approved earnings, grouped by inspector. */
+export function UnpaidEarningList({
+  exportId,
+  selection,
+  header,
+  emptyState,
+}: UnpaidEarningListProps) {
+  const { t } = useTranslation();
+  const { firestore } = useServices().firebase;
+  const refreshPayouts = useRefreshPayouts();
+  const query = useEarningGroups(exportId);
+  const groups = query.data ?? [];
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  return (
+    <PagedList
+      query={query}
+      data={groups}
+      keyExtractor={(group) => group.inspectorId}
+      onRefresh={refreshPayouts}
+      emptyState={emptyState}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={
+        <Column gap="sm">
+          <ConnectionBanner query={query} />
+          {header}
+          {groups.length > 0 && (
+            <SelectAllHeader
+              title={t('payouts.awaitingPayment')}
+              selection={selection}
+              fetchEarnings={() => fetchUnpaidEarnings(firestore, exportId)}
+            />
+          )}
+        </Column>
+      }
+      renderItem={({ item: group, index }) => (
+        <ListCardItem isFirst={index === 0} isLast={index === groups.length - 1}>
+          <InspectorGroupRow
+            group={group}
+            selection={selection}
+            isExpanded={expandedIds.includes(group.inspectorId)}
+            onToggleExpanded={() => setExpandedIds(toggleItem(expandedIds, group.inspectorId))}
+          />
+        </ListCardItem>
+      )}
+    />
+  );
+}
