@@ -2,6 +2,7 @@ import { calculateDestination, DAY_MS, HOUR_MS } from '@orada/domain';
 
 import { MODA } from '../../dev/seed/builders';
 import { storeVisitForm } from '../../dev/seed/demo/forms/storeVisitForm';
+import { createWindow } from '../../dev/seed/demo/jobPlan';
 import { SITES } from '../../dev/seed/demo/sites';
 import { seedOffer } from '../support/offers/seedOffer';
 import { AdminJobsPage } from './pages/AdminJobsPage';
@@ -74,7 +75,7 @@ test.describe('with one offer', () => {
 
   test.beforeEach(async ({ seeder, collections, openPhone }) => {
     inspector = await seeder.addInspector();
-    job = await seedOffer(seeder, inspector.id);
+    job = await seedOffer(seeder, inspector.id, { job: createWindow(-1, 2) });
     phone = await openPhone(inspector);
     offersPage = new OffersPage(phone);
     readOffers = async () => (await collections.offers.get()).docs.map((offer) => offer.data());

@@ -13,6 +13,8 @@ import { Column, IconButton, Row, Text } from '../ui';
 import { OfferCard } from './OfferCard';
 
 const CARD_GAP = SPACING.sm;
+/** Shows the neighbourhood. Offer detail shows the site itself. */
+const MIN_VIEW_RADIUS_M = 800;
 
 interface OfferMapProps {
   offers: ListedOffer[];
@@ -52,7 +54,12 @@ export function OfferMap({ offers, emptyState, onOpen }: OfferMapProps) {
   }
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <SiteMap center={selectedJob} radiusM={selectedJob.radiusM} style={styles.map} />
+      <SiteMap
+        center={selectedJob}
+        radiusM={selectedJob.radiusM}
+        viewRadiusM={Math.max(selectedJob.radiusM, MIN_VIEW_RADIUS_M)}
+        style={styles.map}
+      />
       <Column style={styles.carousel}>
         <FlatList
           ref={listRef}
