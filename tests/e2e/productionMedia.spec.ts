@@ -22,6 +22,7 @@ test('a returned form shows its photo on another phone, from the production stor
   const form = new FormPage(phone);
   await new MyJobsPage(phone).openForm(job.title);
   await form.takePhoto(LABEL);
+  await form.waitUntilSaved();
   await form.finishForm();
   const submitCheck = new SubmitCheckPage(phone);
   await submitCheck.submitForm();

@@ -8,7 +8,7 @@ import { StepScheduler } from './StepScheduler';
 import { SIMULATION_TEMPLATE, TEXT_QUESTION_IDS } from './template';
 
 /** What the app has told the inspector about one form. */
-export interface Observations {
+interface Observations {
   /** Each typed answer is a higher number. By question id, the highest that was shown as saved. */
   savedAnswers: Map<string, number>;
   /** Photos that were shown as saved and not removed afterwards. */

@@ -59,7 +59,7 @@ export interface ActiveDelivery {
 }
 
 /** The form is editable again. An expired proof has the reason `proof_expired`. */
-export interface RefusedDelivery {
+interface RefusedDelivery {
   status: 'refused';
   refusal: Refusal;
 }

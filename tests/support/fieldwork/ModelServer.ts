@@ -27,7 +27,7 @@ import { buildAssignment, buildJob } from '../../../dev/seed/builders';
 
 export type FieldworkCallable = 'getPhotoUrls' | 'startAssignment' | 'submitForm' | 'uploadPhoto';
 
-export interface ReceivedCall {
+interface ReceivedCall {
   caller: Inspector;
   name: FieldworkCallable;
   input: unknown;

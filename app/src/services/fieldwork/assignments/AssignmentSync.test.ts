@@ -173,6 +173,29 @@ test('a cancelled job without work leaves the list', async () => {
   expect(getWork()).toBeUndefined();
 });
 
+test('a job that is cancelled while the camera is open keeps that photo', async () => {
+  const closeCamera = phone.photoPicker.faults.stallCalls('takePhoto');
+  const capture = phone.fieldwork.capturePhotos({ assignmentId, questionId: 'shelves' }, 'camera');
+  await flushWork();
+  server.cancelAssignment(assignmentId);
+  await flushWork();
+  closeCamera();
+  await capture;
+  expect(getWork().photos).toMatchObject([{ previewUri: null }]);
+});
+
+test('a job that is cancelled while Submit is being written shows the refusal', async () => {
+  const id = await addAssignment({ ...NEXT_TEMPLATE, sections: VISIT_TEMPLATE.sections.slice(1) });
+  const resumeWrites = phone.storage.faults.stallCalls('setItem', /attempts/);
+  void phone.submitForm(id);
+  await flushWork();
+  server.cancelAssignment(id);
+  await flushWork();
+  resumeWrites();
+  await flushWork();
+  expect(phone.getWork(id).delivery).toMatchObject({ refusal: { reason: 'assignment_closed' } });
+});
+
 test('an approved job leaves nothing on the phone', async () => {
   await attachPhotos(2);
   await completeAndSubmit();

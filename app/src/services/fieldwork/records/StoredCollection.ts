@@ -5,7 +5,7 @@ import type { CrashReporter, KeyValueStorage } from '../../../types/adapters';
 import type { SaveState } from '../../../types/fieldwork';
 import { DamagedEntryError, StoredValue } from '../../storage/StoredValue';
 
-export type ReadFault = 'read_failed' | 'damaged';
+type ReadFault = 'read_failed' | 'damaged';
 
 interface Options<Value> {
   storage: KeyValueStorage;
@@ -79,11 +79,17 @@ export class StoredCollection<Value> {
   /** Stores the result of `update`, and publishes it only then. Rejects if the write fails. */
   async commit(id: string, update: (value: Value | undefined) => Value): Promise<void> {
     if (this.isClosed) throw new Error(`collection ${this.options.keyPrefix} is closed`);
-    await this.writeMutex.runExclusive(async () => {
-      const value = update(this.values.get(id));
-      await this.createStoredValue(id).write(value);
-      this.publish(id, value);
-    });
+    this.pendingIds.add(id);
+    try {
+      await this.writeMutex.runExclusive(async () => {
+        const value = update(this.values.get(id));
+        await this.createStoredValue(id).write(value);
+        this.publish(id, value);
+      });
+    } finally {
+      this.pendingIds.delete(id);
+      this.options.onChange(id);
+    }
   }
 
   async remove(id: string): Promise<void> {

@@ -3,13 +3,16 @@ import type { Assignment } from '@orada/domain';
 import type { Records } from './Records';
 import { EMPTY_CAPTURE, EMPTY_DRAFT } from './schemas';
 
+/** Includes content on its way: an open picker, and a Submit tap that is being written. */
 function hasContent({ drafts, attempts, captures }: Records, assignmentId: string): boolean {
   const { answers, photos } = drafts.get(assignmentId) ?? EMPTY_DRAFT;
-  const { pendingPhotos } = captures.get(assignmentId) ?? EMPTY_CAPTURE;
+  const { openPicker, pendingPhotos } = captures.get(assignmentId) ?? EMPTY_CAPTURE;
   return (
     Object.keys(answers).length + photos.length + pendingPhotos.length > 0 ||
     drafts.getFault(assignmentId) !== undefined ||
-    attempts.listIds().includes(assignmentId)
+    attempts.listIds().includes(assignmentId) ||
+    openPicker !== null ||
+    attempts.getSaveState(assignmentId) === 'saving'
   );
 }
 
