@@ -1,3 +1,3 @@
-export const templates = {};
+export const templates = { title: 'Forms' };
 
 export const templateRefusals = {};

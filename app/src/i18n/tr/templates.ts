@@ -1,5 +1,5 @@
 import type * as en from '../en/templates';
 
-export const templates: typeof en.templates = {};
+export const templates: typeof en.templates = { title: 'Formlar' };
 
 export const templateRefusals: typeof en.templateRefusals = {};

@@ -1,3 +1,53 @@
-export function SettingsScreen() {
-  return null;
+import Constants from 'expo-constants';
+import Building from 'lucide-react-native/icons/building';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutRow } from '../../../components/profile/SignOutRow';
+import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
+import { LanguageRow } from '../../../components/shared/LanguageRow';
+import { InfoRow, ListCard, PageHeader, Screen, SectionHeader, Text } from '../../../components/ui';
+import { useUserServices } from '../../../contexts/ServicesContext';
+import type { TabScreenProps } from '../../../types/navigation';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { email } = useUserServices();
+  return (
+    <Screen header={<PageHeader title={t('tabs.settings')} />}>
+      <ConnectionBanner />
+      <SectionHeader title={t('settings.agency')} />
+      <ListCard>
+        <InfoRow
+          icon={Building}
+          title={t('companies.title')}
+          subtitle={t('settings.companiesHint')}
+          onPress={() => navigation.navigate('Companies')}
+        />
+        <InfoRow
+          icon={ClipboardList}
+          title={t('templates.title')}
+          subtitle={t('settings.templatesHint')}
+          onPress={() => navigation.navigate('Templates')}
+        />
+        <InfoRow
+          icon={FileSpreadsheet}
+          title={t('settings.clientReport')}
+          subtitle={t('settings.clientReportHint')}
+          onPress={() => navigation.navigate('ClientReport')}
+        />
+      </ListCard>
+      <SectionHeader title={t('settings.account')} />
+      <ListCard>
+        <InfoRow icon={ShieldCheck} tone="success" title={t('settings.role')} subtitle={email} />
+        <LanguageRow />
+        <SignOutRow />
+      </ListCard>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
 }
