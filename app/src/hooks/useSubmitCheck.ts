@@ -1,4 +1,4 @@
-import { type JobSnapshot, type Progress, SECOND_MS } from '@orada/domain';
+import { type Assignment, type Progress, SECOND_MS } from '@orada/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -12,7 +12,11 @@ import { useLanguage } from './useLanguage';
 import { useNow } from './useNow';
 
 /** Follows the position while the caller is mounted, and submits the form with it. */
-export function useSubmitCheck(assignmentId: string, job: JobSnapshot, progress: Progress) {
+export function useSubmitCheck(
+  { id, job }: Assignment,
+  progress: Progress,
+  onSubmitted: () => void,
+) {
   const services = useServices();
   const { fieldwork } = useUserServices();
   const language = useLanguage();
@@ -20,8 +24,11 @@ export function useSubmitCheck(assignmentId: string, job: JobSnapshot, progress:
   const [tracker] = useState(() => new PositionTracker(services));
   const check = evaluateSubmitCheck({ ...useStore(tracker.store), job, progress, now });
   const submission = useMutation({
-    mutationFn: (fix: PositionFix) => fieldwork.submitForm(assignmentId, fix, language),
-    onSuccess: playSuccessHaptic,
+    mutationFn: (fix: PositionFix) => fieldwork.submitForm(id, fix, language),
+    onSuccess: () => {
+      playSuccessHaptic();
+      onSubmitted();
+    },
   });
 
   useEffect(() => tracker.start(), [tracker]);

@@ -16,6 +16,8 @@ import { OfflineReadinessBadge } from './OfflineReadinessBadge';
 import { useFormAction } from './useFormAction';
 import { useSendAction } from './useSendAction';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Returns the one event in a job's timeline that matters in its current state. */
 function getKeyEvent({ assignment, work }: JobEntry, now: number) {
   const { status, job, submittedAt, updatedAt } = assignment;
@@ -63,7 +65,8 @@ export const JobCard = memo(function JobCard({ position, now, ...entry }: JobCar
     t(`myJobs.events.${event.name}`, { time: formatDateTime(event.time, 'inline') }),
   ];
   if (position && isFormDue(entry)) {
-    subtitleParts.push(formatDistance(calculateDistanceM(position, job)));
+    const distance = formatDistance(calculateDistanceM(position, job));
+    subtitleParts.push(distance.replace(' ', NO_BREAK_SPACE));
   }
   const showsReadiness =
     work && isFormDue(entry) && (assignment.status === 'assigned' || !work.isReadyOffline);

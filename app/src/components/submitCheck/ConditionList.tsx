@@ -36,7 +36,7 @@ function ConditionRow({ name, result }: Condition) {
       style={styles.row}
     >
       <Icon icon={icon} color={iconColor} size={22} />
-      <Row fill wrap gap="none" justify="space-between" style={styles.texts}>
+      <Row fill wrap lineGap="none" justify="space-between">
         <Text>{label}</Text>
         <Text weight="bold" color={valueColor}>
           {result?.value ?? '–'}
@@ -60,5 +60,4 @@ export function ConditionList({ check }: { check: SubmitCheck }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  texts: { columnGap: SPACING.md },
 });

@@ -10,7 +10,8 @@ import type { TFunction } from 'i18next';
 
 import type { Formatters } from '../../i18n/formatters';
 import { formatMeasurement } from '../../i18n/measurementTexts';
-import { getKnownAccuracyM, type SubmitCheck } from '../../services/location/evaluateSubmitCheck';
+import type { SubmitCheck } from '../../services/location/evaluateSubmitCheck';
+import { getKnownAccuracyM } from '../../services/location/fixQuality';
 
 /** A younger fix is shown as "Just now". */
 const MIN_DISPLAYED_AGE_MS = 10 * SECOND_MS;

@@ -56,6 +56,7 @@ export const myJobs = {
   detail: {
     title: 'Job',
     hint: 'Opens the job’s details',
+    offline: 'This is the copy on your phone.',
     brief: 'Your task',
     distance: '{{distance}} away',
   },

@@ -4,6 +4,7 @@ export const submitCheck = {
   backToForm: 'Back to the form',
   backToJobs: 'Back to My jobs',
   liveNote: 'This updates as you move.',
+  noTracking: 'No background tracking',
   privacyNote: 'Your position is sent once, with this form.',
   diagram: {
     label: 'Diagram of the site and the {{radius}} around it',
@@ -66,7 +67,7 @@ export const submitCheck = {
     permission_denied: {
       title: 'Allow location to submit',
       message:
-        'Your position is the client’s proof that you visited the site, so a form cannot be submitted without it. Orada never tracks you in the background.',
+        'Your position is the client’s proof that you visited the site, so a form cannot be submitted without it.',
     },
     incomplete_form: {
       title: 'The form is not complete',
@@ -121,6 +122,6 @@ export const submitCheck = {
     fee: '{{fee}} after review',
     feeDetail: 'Follow it in Earnings',
     workKept: 'Nothing is lost',
-    workKeptDetail: 'Your answers and photos are still on this phone',
+    workKeptDetail: 'Your answers and photos are saved',
   },
 };

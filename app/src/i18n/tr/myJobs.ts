@@ -59,6 +59,7 @@ export const myJobs: typeof en.myJobs = {
   detail: {
     title: 'İş',
     hint: 'İşin ayrıntılarını açar',
+    offline: 'Telefonunuzdaki kopyayı görüyorsunuz.',
     brief: 'Göreviniz',
     distance: '{{distance}} uzakta',
   },

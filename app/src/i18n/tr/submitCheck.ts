@@ -6,6 +6,7 @@ export const submitCheck: typeof en.submitCheck = {
   backToForm: 'Forma dön',
   backToJobs: 'İşlerime dön',
   liveNote: 'Siz hareket ettikçe güncellenir.',
+  noTracking: 'Arka planda takip yok',
   privacyNote: 'Konumunuz yalnızca bir kez, bu formla gönderilir.',
   diagram: {
     label: 'Ziyaret yerini ve {{radius}} çevresini gösteren şema',
@@ -69,8 +70,7 @@ export const submitCheck: typeof en.submitCheck = {
     },
     permission_denied: {
       title: 'Göndermek için konum izni verin',
-      message:
-        'Konumunuz, müşteri için ziyaretin kanıtıdır; konum olmadan form gönderilemez. Orada sizi arka planda asla izlemez.',
+      message: 'Konumunuz, müşteri için ziyaretin kanıtıdır; konum olmadan form gönderilemez.',
     },
     incomplete_form: {
       title: 'Form tamamlanmadı',
@@ -129,6 +129,6 @@ export const submitCheck: typeof en.submitCheck = {
     fee: 'İncelemeden sonra {{fee}}',
     feeDetail: 'Kazançlar’dan takip edin',
     workKept: 'Hiçbir şey kaybolmadı',
-    workKeptDetail: 'Yanıtlarınız ve fotoğraflarınız bu telefonda duruyor',
+    workKeptDetail: 'Yanıtlarınız ve fotoğraflarınız kayıtlı',
   },
 };

@@ -1,31 +1,18 @@
-import type { Progress } from '@orada/domain';
+import type { Assignment, Progress } from '@orada/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { ProximityDiagram } from '../../components/location/ProximityDiagram';
+import { AccessMessage } from '../../components/submitCheck/AccessMessage';
 import { CheckActions } from '../../components/submitCheck/CheckActions';
-import { CheckHeadline } from '../../components/submitCheck/CheckHeadline';
-import { ConditionList } from '../../components/submitCheck/ConditionList';
-import { Banner, Screen, ScreenHeader, Text } from '../../components/ui';
-import type { Tone } from '../../constants/theme';
+import { CheckDetails } from '../../components/submitCheck/CheckDetails';
+import { Banner, Screen, ScreenHeader } from '../../components/ui';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useWork, useWorkProgress } from '../../hooks/useFieldwork';
 import { useJobRedirect } from '../../hooks/useJobRedirect';
 import { useSubmitCheck } from '../../hooks/useSubmitCheck';
 import { ApiError } from '../../services/api/ApiError';
-import type { SubmitCheck } from '../../services/location/evaluateSubmitCheck';
 import { getActiveDelivery } from '../../services/myJobs/deliveries';
-import type { Work } from '../../types/fieldwork';
 import type { ScreenProps } from '../../types/navigation';
-
-/** A share of the screen's height that leaves room for the headline on a small phone. */
-const DIAGRAM_HEIGHT_RATIO = 0.255;
-
-function getPositionTone({ failures }: SubmitCheck): Tone {
-  if (failures.includes('outside_radius') || failures.includes('mocked_fix')) return 'danger';
-  if (failures.includes('low_accuracy') || failures.includes('stale_fix')) return 'warning';
-  return failures.length === 0 ? 'success' : 'primary';
-}
 
 function SubmitErrorBanner({ error }: { error: Error }) {
   const { t } = useTranslation();
@@ -36,20 +23,18 @@ function SubmitErrorBanner({ error }: { error: Error }) {
 }
 
 interface LiveCheckProps extends Pick<ScreenProps<'SubmitCheck'>, 'navigation'> {
-  work: Work;
+  assignment: Assignment;
   progress: Progress;
+  onSubmitted: () => void;
 }
 
-function LiveCheck({ work, progress, navigation }: LiveCheckProps) {
+function LiveCheck({ assignment, progress, onSubmitted, navigation }: LiveCheckProps) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const { id: assignmentId, job } = work.assignment;
   const { check, isSubmitting, submitError, retryCheck, submitForm } = useSubmitCheck(
-    assignmentId,
-    job,
+    assignment,
     progress,
+    onSubmitted,
   );
-  const isImprovedByMoving = check.status === 'too_far' || check.status === 'inaccurate';
 
   return (
     <Screen
@@ -60,38 +45,40 @@ function LiveCheck({ work, progress, navigation }: LiveCheckProps) {
           isSubmitting={isSubmitting}
           onSubmit={submitForm}
           onRetry={retryCheck}
-          onBackToForm={() => navigation.popTo('FormFill', { assignmentId })}
+          onBackToForm={() => navigation.popTo('FormFill', { assignmentId: assignment.id })}
         />
       }
       scrollKey={submitError?.message}
     >
       {submitError && <SubmitErrorBanner error={submitError} />}
-      <ProximityDiagram
-        site={job}
-        position={check.fix}
-        positionLabel={t('submitCheck.diagram.you')}
-        tone={getPositionTone(check)}
-        height={Math.round(height * DIAGRAM_HEIGHT_RATIO)}
-      />
-      <CheckHeadline check={check} />
-      <ConditionList check={check} />
-      <Text variant="caption" color="textMuted" align="center">
-        {t(isImprovedByMoving ? 'submitCheck.liveNote' : 'submitCheck.privacyNote')}
-      </Text>
+      {check.status === check.accessFailure ? (
+        <AccessMessage failure={check.accessFailure} />
+      ) : (
+        <CheckDetails check={check} />
+      )}
     </Screen>
   );
-}
-
-/** Job detail explains a job that was closed during the check. */
-function getRedirectRoute(work: Work | undefined) {
-  if (getActiveDelivery(work)) return 'SubmitConfirmation';
-  return work?.isEditable ? null : 'JobDetail';
 }
 
 export function SubmitCheckScreen({ navigation, route }: ScreenProps<'SubmitCheck'>) {
   const { assignmentId } = route.params;
   const work = useWork(assignmentId);
   const progress = useWorkProgress(work);
-  useJobRedirect(getRedirectRoute(work), assignmentId);
-  return work && progress && <LiveCheck work={work} progress={progress} navigation={navigation} />;
+  // The delivery alone would miss a form that the server refuses before the next render.
+  const [hasStoredForm, setHasStoredForm] = useState(false);
+  const isSubmitted = hasStoredForm || getActiveDelivery(work) !== null;
+
+  // Job detail explains a job that was closed during the check.
+  const exitRoute = isSubmitted ? 'SubmitConfirmation' : 'JobDetail';
+  useJobRedirect(isSubmitted || !work?.isEditable ? exitRoute : null, assignmentId);
+
+  if (!work || !progress) return null;
+  return (
+    <LiveCheck
+      assignment={work.assignment}
+      progress={progress}
+      navigation={navigation}
+      onSubmitted={() => setHasStoredForm(true)}
+    />
+  );
 }

@@ -52,7 +52,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
       header={header}
       footer={hasForm && <DetailActions entry={entry} onViewAnswers={viewAnswers} />}
     >
-      <ConnectionBanner />
+      <ConnectionBanner offlineMessage={t('myJobs.detail.offline')} />
       <SiteMap center={job} radiusM={job.radiusM} />
       <JobHeading
         size="page"

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Adapters, PositionFix, Unsubscribe } from '../../types/adapters';
 import { type AccessFailure, findAccessFailure } from './findAccessFailure';
-import { selectBestFix } from './selectBestFix';
+import { selectBestFix } from './fixQuality';
 
 /** A watch that delivers no new fix for this long is reported as timed out, and restarted. */
 export const FIX_TIMEOUT_MS = 30 * SECOND_MS;

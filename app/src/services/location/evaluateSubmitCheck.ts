@@ -7,8 +7,8 @@ import {
   validateLocationProof,
 } from '@orada/domain';
 
-import type { PositionFix } from '../../types/adapters';
 import type { AccessFailure } from './findAccessFailure';
+import { getKnownAccuracyM } from './fixQuality';
 import type { TrackerState } from './PositionTracker';
 
 export type SubmitCheckStatus =
@@ -35,10 +35,6 @@ export interface SubmitCheck extends SubmitCheckInput {
   status: SubmitCheckStatus;
   /** Empty while there is no fix. */
   failures: LocationFailure[];
-}
-
-export function getKnownAccuracyM({ accuracyM }: PositionFix): number | null {
-  return accuracyM !== null && accuracyM > 0 ? accuracyM : null;
 }
 
 function selectStatus(input: SubmitCheckInput, failures: LocationFailure[]): SubmitCheckStatus {
