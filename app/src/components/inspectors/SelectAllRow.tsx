@@ -1,3 +1,4 @@
+import { MAX_APPROVAL_COUNT } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,14 +15,15 @@ interface SelectAllRowProps {
 export function SelectAllRow({ selectableIds, selectedIds, onChange }: SelectAllRowProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const isAllSelected = selectedIds.length === selectableIds.length;
+  const approvableIds = selectableIds.slice(0, MAX_APPROVAL_COUNT);
+  const isAllSelected = selectedIds.length >= approvableIds.length;
   const checkedState = isAllSelected || (selectedIds.length > 0 && 'mixed');
   return (
     <Row justify="space-between" style={styles.row}>
       <Pressable
         role="checkbox"
         aria-checked={checkedState}
-        onPress={() => onChange(isAllSelected ? [] : selectableIds)}
+        onPress={() => onChange(isAllSelected ? [] : approvableIds)}
         style={styles.checkbox}
       >
         <SelectionMark role="checkbox" isSelected={checkedState} />

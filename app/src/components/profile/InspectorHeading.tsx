@@ -1,7 +1,6 @@
 import type { Inspector } from '@orada/domain';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Avatar, Column, Row, Text } from '../ui';
 import { InspectorStatusBadge } from './InspectorStatusBadge';
@@ -17,7 +16,7 @@ export function InspectorHeading({ inspector, subtitle }: InspectorHeadingProps)
   return (
     <Row gap="md">
       {!isLargeText && <Avatar name={inspector.fullName} size="large" />}
-      <Row fill wrap justify="space-between" style={styles.content}>
+      <Row fill wrap justify="space-between" lineGap="xs">
         <Column style={styles.texts}>
           <Text role="heading" variant="cardTitle">
             {inspector.fullName}
@@ -33,6 +32,5 @@ export function InspectorHeading({ inspector, subtitle }: InspectorHeadingProps)
 }
 
 const styles = StyleSheet.create({
-  content: { rowGap: SPACING.xs },
   texts: { maxWidth: '100%' },
 });

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useInspector } from '../../hooks/useAccount';
 import { useCallable } from '../../hooks/useCallable';
-import { useOfflineReason } from '../../hooks/useConnection';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import {
   type ApplicationValues,
   toApplicationValues,
 } from '../../services/registration/applicationValues';
+import { SubmitFooter } from '../jobForm/SubmitFooter';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
-import { ActionRow, Banner, Screen, ScreenHeader, showToast } from '../ui';
+import { Screen, ScreenHeader, showToast } from '../ui';
 
 interface ProfileFormProps<Name extends 'updateProfile' | 'changeIban'> extends PropsWithChildren {
   title: string;
@@ -31,8 +30,6 @@ export function ProfileForm<Name extends 'updateProfile' | 'changeIban'>({
 }: ProfileFormProps<Name>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason();
-  const getErrorMessage = useErrorMessage();
   const update = useCallable(callableName);
   const form = useForm({ defaultValues: toApplicationValues(useInspector()), mode: 'onTouched' });
 
@@ -49,18 +46,10 @@ export function ProfileForm<Name extends 'updateProfile' | 'changeIban'>({
     <Screen
       header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
       footer={
-        <>
-          {update.isError && <Banner tone="danger" message={getErrorMessage(update.error)} />}
-          <ActionRow
-            note={offlineReason}
-            primary={{
-              label: t('common.save'),
-              isLoading: update.isPending,
-              isDisabled: offlineReason !== null,
-              onPress: () => void saveChanges(),
-            }}
-          />
-        </>
+        <SubmitFooter
+          mutation={update}
+          primary={{ label: t('common.save'), onPress: () => void saveChanges() }}
+        />
       }
     >
       <FormProvider {...form}>{children}</FormProvider>

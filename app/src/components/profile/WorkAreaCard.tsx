@@ -22,7 +22,7 @@ export function WorkAreaCard({ inspector, action }: WorkAreaCardProps) {
         radiusM={radiusKm * 1000}
         style={styles.map}
       />
-      <Row wrap justify="space-between" style={styles.summary}>
+      <Row wrap justify="space-between" lineGap="none">
         <Column style={styles.texts}>
           <Text weight="bold">{`${city} · ${radiusKm} km`}</Text>
           <Text variant="caption" color="textMuted">
@@ -37,6 +37,5 @@ export function WorkAreaCard({ inspector, action }: WorkAreaCardProps) {
 
 const styles = StyleSheet.create({
   map: { height: 116 },
-  summary: { rowGap: 0 },
   texts: { maxWidth: '100%' },
 });

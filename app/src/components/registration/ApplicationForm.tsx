@@ -5,17 +5,16 @@ import { Keyboard } from 'react-native';
 
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useCallable } from '../../hooks/useCallable';
-import { useOfflineReason } from '../../hooks/useConnection';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLanguage } from '../../hooks/useLanguage';
 import {
   type ApplicationValues,
   toApplicationInput,
 } from '../../services/registration/applicationValues';
 import type { RegistrationDraft } from '../../services/registration/RegistrationDraftStorage';
+import { SubmitFooter } from '../jobForm/SubmitFooter';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
-import { ActionRow, Banner, type ButtonProps, PageIntro, Screen, StepHeader } from '../ui';
+import { ActionRow, type ButtonProps, PageIntro, Screen, StepHeader } from '../ui';
 import { APPLICATION_STEPS } from './applicationSteps';
 import { PrivacyNoticeLink } from './PrivacyNoticeLink';
 
@@ -41,8 +40,6 @@ export function ApplicationForm({
 }: ApplicationFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const offlineReason = useOfflineReason();
-  const getErrorMessage = useErrorMessage();
   const submission = useCallable('submitApplication');
   const form = useForm<ApplicationValues>({
     defaultValues: initialDraft.values,
@@ -70,19 +67,27 @@ export function ApplicationForm({
   const openPreviousStep = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
   useAndroidBackButton(openPreviousStep);
 
-  async function completeStep() {
+  function validateStep(): Promise<boolean> {
     Keyboard.dismiss();
     // Only a touched field is validated again on each change, which clears its error at once.
     for (const name of step.fieldNames) setValue(name, getValues(name), { shouldTouch: true });
-    if (!(await trigger(step.fieldNames, { shouldFocus: true }))) return;
-    if (nextStep) return openStep(stepIndex + 1);
-    // A failure is shown through `submission.error`.
-    await submission
-      .mutateAsync(toApplicationInput(getValues(), language))
-      .then(onSubmitted, () => undefined);
+    return trigger(step.fieldNames, { shouldFocus: true });
   }
 
-  const disabledReason = nextStep ? null : offlineReason;
+  async function openNextStep() {
+    if (await validateStep()) openStep(stepIndex + 1);
+  }
+
+  async function submitApplication() {
+    if (!(await validateStep())) return;
+    const input = toApplicationInput(getValues(), language);
+    // The footer shows a failure.
+    await submission.mutateAsync(input).then(onSubmitted, () => undefined);
+  }
+
+  const backAction = openPreviousStep
+    ? { label: t('common.back'), onPress: openPreviousStep }
+    : exitAction;
   return (
     <FormProvider {...form}>
       <Screen
@@ -96,30 +101,26 @@ export function ApplicationForm({
           />
         }
         footer={
-          <>
-            {submission.isError && !nextStep && (
-              <Banner tone="danger" message={getErrorMessage(submission.error)} />
-            )}
+          nextStep ? (
             <ActionRow
-              note={disabledReason}
-              secondary={
-                openPreviousStep
-                  ? { label: t('common.back'), onPress: openPreviousStep }
-                  : exitAction
-              }
+              secondary={backAction}
               primary={{
-                label: nextStep
-                  ? t('common.nextStep', { step: t(`registration.steps.${nextStep.name}.label`) })
-                  : submitLabel,
-                isLoading: submission.isPending,
-                isDisabled: disabledReason !== null,
-                onPress: () => void completeStep(),
+                label: t('common.nextStep', {
+                  step: t(`registration.steps.${nextStep.name}.label`),
+                }),
+                onPress: () => void openNextStep(),
               }}
             />
-          </>
+          ) : (
+            <SubmitFooter
+              mutation={submission}
+              secondary={backAction}
+              primary={{ label: submitLabel, onPress: () => void submitApplication() }}
+            />
+          )
         }
       >
-        <ConnectionBanner />
+        <ConnectionBanner offlineMessage={t('registration.offlineForm')} />
         <PageIntro
           title={t(`registration.steps.${step.name}.title`)}
           message={t(`registration.steps.${step.name}.message`)}

@@ -36,7 +36,7 @@ export const profile = {
   },
   deletion: {
     label: 'Delete account',
-    title: 'Delete your account?',
+    title: 'Before you go',
     message: 'This cannot be undone. To work with Orada again, you would have to apply again.',
     erasedTitle: 'Erased for good',
     erasedDetail:
@@ -58,7 +58,7 @@ export const profile = {
     progressMessage: 'This takes a moment. It finishes even if you close the app.',
     interruptedTitle: 'Deletion is not finished yet',
     interruptedMessage:
-      'Your account is closed. Finish erasing it now, or sign out and we will finish it within a few hours.',
+      'Your account is closed. Finish erasing it now, or sign out and we will finish it for you.',
     finish: 'Finish now',
   },
 };

@@ -14,17 +14,17 @@ export const registration = {
     expertise: {
       label: 'Expertise',
       title: 'What do you do?',
-      message: 'Choose one or both. You get offers only for what you choose.',
+      message: 'Choose one kind of work, or both.',
     },
     workArea: {
       label: 'Work area',
       title: 'Where do you work?',
-      message: 'You get offers for jobs within this distance of your home.',
+      message: 'Put the pin on your home. You get offers for jobs within your travel distance.',
     },
     payment: {
       label: 'Payment',
       title: 'How do we pay you?',
-      message: 'Approved earnings go to this account by bank transfer.',
+      message: 'Approved earnings go to this bank account.',
     },
   },
   fullName: {
@@ -47,8 +47,8 @@ export const registration = {
     label: 'Kind of work',
     required: 'Choose at least one kind of work.',
     descriptions: {
-      mystery: 'Visit as a regular customer and report on the service.',
-      technical: 'Check equipment, buildings and safety on site.',
+      mystery: 'Visit as a customer and rate the service.',
+      technical: 'Check equipment, buildings and safety.',
     },
   },
   expertise: {
@@ -62,7 +62,7 @@ export const registration = {
   iban: {
     label: 'IBAN',
     newLabel: 'New IBAN',
-    hint: 'Stored encrypted. The app shows only its last four digits.',
+    hint: 'Stored encrypted and used only to pay you.',
     keepHint: 'Leave it empty to keep {{iban}}.',
     errors: {
       empty: 'Enter your IBAN. You can copy it from your banking app.',
@@ -101,13 +101,13 @@ export const registration = {
   },
   suspended: {
     title: 'Your account is suspended',
-    message:
-      'You get no offers until an administrator reinstates you. Approved earnings are still paid.',
+    message: 'You get no offers until you are reinstated. Approved earnings are still paid.',
     unsentTitle: 'Still on this phone',
     unsentMessage:
       'A form that you submitted before the suspension is still delivered, with its photos.',
     sendNow: 'Send now',
   },
   reason: 'Reason',
-  offlineStatus: 'This is the last status that reached this phone.',
+  offlineStatus: 'This status may be out of date.',
+  offlineForm: 'Fill this in now and send it later.',
 };

@@ -33,7 +33,7 @@ export const profile: typeof en.profile = {
   },
   deletion: {
     label: 'Hesabı sil',
-    title: 'Hesabınız silinsin mi?',
+    title: 'Gitmeden önce',
     message: 'Bu işlem geri alınamaz. Orada ile tekrar çalışmak için yeniden başvurmanız gerekir.',
     erasedTitle: 'Kalıcı olarak silinir',
     erasedDetail:
@@ -55,7 +55,7 @@ export const profile: typeof en.profile = {
     progressMessage: 'Bu biraz sürebilir. Uygulamayı kapatsanız da işlem tamamlanır.',
     interruptedTitle: 'Silme işlemi henüz bitmedi',
     interruptedMessage:
-      'Hesabınız kapatıldı. Silmeyi şimdi tamamlayın veya çıkış yapın; birkaç saat içinde biz tamamlarız.',
+      'Hesabınız kapatıldı. Silmeyi şimdi tamamlayın veya çıkış yapın; sizin yerinize biz tamamlarız.',
     finish: 'Şimdi tamamla',
   },
 };

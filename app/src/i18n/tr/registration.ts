@@ -16,12 +16,12 @@ export const registration: typeof en.registration = {
     expertise: {
       label: 'Uzmanlık',
       title: 'Hangi işleri yaparsınız?',
-      message: 'Birini veya ikisini seçin. Yalnızca seçtiğiniz türde teklif alırsınız.',
+      message: 'Birini veya ikisini birden seçin.',
     },
     workArea: {
       label: 'Bölge',
       title: 'Nerede çalışırsınız?',
-      message: 'Evinize en fazla bu uzaklıktaki işler için teklif alırsınız.',
+      message: 'Evinizi işaretleyin. Seçtiğiniz mesafedeki işler için teklif alırsınız.',
     },
     payment: {
       label: 'Ödeme',
@@ -64,7 +64,7 @@ export const registration: typeof en.registration = {
   iban: {
     label: 'IBAN',
     newLabel: 'Yeni IBAN',
-    hint: 'Şifreli saklanır. Uygulamada yalnızca son dört hanesi görünür.',
+    hint: 'Şifreli saklanır, yalnızca ödeme için kullanılır.',
     keepHint: 'Boş bırakırsanız {{iban}} geçerli kalır.',
     errors: {
       empty: 'IBAN’ınızı girin. Bankanızın uygulamasından kopyalayabilirsiniz.',
@@ -112,5 +112,6 @@ export const registration: typeof en.registration = {
     sendNow: 'Şimdi gönder',
   },
   reason: 'Neden',
-  offlineStatus: 'Bu telefona ulaşan son durumu görüyorsunuz.',
+  offlineStatus: 'Bu durum güncel olmayabilir.',
+  offlineForm: 'Şimdi doldurup sonra gönderebilirsiniz.',
 };

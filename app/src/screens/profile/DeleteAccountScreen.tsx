@@ -18,7 +18,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const summaryQuery = useDeletionSummary();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summary = summaryQuery.data;
-  const header = <ScreenHeader onBack={() => navigation.goBack()} />;
+  const header = (
+    <ScreenHeader title={t('profile.deletion.label')} onBack={() => navigation.goBack()} />
+  );
 
   if (!summary) {
     return (

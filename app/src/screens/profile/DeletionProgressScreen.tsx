@@ -1,18 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionRow,
-  Banner,
-  Column,
-  Screen,
-  showToast,
-  Spinner,
-  StateMessage,
-} from '../../components/ui';
+import { SubmitFooter } from '../../components/jobForm/SubmitFooter';
+import { Column, Screen, showToast, Spinner, StateMessage } from '../../components/ui';
 import { useServices, useUserServices } from '../../contexts/ServicesContext';
 import { useDeleteAccount, useIsDeletingAccount } from '../../hooks/useAccountDeletion';
-import { useOfflineReason } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
 /** Replaces every other screen from the start of an account's deletion until its end. */
@@ -20,7 +12,6 @@ export function DeletionProgressScreen() {
   const { t } = useTranslation();
   const { session } = useServices();
   const { userId } = useUserServices();
-  const offlineReason = useOfflineReason();
   const getErrorMessage = useErrorMessage();
   const deletion = useDeleteAccount(() => showToast({ message: t('profile.deletion.done') }));
   const isDeleting = useIsDeletingAccount();
@@ -51,18 +42,11 @@ export function DeletionProgressScreen() {
   return (
     <Screen
       footer={
-        <>
-          {deletion.isError && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
-          <ActionRow
-            note={offlineReason}
-            secondary={{ label: t('profile.signOut.label'), onPress: eraseLocalData }}
-            primary={{
-              label: t('profile.deletion.finish'),
-              isDisabled: offlineReason !== null,
-              onPress: deletion.mutate,
-            }}
-          />
-        </>
+        <SubmitFooter
+          mutation={deletion}
+          secondary={{ label: t('profile.signOut.label'), onPress: eraseLocalData }}
+          primary={{ label: t('profile.deletion.finish'), onPress: deletion.mutate }}
+        />
       }
     >
       <StateMessage
