@@ -6,13 +6,13 @@ import { TEST_LOGINS } from '../seed/testLogins';
 import { startBackend } from './startBackend';
 
 /** Starts the backend with the demo data, and the template of `--template <file>` if given. */
-export async function startDemoBackend(): Promise<void> {
+export async function startDemoBackend(emulatorHost?: string): Promise<void> {
   const { template } = parseArgs({ options: { template: { type: 'string' } } }).values;
   // npm runs scripts in the repository root and passes the caller's directory in INIT_CWD.
   const templatePath = template && resolve(process.env.INIT_CWD ?? '.', template);
 
   console.log('Starting the emulators...');
-  await startBackend();
+  await startBackend(emulatorHost);
   console.log('Adding the demo data...');
   await seedDemoData({ templatePath });
 }

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 
 import { FUNCTIONS_REGION } from '@orada/domain';
 
+import firebaseConfig from '../../firebase.dev.json';
 import { bundleFunctions } from '../../scripts/bundleFunctions';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID, DEV_SECRETS } from '../environment';
 import { assertPortsFree, startService } from './childProcesses';
@@ -32,7 +33,14 @@ async function prepareFunctions(): Promise<void> {
   writeFileSync('dev/functions/.secret.local', secretLines.join(''));
 }
 
-export async function startEmulators(names: EmulatorName[]): Promise<void> {
+/** Returns the path of a copy of the emulator configuration that listens on `host`. */
+function writeConfigFile(host: string): string {
+  const path = 'firebase.json.local';
+  writeFileSync(path, JSON.stringify(firebaseConfig).replaceAll(DEV_HOST, host));
+  return path;
+}
+
+export async function startEmulators(names: EmulatorName[], host = DEV_HOST): Promise<void> {
   await assertPortsFree(names.map((name) => DEV_PORTS[name]));
   if (names.includes('functions')) await prepareFunctions();
   await startService({
@@ -41,7 +49,7 @@ export async function startEmulators(names: EmulatorName[]): Promise<void> {
       'emulators:start',
       `--only=${names.join(',')}`,
       `--project=${DEV_PROJECT_ID}`,
-      '--config=firebase.dev.json',
+      `--config=${writeConfigFile(host)}`,
     ],
     // Without a limit, a burst of calls starts a worker process for each.
     env: { FUNCTIONS_EMULATOR_PARALLEL: '4', METADATA_SERVER_DETECTION: 'none' },
