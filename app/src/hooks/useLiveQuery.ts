@@ -15,10 +15,14 @@ interface LiveQueryOptions<Data> {
 /** A query that a Firestore listener keeps current. `refetch` restarts the listener. */
 export function useLiveQuery<Data>({ queryKey, subscribe, isPersisted }: LiveQueryOptions<Data>) {
   const { liveQueries } = useUserServices().queryCache;
+  // Staleness does not decide this, because it depends on a clock that the user can set back.
+  const getRefetchPolicy = () => (liveQueries.isListening(queryKey) ? false : 'always');
   return useQuery({
     queryKey,
     queryFn: () => liveQueries.startListener(queryKey, subscribe),
-    staleTime: () => (liveQueries.isListening(queryKey) ? Infinity : 0),
+    refetchOnMount: getRefetchPolicy,
+    refetchOnReconnect: getRefetchPolicy,
+    refetchOnWindowFocus: getRefetchPolicy,
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
   });
 }

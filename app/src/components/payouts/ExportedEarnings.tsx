@@ -71,5 +71,5 @@ export function ExportedEarnings({
 }
 
 const styles = StyleSheet.create({
-  fallback: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  fallback: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

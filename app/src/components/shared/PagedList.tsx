@@ -34,7 +34,9 @@ export function PagedList<Row>({ query, emptyState, skeleton, ...listProps }: Pa
         if (canFetchNextPage) void fetchNextPage();
       }}
       ListEmptyComponent={
-        <View>{isComplete ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}</View>
+        <View style={styles.empty}>
+          {isComplete ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+        </View>
       }
       ListFooterComponent={
         hasNextPage && !isEmpty ? (
@@ -57,5 +59,6 @@ export function PagedList<Row>({ query, emptyState, skeleton, ...listProps }: Pa
 }
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   footer: { justifyContent: 'center', minHeight: 64, paddingTop: SPACING.md },
 });

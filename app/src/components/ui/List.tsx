@@ -34,6 +34,6 @@ export function List<Item>({ onRefresh, contentContainerStyle, ...props }: ListP
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm },
   separator: { height: SPACING.md },
 });

@@ -65,3 +65,16 @@ test('a damaged cache is replaced', async () => {
   await runQuery(await startQueryClient(), 'offers', () => ['first']);
   expect(await readAfterRestart('offers')).toEqual(['first']);
 });
+
+test('a restored query is stale even if the clock was set back', async () => {
+  await runQuery(await startQueryClient(), 'offers', () => ['first']);
+  jest.setSystemTime(Date.now() - 86_400_000);
+  const [query] = (await startQueryClient()).getQueryCache().getAll();
+  expect(query.isStaleByTime(30_000)).toBe(true);
+});
+
+test('only the first page of a paginated query is persisted', async () => {
+  const data = { pages: ['first', 'second'], pageParams: [null, 'cursor'] };
+  await runQuery(await startQueryClient(), 'earnings', () => data);
+  expect(await readAfterRestart('earnings')).toEqual({ pages: ['first'], pageParams: [null] });
+});

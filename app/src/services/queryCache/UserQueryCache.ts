@@ -66,6 +66,8 @@ export class UserQueryCache {
     });
     this.stopPersistence = stopPersistence;
     await restoration;
+    // Otherwise data stored before the clock was set back would count as fresh.
+    await this.queryClient.invalidateQueries({ refetchType: 'none' });
   }
 
   stop(): void {
