@@ -7,6 +7,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import { useApplicationCount } from '../hooks/useInspectors';
+import { useLiveReviewCount } from '../hooks/useReviews';
 import { InspectorsScreen } from '../screens/admin/inspectors/InspectorsScreen';
 import { JobsScreen } from '../screens/admin/jobs/JobsScreen';
 import { PayoutsScreen } from '../screens/admin/payouts/PayoutsScreen';
@@ -20,9 +21,10 @@ const Tabs = createBottomTabNavigator<AdminTabRoutes>();
 export function AdminTabs() {
   const { t } = useTranslation();
   const applicationCount = useApplicationCount();
+  const reviewCount = useLiveReviewCount();
   const items = {
     Jobs: { label: t('tabs.jobs'), icon: Briefcase },
-    Review: { label: t('tabs.review'), icon: ClipboardCheck },
+    Review: { label: t('tabs.review'), icon: ClipboardCheck, count: reviewCount },
     Inspectors: { label: t('tabs.inspectors'), icon: UsersRound, count: applicationCount },
     Payouts: { label: t('tabs.earnings'), icon: Wallet },
     Settings: { label: t('tabs.settings'), icon: Settings },

@@ -1,1 +1,3 @@
 export * from './contracts';
+export * from './reviewRules';
+export * from './reviewWarnings';

@@ -1,3 +1,119 @@
-export const review = {};
+export const review = {
+  filters: {
+    submitted: 'To review',
+    returned: 'Returned',
+    approved: 'Approved',
+    rejected: 'Rejected',
+  },
+  empty: {
+    submitted: {
+      title: 'Nothing to review',
+      message: 'Forms appear here as soon as inspectors submit them, oldest first.',
+    },
+    returned: {
+      title: 'No corrections pending',
+      message: 'A form that you return stays here until the inspector submits it again.',
+    },
+    approved: {
+      title: 'Nothing approved yet',
+      message: 'Approved forms are kept here, each with a PDF report for the client.',
+    },
+    rejected: {
+      title: 'Nothing rejected',
+      message: 'A form that you reject is kept here with your reason.',
+    },
+  },
+  waiting: 'Waiting {{duration}}',
+  justArrived: 'Just arrived',
+  rejected: 'Rejected',
+  attempt: 'Attempt {{number}}',
+  fraction: '{{number}} of {{total}}',
+  openJob: 'Opens the job',
+  flag: 'Flag: {{question}}',
+  flagged_one: '{{count}} question flagged for correction',
+  flagged_other: '{{count}} questions flagged for correction',
+  unavailable: {
+    title: 'No form to show',
+    message: 'Forms that were not approved are erased when the inspector deletes their account.',
+  },
+  evidence: {
+    title: 'Location confirmed',
+    details: 'Details',
+    sheetTitle: 'Location and times',
+    inspector: 'Inspector',
+    distance: 'Distance',
+    accuracy: 'Accuracy',
+    radius: 'Allowed',
+    photos: 'Photos',
+    window: 'Visit window',
+    fixTime: 'Position read',
+    submittedAt: 'Submitted',
+    receivedAt: 'Received',
+    coordinates: 'Coordinates',
+    source: 'The position and the times on site come from the inspector’s phone.',
+  },
+  warnings: {
+    reused_photo_one: '{{count}} photo was already used for another job.',
+    reused_photo_other: '{{count}} photos were already used for another job.',
+    old_photo_one: '{{count}} photo is older than the visit window.',
+    old_photo_other: '{{count}} photos are older than the visit window.',
+    library_photo_one: '{{count}} photo was chosen from the library.',
+    library_photo_other: '{{count}} photos were chosen from the library.',
+    outdatedPin:
+      'Checked against an earlier pin or radius. The current pin is {{distance}} from this position.',
+    slowClock: 'The phone’s clock was {{duration}} behind. The times are corrected.',
+    fastClock: 'The phone’s clock was {{duration}} ahead. The times are corrected.',
+    lateArrival: 'The form arrived {{duration}} after it was submitted.',
+  },
+  photoBadges: {
+    reused_photo: 'Used for another job',
+    old_photo: 'Older than the visit window',
+    library_photo: 'Not taken in Orada',
+  },
+  outcome: {
+    approved: 'Approved {{time}}',
+    approvedMessage: 'The job is complete and its report is ready to share.',
+    returned: 'Returned {{time}}',
+    correctionDue: 'Waiting for the inspector. The correction is due {{time}}.',
+    rejected: 'Rejected {{time}}',
+    earlierAttempt: 'This earlier attempt was returned',
+    requestedCorrection: 'The correction that was asked for',
+    unchanged: 'No answer has changed since the previous attempt.',
+    changed_one: '{{count}} answer changed',
+    changed_other: '{{count}} answers changed',
+  },
+  approve: {
+    action: 'Approve',
+    done: '{{title}} approved.',
+  },
+  return: {
+    action: 'Return',
+    title: 'Return for correction',
+    noticeTitle: 'The inspector must go back to the site',
+    notice: 'Submitting again needs a new location check. They will have until {{time}}.',
+    noteLabel: 'What should be fixed?',
+    questions: 'Questions to fix (optional)',
+    addQuestion: 'Add a question',
+    confirm: 'Return form',
+    done: '{{title}} returned to the inspector.',
+  },
+  reject: {
+    action: 'Reject',
+    title: 'Reject this form?',
+    message:
+      'The inspector is not paid the {{fee}} fee, and the job reopens for other inspectors. This cannot be undone.',
+    reasonLabel: 'Reason',
+    reasonHint: 'The inspector sees this.',
+    confirm: 'Reject form',
+    done: '{{title}} rejected. The job is open again.',
+  },
+};
 
-export const reviewRefusals = {};
+export const reviewRefusals = {
+  already_approved: 'This form has already been approved.',
+  already_rejected: 'This form has already been rejected.',
+  already_returned: 'This form has already been returned to the inspector.',
+  photos_pending: '{{arrivedCount}} of {{photoCount}} photos have arrived. Approve needs them all.',
+  submission_superseded: 'The inspector has sent a newer attempt. Review that one instead.',
+  submission_withdrawn: 'The inspector deleted their account, so this form was withdrawn.',
+};

@@ -1,5 +1,121 @@
 import type * as en from '../en/review';
 
-export const review: typeof en.review = {};
+export const review: typeof en.review = {
+  filters: {
+    submitted: 'Bekleyen',
+    returned: 'İade edilen',
+    approved: 'Onaylanan',
+    rejected: 'Reddedilen',
+  },
+  empty: {
+    submitted: {
+      title: 'İncelenecek form yok',
+      message: 'Denetçilerin gönderdiği formlar, en eskisi başta olmak üzere burada görünür.',
+    },
+    returned: {
+      title: 'Beklenen düzeltme yok',
+      message: 'İade ettiğiniz form, denetçi yeniden gönderene kadar burada kalır.',
+    },
+    approved: {
+      title: 'Henüz onaylanan form yok',
+      message: 'Onaylanan formlar, müşteriye verilecek PDF raporlarıyla burada saklanır.',
+    },
+    rejected: {
+      title: 'Reddedilen form yok',
+      message: 'Reddettiğiniz formlar nedenleriyle birlikte burada saklanır.',
+    },
+  },
+  waiting: '{{duration}} bekledi',
+  justArrived: 'Yeni geldi',
+  rejected: 'Reddedildi',
+  attempt: '{{number}}. gönderim',
+  fraction: '{{number}}/{{total}}',
+  openJob: 'İşi açar',
+  flag: 'İşaretle: {{question}}',
+  flagged_one: '{{count}} soru düzeltme için işaretlendi',
+  flagged_other: '{{count}} soru düzeltme için işaretlendi',
+  unavailable: {
+    title: 'Gösterilecek form yok',
+    message: 'Denetçi hesabını sildiğinde onaylanmamış formları da silinir.',
+  },
+  evidence: {
+    title: 'Konum doğrulandı',
+    details: 'Ayrıntılar',
+    sheetTitle: 'Konum ve saatler',
+    inspector: 'Denetçi',
+    distance: 'Uzaklık',
+    accuracy: 'Hassasiyet',
+    radius: 'İzin verilen',
+    photos: 'Fotoğraflar',
+    window: 'Ziyaret aralığı',
+    fixTime: 'Konum alındı',
+    submittedAt: 'Gönderildi',
+    receivedAt: 'Ulaştı',
+    coordinates: 'Koordinatlar',
+    source: 'Konum ve sahadaki saatler denetçinin telefonundan alınır.',
+  },
+  warnings: {
+    reused_photo_one: '{{count}} fotoğraf daha önce başka bir işte kullanılmış.',
+    reused_photo_other: '{{count}} fotoğraf daha önce başka bir işte kullanılmış.',
+    old_photo_one: '{{count}} fotoğraf ziyaret aralığından önce çekilmiş.',
+    old_photo_other: '{{count}} fotoğraf ziyaret aralığından önce çekilmiş.',
+    library_photo_one: '{{count}} fotoğraf galeriden seçilmiş.',
+    library_photo_other: '{{count}} fotoğraf galeriden seçilmiş.',
+    outdatedPin:
+      'İşin önceki konumuna veya yarıçapına göre kontrol edildi. Güncel konuma uzaklık: {{distance}}.',
+    slowClock: 'Telefonun saati {{duration}} geriydi. Saatler düzeltildi.',
+    fastClock: 'Telefonun saati {{duration}} ileriydi. Saatler düzeltildi.',
+    lateArrival: 'Form, gönderildikten {{duration}} sonra ulaştı.',
+  },
+  photoBadges: {
+    reused_photo: 'Başka bir işte kullanılmış',
+    old_photo: 'Ziyaret aralığından eski',
+    library_photo: 'Orada ile çekilmemiş',
+  },
+  outcome: {
+    approved: 'Onaylandı: {{time}}',
+    approvedMessage: 'İş tamamlandı, raporu paylaşılmaya hazır.',
+    returned: 'İade edildi: {{time}}',
+    correctionDue: 'Denetçi bekleniyor. Düzeltme için son tarih: {{time}}.',
+    rejected: 'Reddedildi: {{time}}',
+    earlierAttempt: 'Bu önceki gönderim iade edilmişti',
+    requestedCorrection: 'İstenen düzeltme',
+    unchanged: 'Önceki gönderimden bu yana hiçbir yanıt değişmedi.',
+    changed_one: '{{count}} yanıt değişti',
+    changed_other: '{{count}} yanıt değişti',
+  },
+  approve: {
+    action: 'Onayla',
+    done: '{{title}} onaylandı.',
+  },
+  return: {
+    action: 'İade et',
+    title: 'Düzeltme için iade et',
+    noticeTitle: 'Denetçinin işletmeye yeniden gitmesi gerekir',
+    notice: 'Yeniden gönderirken konumu tekrar kontrol edilir. Son tarih: {{time}}.',
+    noteLabel: 'Ne düzeltilmeli?',
+    questions: 'Düzeltilecek sorular (isteğe bağlı)',
+    addQuestion: 'Soru ekle',
+    confirm: 'Formu iade et',
+    done: '{{title}} denetçiye iade edildi.',
+  },
+  reject: {
+    action: 'Reddet',
+    title: 'Bu form reddedilsin mi?',
+    message:
+      'Denetçiye {{fee}} tutarındaki ücret ödenmez ve iş başka denetçilere yeniden açılır. Bu işlem geri alınamaz.',
+    reasonLabel: 'Neden',
+    reasonHint: 'Denetçi bu yazıyı görür.',
+    confirm: 'Formu reddet',
+    done: '{{title}} reddedildi. İş yeniden açıldı.',
+  },
+};
 
-export const reviewRefusals: typeof en.reviewRefusals = {};
+export const reviewRefusals: typeof en.reviewRefusals = {
+  already_approved: 'Bu form zaten onaylanmış.',
+  already_rejected: 'Bu form zaten reddedilmiş.',
+  already_returned: 'Bu form zaten denetçiye iade edilmiş.',
+  photos_pending: '{{arrivedCount}}/{{photoCount}} fotoğraf ulaştı. Onay için hepsi gerekli.',
+  submission_superseded: 'Denetçi formu yeniden gönderdi. Yeni gönderimi inceleyin.',
+  submission_withdrawn: 'Denetçi hesabını sildiği için bu form geri çekildi.',
+};

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import {
+  type DateRange,
+  getPeriodRange,
+  REPORT_PERIODS,
+} from '../../services/reports/reportPeriods';
+import { DateTimeField } from '../shared/DateTimeField';
+import { Chip, Row } from '../ui';
+
+/** With less room than this for each date, the two fields stack. */
+const MIN_FIELD_WIDTH = 150;
+
+interface DateRangeFieldsProps {
+  value: DateRange;
+  /** The latest date that can be chosen. */
+  today: string;
+  onChange: (range: DateRange) => void;
+}
+
+export function DateRangeFields({ value, today, onChange }: DateRangeFieldsProps) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  const { fromDate, toDate } = value;
+  const selectedPeriod = REPORT_PERIODS.find((period) => {
+    const range = getPeriodRange(period, today);
+    return range.fromDate === fromDate && range.toDate === toDate;
+  });
+  return (
+    <>
+      <Row wrap gap="md" align="flex-start">
+        <View style={fieldStyle}>
+          <DateTimeField
+            mode="date"
+            label={t('reports.csv.fromDate')}
+            value={fromDate}
+            maxDate={today}
+            onChange={(date) => onChange({ fromDate: date, toDate: date > toDate ? date : toDate })}
+          />
+        </View>
+        <View style={fieldStyle}>
+          <DateTimeField
+            mode="date"
+            label={t('reports.csv.toDate')}
+            value={toDate}
+            minDate={fromDate}
+            maxDate={today}
+            onChange={(date) => onChange({ fromDate, toDate: date })}
+          />
+        </View>
+      </Row>
+      <Row wrap role="radiogroup">
+        {REPORT_PERIODS.map((period) => (
+          <Chip
+            key={period}
+            role="radio"
+            label={t(`reports.csv.periods.${period}`)}
+            isSelected={period === selectedPeriod}
+            onPress={() => onChange(getPeriodRange(period, today))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}

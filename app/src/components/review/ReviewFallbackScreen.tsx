@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useTranslation } from 'react-i18next';
+
+import type { ReviewQuery } from '../../hooks/useReviews';
+import { QueryFallback } from '../shared/QueryFallback';
+import { Screen, ScreenHeader, Skeleton, SkeletonBlock, SkeletonCard, StateMessage } from '../ui';
+
+function ReviewSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="65%" height={26} />
+      <SkeletonBlock width="80%" height={16} />
+      <SkeletonCard lineCount={1} />
+      <SkeletonBlock width="30%" height={16} />
+      <SkeletonCard lineCount={4} />
+    </Skeleton>
+  );
+}
+
+/** The screen of a review that is loading, cannot be loaded or has no form. */
+export function ReviewFallbackScreen({ query }: { query: ReviewQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen header={<ScreenHeader title={t('tabs.review')} onBack={() => navigation.goBack()} />}>
+      {query.data === undefined ? (
+        <QueryFallback query={query} skeleton={<ReviewSkeleton />} />
+      ) : (
+        <StateMessage
+          icon={FileX}
+          tone="neutral"
+          title={t('review.unavailable.title')}
+          message={t('review.unavailable.message')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  type Assignment,
+  calculateCorrectionDeadline,
+  getOverdueTime,
+  getTemplateVersionId,
+  listQuestions,
+} from '@orada/domain';
+import { difference, intersection } from 'es-toolkit';
+
+import type { ServerContext } from '../core/context';
+import { defineCallable } from '../core/defineFunction';
+import { RefusalError } from '../core/RefusalError';
+import { requireDocument } from '../core/requireDocument';
+import { commitDecision } from './commitDecision';
+
+/** Resolves to the distinct ids in form order. Refuses an id that the job's template lacks. */
+async function parseFlaggedQuestionIds(
+  { collections }: ServerContext,
+  { job }: Assignment,
+  flaggedIds: string[],
+): Promise<string[]> {
+  const templateVersionId = getTemplateVersionId(job.templateId, job.templateVersion);
+  const template = requireDocument(await collections.templateVersions.doc(templateVersionId).get());
+  const questionIds = listQuestions(template).map(({ id }) => id);
+  const unknownIds = difference(flaggedIds, questionIds);
+  if (unknownIds.length > 0) {
+    throw new RefusalError(
+      'invalid_input',
+      `flaggedQuestionIds ${unknownIds.join(', ')} are not in template ${templateVersionId}`,
+    );
+  }
+  return intersection(questionIds, flaggedIds);
+}
+
+export const returnSubmission = defineCallable(
+  'returnSubmission',
+  { callers: ['admin'], secrets: ['SMTP_URL'] },
+  async (context, { note, flaggedQuestionIds, ...target }, admin) => {
+    const { assignments, jobs } = context.collections;
+    await commitDecision(
+      context,
+      { ...target, decision: 'return', adminId: admin.id, reason: note },
+      async (transaction, assignment) => {
+        const ids = await parseFlaggedQuestionIds(context, assignment, flaggedQuestionIds ?? []);
+        const now = context.clock.now();
+        const windowEnd = calculateCorrectionDeadline(assignment.job, now);
+        transaction.update(assignments.doc(assignment.id), {
+          status: 'returned',
+          job: { ...assignment.job, windowEnd },
+          reviewNote: note,
+          flaggedQuestionIds: ids,
+          reviewedAt: now,
+          updatedAt: now,
+        });
+        transaction.update(jobs.doc(assignment.jobId), {
+          windowEnd,
+          actionDueAt: getOverdueTime({ windowEnd }),
+        });
+      },
+    );
+    return null;
+  },
+);
