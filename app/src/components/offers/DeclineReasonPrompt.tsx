@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../contexts/ThemeContext';
+import { createStyleHook, useThemeScheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCallable } from '../../hooks/useCallable';
 import { useOfflineReason } from '../../hooks/useConnection';
@@ -25,6 +25,7 @@ export function DeclineReasonPrompt({
 }: DeclineReasonPromptProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isDark = useThemeScheme() === 'dark';
   const getErrorMessage = useErrorMessage();
   const offlineReason = useOfflineReason();
   const mutation = useCallable('setDeclineReason');
@@ -44,7 +45,10 @@ export function DeclineReasonPrompt({
   }
 
   return (
-    <View style={styles.card} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+    <View
+      style={[styles.card, isDark && styles.outline]}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+    >
       <Row style={styles.titleRow}>
         <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.3} fill>
           {t('offers.declinedTitle')}
@@ -79,11 +83,11 @@ const useStyles = createStyleHook((colors) => ({
     left: SPACING.md,
     maxHeight: '90%',
     borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
+  // A shadow is not visible on a dark background.
+  outline: { borderWidth: 1, borderColor: colors.controlBorder },
   titleRow: { padding: SPACING.xs, paddingLeft: SPACING.lg, marginBottom: -SPACING.md },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 }));

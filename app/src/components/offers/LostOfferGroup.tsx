@@ -37,6 +37,11 @@ export function LostOfferGroup({ offers }: { offers: Offer[] }) {
 
 const useStyles = createStyleHook((colors) => ({
   group: { paddingTop: SPACING.lg },
-  card: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.surfaceMuted },
+  card: {
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
   fee: { textDecorationLine: 'line-through' },
 }));

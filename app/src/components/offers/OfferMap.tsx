@@ -1,16 +1,13 @@
 import type { ListedOffer } from '@orada/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../constants/theme';
 import { useSettledValue } from '../../hooks/useSettledValue';
 import { SiteMap } from '../shared/SiteMap';
-import { Column, IconButton, Row, Text } from '../ui';
 import { OfferCard } from './OfferCard';
+import { OfferMapPager } from './OfferMapPager';
 
 const CARD_GAP = SPACING.sm;
 /** Shows the neighbourhood. Offer detail shows the site itself. */
@@ -24,7 +21,6 @@ interface OfferMapProps {
 
 /** The selected offer's pin above a swipeable row of cards. */
 export function OfferMap({ offers, emptyState, onOpen }: OfferMapProps) {
-  const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<ListedOffer>>(null);
   const { settledValue: shownOffers, touchHandlers } = useSettledValue(offers);
@@ -54,13 +50,20 @@ export function OfferMap({ offers, emptyState, onOpen }: OfferMapProps) {
   }
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <SiteMap
-        center={selectedJob}
-        radiusM={selectedJob.radiusM}
-        viewRadiusM={Math.max(selectedJob.radiusM, MIN_VIEW_RADIUS_M)}
-        style={styles.map}
-      />
-      <Column style={styles.carousel}>
+      <View style={styles.map}>
+        <SiteMap
+          center={selectedJob}
+          radiusM={selectedJob.radiusM}
+          viewRadiusM={Math.max(selectedJob.radiusM, MIN_VIEW_RADIUS_M)}
+          style={styles.map}
+        />
+        <OfferMapPager
+          selectedIndex={selectedIndex}
+          offerCount={shownOffers.length}
+          onSelect={scrollToCard}
+        />
+      </View>
+      <View style={styles.carousel}>
         <FlatList
           ref={listRef}
           testID="offer-carousel"
@@ -91,30 +94,18 @@ export function OfferMap({ offers, emptyState, onOpen }: OfferMapProps) {
           onScroll={(event) => selectCardAtOffset(event.nativeEvent.contentOffset.x)}
           {...touchHandlers}
         />
-        <Row justify="center">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('offers.previousOffer')}
-            isDisabled={selectedIndex === 0}
-            onPress={() => scrollToCard(selectedIndex - 1)}
-          />
-          <Text variant="caption" weight="medium" color="textMuted" aria-live="polite">
-            {t('offers.selection', { number: selectedIndex + 1, total: shownOffers.length })}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            label={t('offers.nextOffer')}
-            isDisabled={selectedIndex === shownOffers.length - 1}
-            onPress={() => scrollToCard(selectedIndex + 1)}
-          />
-        </Row>
-      </Column>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   map: { flexGrow: 1 },
   carousel: { marginHorizontal: -SPACING.lg },
   pages: { paddingHorizontal: SPACING.lg - CARD_GAP / 2 },

@@ -2,6 +2,7 @@ import { calculateDistanceM, type JobTerms, toTurkiyeTime } from '@orada/domain'
 import { useTranslation } from 'react-i18next';
 
 import { useInspector } from '../../hooks/useAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useDistanceOrigin } from '../../hooks/useOffers';
 import { useServerFormatters } from '../../hooks/useServerClock';
 import { FormSummaryCard } from '../shared/FormSummaryCard';
@@ -13,11 +14,13 @@ import { TagBadge } from './TagBadge';
 /** Everything that an inspector reviews before deciding. */
 export function OfferTerms({ job }: { job: JobTerms }) {
   const { t } = useTranslation();
-  const { formatDay, formatDistance } = useServerFormatters();
+  const { formatDateTime, formatDay, formatDistance } = useServerFormatters();
   const { expertise } = useInspector();
   const { origin, isFromHome } = useDistanceOrigin();
+  const isLargeText = useIsLargeText();
   // Two lines keep the three columns side by side for any date.
-  const formatDayAndTime = (instant: number) => `${formatDay(instant)}\n${toTurkiyeTime(instant)}`;
+  const formatDayAndTime = (instant: number) =>
+    isLargeText ? formatDateTime(instant) : `${formatDay(instant)}\n${toTurkiyeTime(instant)}`;
   return (
     <>
       <SiteMap center={job} radiusM={job.radiusM} />

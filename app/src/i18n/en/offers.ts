@@ -5,7 +5,7 @@ export const offers = {
   showList: 'List',
   filters: { all: 'All', near_me: 'Near me', my_expertise: 'My expertise' },
   timeLeft: '{{duration}} left',
-  lostTitle: 'Taken by someone else',
+  lostTitle: 'Already taken',
   selection: '{{number}} of {{total}}',
   previousOffer: 'Previous offer',
   nextOffer: 'Next offer',

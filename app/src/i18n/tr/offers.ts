@@ -12,12 +12,12 @@ export const offers: typeof en.offers = {
   previousOffer: 'Önceki teklif',
   nextOffer: 'Sonraki teklif',
 
-  emptyTitle: 'Yakınınızda henüz iş yok',
+  emptyTitle: 'Henüz iş yok',
   emptyMessage: 'Şu anda teklif yok; konumunuzu güncel tutun.',
   updateLocation: 'Konumu güncelle',
   filteredOut: {
     near_me: {
-      title: 'Bu kadar yakında iş yok',
+      title: 'Yakınınızda iş yok',
       message: 'Size {{distance}} mesafe içinde bir teklif bulunmuyor.',
     },
     my_expertise: {
@@ -29,7 +29,7 @@ export const offers: typeof en.offers = {
   farFromHomeTitle: 'Evinizden {{distance}} uzaktasınız',
   farFromHomeMessage:
     'Teklifler ev konumunuza göre gelir. Buradaki işler için konumunuzu güncelleyin.',
-  notNow: 'Şimdi değil',
+  notNow: 'Sonra',
 
   detailTitle: 'Teklif',
   distance: 'Uzaklık',
