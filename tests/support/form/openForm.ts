@@ -11,6 +11,7 @@ import { storeWork } from '../fieldwork/storeWork';
 import { createFakeAdapters, type FakeAdapters } from '../phone/createFakeAdapters';
 import type { TestApp } from '../phone/launchApp';
 import { renderApp } from '../phone/renderApp';
+import { storeSignedInUser } from '../phone/storeSignedInUser';
 
 export const ASSIGNMENT_ID = 'assignment';
 
@@ -45,8 +46,10 @@ export async function openForm(
     ...overrides,
   });
   await storeWork(adapters, { assignment, answers, ...(isTemplateStored && { template }) });
+  // Signing in needs the network, which `prepareAdapters` can turn off.
+  await storeSignedInUser(adapters, user);
   await prepareAdapters?.(adapters);
-  const app = await renderApp({ user, adapters });
+  const app = await renderApp({ user: null, adapters });
   await navigateToForm(app);
   return app;
 }

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
     marginTop: -SPACING.md,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.sm,
   },
   primary: { flex: 1 },
 });
