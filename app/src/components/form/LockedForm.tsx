@@ -1,6 +1,7 @@
 import { EDITABLE_STATUSES, type FormSections } from '@orada/domain';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { useDiscardProof } from '../../hooks/useOpenDraft';
 import { usePhotoUriLoader } from '../../hooks/usePhotoUri';
 import type { Work } from '../../types/fieldwork';
 import { CancellationNotice } from '../myJobs/CancellationNotice';
-import { ActionRow, Banner, ConfirmSheet, Screen } from '../ui';
+import { ActionRow, Banner, ConfirmSheet, DetailLine, Screen } from '../ui';
 import { AnswerList } from './AnswerList';
 
 interface LockedFormProps {
@@ -24,7 +25,7 @@ function LockNotice({ work: { assignment, hasUnsentEdits } }: { work: Work }) {
     return (
       <>
         <CancellationNotice assignment={assignment} />
-        <Banner message={t('form.cancelled.message')} />
+        <DetailLine icon={Lock}>{t('form.cancelled.message')}</DetailLine>
       </>
     );
   }

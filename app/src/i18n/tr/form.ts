@@ -4,7 +4,7 @@ export const form: typeof en.form = {
   finish: 'Kontrol et ve gönder',
   skip: 'Şimdilik geç',
   save: {
-    saved: 'Kaydedildi',
+    saved: 'Kayıtlı',
     saving: 'Kaydediliyor',
     error: 'Kaydedilmedi',
     errorMessage: 'Son değişiklikler kaydedilmedi. Telefonda yer açın.',
@@ -38,7 +38,7 @@ export const form: typeof en.form = {
   answer: {
     yes: 'Evet',
     no: 'Hayır',
-    rating: '{{max}} üzerinden {{value}}',
+    rating: '{{value}} / {{max}}',
     none: 'Yanıtlanmadı',
   },
   failure: {
@@ -71,7 +71,7 @@ export const form: typeof en.form = {
   queued: {
     title: 'Gönderilmeyi bekliyor',
     message: 'Bu form, konum kontrolünüzle birlikte kaydedildi ve otomatik olarak gönderilecek.',
-    showStatus: 'Gönderim durumu',
+    showStatus: 'Durumu gör',
     editTitle: 'Form düzenlensin mi?',
     editMessage:
       'Düzenlerseniz konum kontrolünüz silinir. Formu denetim yerinde yeniden göndermeniz gerekir.',
@@ -92,8 +92,8 @@ export const form: typeof en.form = {
     damagedTitle: 'Bu yanıtlar bozulmuş',
     damagedMessage:
       'Bu form için telefona kaydedilenler artık okunamıyor. Diğer işleriniz etkilenmedi.',
-    reset: 'Yeniden başla',
-    resetTitle: 'Forma yeniden başlansın mı?',
+    reset: 'Baştan başla',
+    resetTitle: 'Baştan başlansın mı?',
     resetMessage:
       'Bozulan yanıtlar silinecek. Bu formu daha önce gönderdiyseniz o kopyadan devam edersiniz.',
   },

@@ -17,13 +17,13 @@ export const photos: typeof en.photos = {
     refused: 'Gönderilemedi',
   },
   summary: {
-    processing: '{{count}} tanesi hazırlanıyor',
-    waiting: '{{count}} tanesi sırada',
-    offline: '{{count}} tanesi bağlantı bekliyor',
-    uploading: '{{count}} tanesi gönderiliyor',
-    sent: '{{count}} tanesi gönderildi',
-    retrying: '{{count}} tanesi tekrar denenecek',
-    refused: '{{count}} tanesi gönderilemedi',
+    processing: '{{count}} hazırlanıyor',
+    waiting: '{{count}} sırada',
+    offline: '{{count}} bağlantı bekliyor',
+    uploading: '{{count}} gönderiliyor',
+    sent: '{{count}} gönderildi',
+    retrying: '{{count}} tekrar denenecek',
+    refused: '{{count}} gönderilemedi',
   },
   captureFailure: {
     camera_denied:

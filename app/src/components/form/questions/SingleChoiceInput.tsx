@@ -4,7 +4,7 @@ import type { QuestionInputProps } from './QuestionInputProps';
 
 /** Options such as Yes, No and N/A fit one row, which halves the length of a long checklist. */
 const MAX_TILE_COUNT = 3;
-const MAX_TILE_LABEL_LENGTH = 6;
+const MAX_TILE_LABEL_LENGTH = 5;
 
 export function SingleChoiceInput({ question, value, onChange }: QuestionInputProps) {
   const isLargeText = useIsLargeText();
