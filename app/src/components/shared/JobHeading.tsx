@@ -6,6 +6,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Column, IconTile, Row, Text } from '../ui';
 
+const MAX_INLINE_FEE_LENGTH = 9;
+
 /** With less room than `minTitleWidth` for the title, the fee moves to its own line. */
 const VARIANTS_BY_SIZE = {
   row: { title: 'cardTitle', subtitle: 'caption', fee: 'body', minTitleWidth: 124 },
@@ -29,6 +31,9 @@ export function JobHeading({ size = 'row', category, title, subtitle, feeMinor }
   const isLargeText = useIsLargeText();
   const variants = VARIANTS_BY_SIZE[size];
   const isPage = size === 'page';
+  const feeText = formatMoney(feeMinor);
+  const titleWidth =
+    feeText.length > MAX_INLINE_FEE_LENGTH ? '100%' : variants.minTitleWidth * fontScale;
   const subtitleText = (
     <Text variant={variants.subtitle} color="textMuted">
       {subtitle}
@@ -39,14 +44,14 @@ export function JobHeading({ size = 'row', category, title, subtitle, feeMinor }
       {category && !isLargeText && <IconTile icon={CATEGORY_ICONS[category]} />}
       <Column fill>
         <Row wrap lineGap="none">
-          <Column style={[styles.titles, { flexBasis: variants.minTitleWidth * fontScale }]}>
+          <Column style={[styles.titles, { flexBasis: titleWidth }]}>
             <Text role={isPage ? 'heading' : undefined} variant={variants.title}>
               {title}
             </Text>
             {!isPage && subtitleText}
           </Column>
           <Text variant={variants.fee} weight="bold">
-            {formatMoney(feeMinor)}
+            {feeText}
           </Text>
         </Row>
         {isPage && subtitleText}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
+import { ActionRow } from './ActionRow';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False for content that scrolls by itself. The sheet is then full height, with no margin. */
   isScrollable?: boolean;
-  /** Ignores taps outside the sheet, so that a stray tap does not discard typed text. */
+  /** Asks before closing, so that a stray tap does not discard typed text. */
   hasUnsavedInput?: boolean;
 }
 
@@ -39,6 +40,20 @@ export function Sheet({
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })), [offset]);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = hasUnsavedInput ? () => setIsConfirmingClose(true) : onClose;
+  const shownFooter = isConfirmingClose ? (
+    <ActionRow
+      note={t('common.discardChanges.title')}
+      secondary={{
+        label: t('common.discardChanges.dismiss'),
+        onPress: () => setIsConfirmingClose(false),
+      }}
+      primary={{ label: t('common.discardChanges.confirm'), variant: 'danger', onPress: onClose }}
+    />
+  ) : (
+    footer
+  );
 
   return (
     <Modal
@@ -46,7 +61,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -56,8 +71,7 @@ export function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          disabled={hasUnsavedInput}
-          onPress={onClose}
+          onPress={requestClose}
           style={[isScrollable && styles.outside, { minHeight: insets.top + SPACING.xl }]}
         />
         <Animated.View
@@ -72,7 +86,7 @@ export function Sheet({
             <Text role="heading" variant="cardTitle" fill>
               {title}
             </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
           </Row>
           {isScrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -81,7 +95,7 @@ export function Sheet({
           ) : (
             <View style={styles.fullHeight}>{children}</View>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {shownFooter ? <View style={styles.content}>{shownFooter}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
