@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { buildTemplate } from './builders';
+import { buildQuestion, buildTemplate } from './builders';
 import { readTemplateFile } from './readTemplateFile';
 
 const directory = mkdtempSync(join(tmpdir(), 'orada-template-'));
@@ -36,4 +36,13 @@ test('names the field that is missing', async () => {
   const path = writeTemplateFile('{ "name": "Audit", "sections": [{ "title": "Roof" }] }');
 
   await expect(readTemplateFile(path)).rejects.toThrow('sections.0.questions: Required');
+});
+
+test('names the question that could not be filled', async () => {
+  const questions = [buildQuestion({ id: 'state', type: 'single_choice', options: [] })];
+  const path = writeTemplateFile(
+    JSON.stringify({ name: 'Audit', sections: [{ title: 'Roof', questions }] }),
+  );
+
+  await expect(readTemplateFile(path)).rejects.toThrow('question state: no_options');
 });

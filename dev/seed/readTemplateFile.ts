@@ -1,22 +1,32 @@
 import { readFile } from 'node:fs/promises';
 
-import { type TemplateContent, templateContentSchema } from '@orada/domain';
+import {
+  describeTemplateIssue,
+  normalizeTemplate,
+  type TemplateContent,
+  templateContentSchema,
+  validateTemplate,
+} from '@orada/domain';
 import { ZodError } from 'zod/v3';
 
 const MAX_LISTED_ISSUE_COUNT = 5;
 
-function describeError(error: unknown): string {
-  if (!(error instanceof ZodError)) return String(error);
-  return error.issues
-    .slice(0, MAX_LISTED_ISSUE_COUNT)
-    .map(({ path, message }) => `${path.join('.')}: ${message}`)
-    .join('; ');
+function joinIssues(descriptions: string[]): string {
+  return descriptions.slice(0, MAX_LISTED_ISSUE_COUNT).join('; ');
 }
 
-/** Reads a JSON file with the `name` and `sections` of a template. */
+function describeError(error: unknown): string {
+  if (!(error instanceof ZodError)) return String(error);
+  return joinIssues(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`));
+}
+
+/** Reads a JSON file with the `name` and `sections` of a template that could be published. */
 export async function readTemplateFile(templatePath: string): Promise<TemplateContent> {
   try {
-    return templateContentSchema.parse(JSON.parse(await readFile(templatePath, 'utf8')));
+    const content = templateContentSchema.parse(JSON.parse(await readFile(templatePath, 'utf8')));
+    const issues = validateTemplate(content);
+    if (issues.length > 0) throw new Error(joinIssues(issues.map(describeTemplateIssue)));
+    return normalizeTemplate(content);
   } catch (error) {
     throw new Error(`cannot load template file ${templatePath}: ${describeError(error)}`);
   }

@@ -1,1 +1,5 @@
 export * from './contracts';
+export * from './createTemplateEntry';
+export * from './normalizeTemplate';
+export * from './templateIssues';
+export * from './validateTemplate';

@@ -1,1 +1,1 @@
-export {};
+export { publishTemplate } from './publishTemplate';
