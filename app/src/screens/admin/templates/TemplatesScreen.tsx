@@ -1,3 +1,119 @@
+import { matchesSearch } from '@orada/domain';
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
+import { NoMatchesMessage } from '../../../components/shared/NoMatchesMessage';
+import { QueryFallback } from '../../../components/shared/QueryFallback';
+import { StarterList } from '../../../components/templates/StarterList';
+import { TemplateCard } from '../../../components/templates/TemplateCard';
+import { DraftsLoader } from '../../../components/templates/TemplateLoaders';
+import {
+  Button,
+  Card,
+  List,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Sheet,
+  StateMessage,
+} from '../../../components/ui';
+import { SPACING } from '../../../constants/theme';
+import { useTemplateItems } from '../../../hooks/useTemplates';
+import type { DraftContent } from '../../../services/templates/draftContent';
+import type { TemplateDrafts } from '../../../services/templates/TemplateDrafts';
+
+const MAX_UNSEARCHED_ITEM_COUNT = 6;
+
 export function TemplatesScreen() {
-  return null;
+  return <DraftsLoader>{(drafts) => <LoadedTemplatesScreen drafts={drafts} />}</DraftsLoader>;
 }
+
+function LoadedTemplatesScreen({ drafts }: { drafts: TemplateDrafts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { query, items } = useTemplateItems(drafts);
+  const [searchText, setSearchText] = useState('');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function createTemplate(content: DraftContent) {
+    setIsSheetOpen(false);
+    setSearchText('');
+    navigation.navigate('TemplateEditor', { templateId: drafts.createDraft(content) });
+  }
+
+  const header = (
+    <>
+      <ScreenHeader title={t('templates.title')} onBack={() => navigation.goBack()} />
+      {(items.length > MAX_UNSEARCHED_ITEM_COUNT || searchText !== '') && (
+        <SearchField
+          label={t('templates.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <ConnectionBanner query={query} />
+    </>
+  );
+
+  if (query.data && items.length === 0) {
+    return (
+      <Screen header={header} onRefresh={query.refetch}>
+        <StateMessage
+          isInline
+          icon={ClipboardList}
+          title={t('templates.emptyTitle')}
+          message={t('templates.emptyMessage')}
+        />
+        <Card style={styles.starters}>
+          <StarterList onSelect={createTemplate} />
+        </Card>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={
+        <Button icon={Plus} label={t('templates.new')} onPress={() => setIsSheetOpen(true)} />
+      }
+    >
+      <List
+        data={items.filter(({ form }) => matchesSearch(searchText, form.name))}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <TemplateCard
+            item={item}
+            onPress={() => navigation.navigate('TemplateEditor', { templateId: item.id })}
+          />
+        )}
+        ListEmptyComponent={items.length > 0 ? <NoMatchesMessage /> : null}
+        // Drafts are on this phone, so they are listed even while the published forms are not.
+        ListFooterComponent={
+          query.data ? null : (
+            <View style={items.length > 0 && styles.fallback}>
+              <QueryFallback query={query} skeleton={<ListSkeleton lineCount={1} />} />
+            </View>
+          )
+        }
+        onRefresh={query.refetch}
+      />
+      {isSheetOpen && (
+        <Sheet title={t('templates.new')} onClose={() => setIsSheetOpen(false)}>
+          <StarterList onSelect={createTemplate} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  starters: { paddingVertical: SPACING.xs },
+  fallback: { paddingTop: SPACING.md },
+});
