@@ -5,7 +5,6 @@ import {
   getJsonByteLength,
   type Language,
 } from '@orada/domain';
-import { Mutex } from 'async-mutex';
 
 import type { PositionFix } from '../../../types/adapters';
 import { ApiError } from '../../api/ApiError';
@@ -33,7 +32,8 @@ function supersedeAttempt(attempt: Attempt): Attempt {
 /** Freezes forms and sends them. The worker sees an attempt only after it has been stored. */
 export class SubmissionQueue {
   readonly worker: QueueWorker;
-  private readonly submitMutex = new Mutex();
+  /** By assignment id, the Submit tap that is being stored. A double tap shares its outcome. */
+  private readonly pendingTaps = new Map<string, Promise<void>>();
 
   constructor(
     private readonly context: FieldworkContext,
@@ -42,39 +42,14 @@ export class SubmissionQueue {
     this.worker = new QueueWorker(context, () => this.listTasks());
   }
 
-  async submitForm(assignmentId: string, fix: PositionFix, language: Language): Promise<void> {
-    const { clock, crypto, records, view } = this.context;
-    const submittedAt = clock.now();
-    await this.submitMutex.runExclusive(async () => {
-      await this.collaborators.settlePhotos(assignmentId);
-      // After a refusal the inspector continues from the draft, so it must hold all that is frozen.
-      const isDraftStored = await records.drafts.flush(assignmentId);
-      if (!isDraftStored) throw new Error(`draft of assignmentId ${assignmentId} is not stored`);
-
-      const work = view.getWork(assignmentId);
-      if (!work) throw new ApiError('assignment_closed');
-      const { assignment, template, answers, delivery, formStatus } = work;
-      const isRepeatedTap = delivery !== null && delivery.status !== 'refused';
-      if (isRepeatedTap) return;
-      const statusViolation = findStatusViolation(assignment);
-      if (statusViolation) throw new ApiError(statusViolation.reason);
-      if (!template || formStatus !== 'ready') {
-        throw new Error(`formStatus must be ready, is ${formStatus}`);
-      }
-
-      const { photos, editedAt } = records.drafts.get(assignmentId) ?? EMPTY_DRAFT;
-      const content = { assignment, template, answers, photos, language };
-      const form = freezeForm({ ...content, submissionId: crypto.createId(), fix, submittedAt });
-      await this.appendAttempt({
-        form,
-        status: 'queued',
-        refusal: null,
-        priorSubmissionCount: assignment.submissionCount,
-        draftEditedAt: editedAt,
-        answerCount: Object.keys(form.answers).length,
-      });
-    });
-    this.worker.requestPass();
+  submitForm(assignmentId: string, fix: PositionFix, language: Language): Promise<void> {
+    let tap = this.pendingTaps.get(assignmentId);
+    if (!tap) {
+      const clearTap = () => this.pendingTaps.delete(assignmentId);
+      tap = this.enqueueForm(assignmentId, fix, language).finally(clearTap);
+      this.pendingTaps.set(assignmentId, tap);
+    }
+    return tap;
   }
 
   async discardProof(assignmentId: string): Promise<void> {
@@ -87,6 +62,39 @@ export class SubmissionQueue {
     if (!attempt) return;
     await this.updateAttempt(attempt.form, ['refused'], { status: 'queued', refusal: null });
     await this.worker.drain();
+  }
+
+  private async enqueueForm(assignmentId: string, fix: PositionFix, language: Language) {
+    const { clock, crypto, records, view } = this.context;
+    const submittedAt = clock.now();
+    await this.collaborators.settlePhotos(assignmentId);
+    // After a refusal the inspector continues from the draft, so it must hold all that is frozen.
+    const isDraftStored = await records.drafts.flush(assignmentId);
+    if (!isDraftStored) throw new Error(`draft of assignmentId ${assignmentId} is not stored`);
+
+    const work = view.getWork(assignmentId);
+    if (!work) throw new ApiError('assignment_closed');
+    const { assignment, template, answers, delivery, formStatus } = work;
+    const isRepeatedTap = delivery !== null && delivery.status !== 'refused';
+    if (isRepeatedTap) return;
+    const statusViolation = findStatusViolation(assignment);
+    if (statusViolation) throw new ApiError(statusViolation.reason);
+    if (!template || formStatus !== 'ready') {
+      throw new Error(`formStatus must be ready, is ${formStatus}`);
+    }
+
+    const { photos, editedAt } = records.drafts.get(assignmentId) ?? EMPTY_DRAFT;
+    const content = { assignment, template, answers, photos, language };
+    const form = freezeForm({ ...content, submissionId: crypto.createId(), fix, submittedAt });
+    await this.appendAttempt({
+      form,
+      status: 'queued',
+      refusal: null,
+      priorSubmissionCount: assignment.submissionCount,
+      draftEditedAt: editedAt,
+      answerCount: Object.keys(form.answers).length,
+    });
+    this.worker.requestPass();
   }
 
   private listTasks(): QueueTask[] {
