@@ -5,7 +5,13 @@ module.exports = {
   maxWorkers: 1,
   testTimeout: 15 * testTimeout,
   projects: [
-    { ...emulatorProject, displayName: 'node', testMatch: ['<rootDir>/benchmarks/*.benchmark.ts'] },
+    {
+      ...emulatorProject,
+      displayName: 'node',
+      // Jest's sandbox makes each lookup of a global slow, which dominates the distance loops.
+      sandboxInjectedGlobals: ['Math'],
+      testMatch: ['<rootDir>/benchmarks/*.benchmark.ts'],
+    },
     { ...createPhoneProject('android'), testMatch: ['<rootDir>/benchmarks/*.benchmark.tsx'] },
   ],
 };

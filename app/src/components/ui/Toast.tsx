@@ -7,6 +7,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -33,10 +34,15 @@ export function showToast(content: ToastContent): void {
 
 function ToastCard({ message, tone = 'success', action }: ToastContent) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="md" role="status" style={styles.toast}>
+    <Row wrap gap="md" lineGap="none" justify="flex-end" role="status" style={styles.toast}>
       <Icon icon={TONE_ICONS[tone]} color={tone} />
-      <Text variant="caption" weight="medium" fill style={styles.message}>
+      <Text
+        variant="caption"
+        weight="medium"
+        style={[styles.message, isLargeText && styles.wideMessage]}
+      >
         {message}
       </Text>
       {action && (
@@ -76,5 +82,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
-  message: { paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.md },
+  wideMessage: { flexBasis: '80%' },
 }));
