@@ -49,7 +49,7 @@ test('a suspended inspector corrects the IBAN and is told by e-mail', async ({
   const profilePage = new ProfilePage(phone);
 
   await profilePage.getRow('IBAN').click();
-  await new RegistrationPage(phone).ibanField.fill(OTHER_IBAN);
+  await profilePage.newIbanField.fill(OTHER_IBAN);
   await profilePage.saveChanges();
 
   await expect(profilePage.getRow('IBAN')).toContainText('TR•• •••• 8841');

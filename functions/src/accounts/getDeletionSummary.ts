@@ -9,6 +9,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
+import { readInTransaction } from '../offers/readInTransaction';
 
 export async function readEarningTotal(
   { collections }: ServerContext,
@@ -16,23 +17,24 @@ export async function readEarningTotal(
   inspectorId: string,
   status: EarningStatus,
 ): Promise<number> {
-  const { docs } = await transaction.get(
+  const earnings = await readInTransaction(
+    transaction,
     collections.earnings.where('inspectorId', '==', inspectorId).where('status', '==', status),
   );
-  return sumBy(docs, (document) => document.data().amountMinor);
+  return sumBy(earnings, ({ amountMinor }) => amountMinor);
 }
 
-export async function readActiveAssignments(
+export function readActiveAssignments(
   { collections }: ServerContext,
   transaction: Transaction,
   inspectorId: string,
 ): Promise<Assignment[]> {
-  const { docs } = await transaction.get(
+  return readInTransaction(
+    transaction,
     collections.assignments
       .where('inspectorId', '==', inspectorId)
       .where('status', 'in', ACTIVE_STATUSES),
   );
-  return docs.map((document) => document.data());
 }
 
 /** A callable, because the rules do not let a suspended inspector read these documents. */

@@ -8,6 +8,12 @@ export class ProfilePage {
     return this.phone.getButton(this.phone.t('profile.updateLocation'));
   }
 
+  get newIbanField() {
+    return this.phone.page.getByRole('textbox', {
+      name: this.phone.t('registration.iban.newLabel'),
+    });
+  }
+
   get saveButton() {
     return this.phone.getButton(this.phone.t('common.save'));
   }

@@ -111,7 +111,7 @@ export class RegistrationPage {
   }
 
   private getTextField(name: string) {
-    return this.phone.page.getByRole('textbox', { name });
+    return this.phone.page.getByRole('textbox', { name, exact: true });
   }
 
   /** An accessible name starts with the label, and continues with the description. */

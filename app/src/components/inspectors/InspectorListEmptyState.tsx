@@ -1,9 +1,9 @@
 import type { InspectorStatus } from '@orada/domain';
 import Inbox from 'lucide-react-native/icons/inbox';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
+import { NoMatchesMessage } from '../shared/NoMatchesMessage';
 import { StateMessage } from '../ui';
 
 interface InspectorListEmptyStateProps {
@@ -13,16 +13,7 @@ interface InspectorListEmptyStateProps {
 
 export function InspectorListEmptyState({ status, isSearching }: InspectorListEmptyStateProps) {
   const { t } = useTranslation();
-  if (isSearching) {
-    return (
-      <StateMessage
-        icon={SearchX}
-        tone="neutral"
-        title={t('common.noMatchesTitle')}
-        message={t('common.noMatchesMessage')}
-      />
-    );
-  }
+  if (isSearching) return <NoMatchesMessage />;
   return (
     <StateMessage
       icon={status === 'pending' ? Inbox : UsersRound}

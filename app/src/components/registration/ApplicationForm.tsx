@@ -45,7 +45,7 @@ export function ApplicationForm({
     defaultValues: initialDraft.values,
     mode: 'onTouched',
   });
-  const { getValues, setValue, subscribe, trigger } = form;
+  const { formState, getFieldState, getValues, setValue, subscribe, trigger } = form;
   const [stepIndex, setStepIndex] = useState(initialDraft.stepIndex);
   const step = APPLICATION_STEPS[stepIndex] ?? APPLICATION_STEPS[0];
   const nextStep = APPLICATION_STEPS[stepIndex + 1];
@@ -85,6 +85,9 @@ export function ApplicationForm({
     await submission.mutateAsync(input).then(onSubmitted, () => undefined);
   }
 
+  // On a small screen, the field with the error can be out of view.
+  const hasError = step.fieldNames.some((name) => getFieldState(name, formState).invalid);
+  const errorNote = hasError ? t('jobForm.fixErrors') : null;
   const backAction = openPreviousStep
     ? { label: t('common.back'), onPress: openPreviousStep }
     : exitAction;
@@ -103,6 +106,7 @@ export function ApplicationForm({
         footer={
           nextStep ? (
             <ActionRow
+              note={errorNote}
               secondary={backAction}
               primary={{
                 label: t('common.nextStep', {
@@ -114,6 +118,7 @@ export function ApplicationForm({
           ) : (
             <SubmitFooter
               mutation={submission}
+              note={errorNote}
               secondary={backAction}
               primary={{ label: submitLabel, onPress: () => void submitApplication() }}
             />
@@ -129,7 +134,7 @@ export function ApplicationForm({
         <step.Fields />
         {step.hasPrivacyLink && <PrivacyNoticeLink />}
       </Screen>
-      {!onDraftChange && <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />}
+      {!onDraftChange && <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} />}
     </FormProvider>
   );
 }

@@ -1,10 +1,11 @@
-import { EXPERTISE_TAGS, JOB_TYPES, profileSchema } from '@orada/domain';
+import { JOB_TYPES, profileSchema } from '@orada/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ApplicationValues } from '../../services/registration/applicationValues';
 import { toggleItem } from '../../services/toggleItem';
-import { Chip, ChoiceRow, Column, Field, Row } from '../ui';
+import { ExpertiseChips } from '../shared/ExpertiseChips';
+import { ChoiceRow, Column, Field } from '../ui';
 
 function TypesField() {
   const { t } = useTranslation();
@@ -38,17 +39,7 @@ export function ExpertiseFields() {
     <Column gap="xl">
       <TypesField />
       <Field label={t('registration.expertise.label')} hint={t('registration.expertise.hint')}>
-        <Row wrap>
-          {EXPERTISE_TAGS.map((tag) => (
-            <Chip
-              key={tag}
-              role="checkbox"
-              label={t(`catalogue.expertise.${tag}`)}
-              isSelected={field.value.includes(tag)}
-              onPress={() => field.onChange(toggleItem(field.value, tag))}
-            />
-          ))}
-        </Row>
+        <ExpertiseChips value={field.value} onChange={field.onChange} />
       </Field>
     </Column>
   );

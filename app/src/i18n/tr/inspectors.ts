@@ -65,7 +65,7 @@ export const inspectors: typeof en.inspectors = {
     label: 'Reddet',
     title: 'Başvuru reddedilsin mi?',
     message: '{{name}} başvurusunu düzeltip yeniden gönderebilir.',
-    confirm: 'Başvuruyu reddet',
+    confirm: 'Evet, reddet',
     done: 'Başvuru reddedildi.',
   },
   suspend: {
@@ -76,7 +76,7 @@ export const inspectors: typeof en.inspectors = {
     unfinishedWarning_one: 'Süren {{count}} iş atanmış kalır. Ardından atamayı kaldırabilirsiniz.',
     unfinishedWarning_other:
       'Süren {{count}} iş atanmış kalır. Ardından atamaları kaldırabilirsiniz.',
-    confirm: 'Denetçiyi askıya al',
+    confirm: 'Evet, askıya al',
     done: 'Denetçi askıya alındı.',
   },
   reinstate: {

@@ -20,7 +20,7 @@ export const profile: typeof en.profile = {
     unsentMessage:
       'Burada yeniden giriş yapana kadar bu telefonda kalır ve başka hesaplara görünmez.',
     queuedFormWarning:
-      'Sıradaki bir form 24 saat içinde iletilmezse denetim yerine yeniden gitmeniz gerekir.',
+      'Bekleyen bir form 24 saat içinde iletilmezse adrese yeniden gitmeniz gerekir.',
     confirmAnyway: 'Yine de çık',
   },
   unsentWork: {

@@ -59,7 +59,7 @@ export const registration: typeof en.registration = {
   },
   workArea: {
     useCurrentPosition: 'Şu anki konumumu kullan',
-    radiusLabel: 'Ne kadar uzağa gidersiniz?',
+    radiusLabel: 'Gideceğiniz mesafe',
   },
   iban: {
     label: 'IBAN',

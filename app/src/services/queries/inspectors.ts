@@ -1,7 +1,6 @@
 import {
   ACTIVE_STATUSES,
   type Assignment,
-  type AssignmentStatus,
   getInspectorSearchTexts,
   type Inspector,
   type InspectorStatus,
@@ -13,6 +12,7 @@ import { type Firestore, query, where } from 'firebase/firestore';
 import { fetchCount, fetchDocumentsById, getCollection } from '../firestore/documents';
 import { type Subscribe, watchDocuments } from '../firestore/listeners';
 import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+import { queryInspectorAssignments } from './queryInspectorAssignments';
 
 /** A `searchText` that is not blank replaces `status`: a search covers every inspector. */
 export interface InspectorFilter {
@@ -59,29 +59,17 @@ export async function fetchInspectorsById(
   return Object.fromEntries(ids.map((id) => [id, inspectorsById.get(id) ?? null]));
 }
 
-function createAssignmentQuery(
-  firestore: Firestore,
-  inspectorId: string,
-  statuses: AssignmentStatus[],
-) {
-  return query(
-    getCollection(firestore, 'assignments'),
-    where('inspectorId', '==', inspectorId),
-    where('status', 'in', statuses),
-  );
-}
-
 export function watchUnfinishedAssignments(
   firestore: Firestore,
   inspectorId: string,
 ): Subscribe<Assignment[]> {
-  return watchDocuments(createAssignmentQuery(firestore, inspectorId, ACTIVE_STATUSES));
+  return watchDocuments(queryInspectorAssignments(firestore, inspectorId, ACTIVE_STATUSES));
 }
 
 export async function fetchFinishedAssignmentCounts(firestore: Firestore, inspectorId: string) {
   const [approvedCount, cancelledCount] = await Promise.all([
-    fetchCount(createAssignmentQuery(firestore, inspectorId, ['approved'])),
-    fetchCount(createAssignmentQuery(firestore, inspectorId, ['cancelled'])),
+    fetchCount(queryInspectorAssignments(firestore, inspectorId, ['approved'])),
+    fetchCount(queryInspectorAssignments(firestore, inspectorId, ['cancelled'])),
   ]);
   return { approvedCount, cancelledCount };
 }
