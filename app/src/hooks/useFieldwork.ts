@@ -27,9 +27,8 @@ export function useWorkProgress(work: Work | undefined): Progress | null {
 }
 
 /** Returns a value that changes when an assignment is accepted, approved or cancelled. */
-export function useActiveJobsRevision(): string | undefined {
-  return useFieldworkState(({ workById, syncedAt }) => {
-    if (syncedAt === null) return undefined;
+export function useActiveJobsRevision(): string {
+  return useFieldworkState(({ workById }) => {
     const activeIds = Object.values(workById)
       .filter(({ assignment }) => ACTIVE_STATUSES.includes(assignment.status))
       .map(({ assignment }) => assignment.id);
