@@ -7,10 +7,16 @@ import { JobImport } from '../services/jobs/JobImport';
 import { OfferSend } from '../services/jobs/OfferSend';
 import { useCallable } from './useCallable';
 
-const JOB_QUERY_KEYS = [['jobs'], ['offers'], ['assignments']];
+const JOB_QUERY_KEYS = [
+  ['jobs'],
+  ['offers'],
+  ['assignments', 'ofJob'],
+  ['companies', 'hasDocuments'],
+  ['templates', 'hasDocuments'],
+];
 const SEND_MUTATION_KEY = ['sendOffers'];
 
-/** Returns a function that refetches jobs, with their offers and assignments. */
+/** Returns a function that refetches what the Jobs tab and Job detail show. */
 export function useRefreshJobs() {
   const queryClient = useQueryClient();
   return useCallback(

@@ -13,6 +13,7 @@ import {
   fetchUnsentJobCount,
   type JobFilter,
 } from '../services/queries/jobs';
+import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache/UserQueryCache';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -94,6 +95,7 @@ export function useTemplateEntries() {
   return useQuery({
     queryKey: ['templates', 'entries'],
     queryFn: () => fetchTemplateEntries(firestore),
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

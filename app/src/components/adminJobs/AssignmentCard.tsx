@@ -28,7 +28,6 @@ export function AssignmentCard({ assignment }: { assignment: Assignment }) {
             <Text weight="bold">{name}</Text>
             <Text variant="caption" color="textMuted">
               {t('adminJobs.detail.accepted', { time: formatDateTime(acceptedAt, 'inline') })}
-              {status === 'in_progress' && ` · ${statusLabel}`}
             </Text>
           </Column>
           <Icon icon={ChevronRight} color="textMuted" size={18} />

@@ -12,6 +12,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { useExpiredOfferCount } from '../../hooks/useJobOffers';
+import { AssignmentStatusBadge } from '../shared/AssignmentStatusBadge';
 import { Badge, type BadgeProps } from '../ui';
 
 const STAGE_STYLES: Record<JobStage, Omit<BadgeProps, 'label'>> = {
@@ -46,5 +47,7 @@ export function JobStageBadge({ job, assignment, now }: JobStageBadgeProps) {
     return t(isReleased ? 'adminJobs.released' : `adminJobs.stages.${stage}`);
   }
 
+  if (stage === 'assigned' && assignment)
+    return <AssignmentStatusBadge status={assignment.status} />;
   return <Badge label={getLabel()} {...STAGE_STYLES[stage]} />;
 }

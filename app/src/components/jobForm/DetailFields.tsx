@@ -2,8 +2,9 @@ import { JOB_TYPES, LIMITS } from '@orada/domain';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { JobFormValues } from '../../services/jobs/jobFormValues';
-import { ChoiceTile, Field, FormTextField, Row } from '../ui';
+import { ChoiceRow, ChoiceTile, Column, Field, FormTextField, Row } from '../ui';
 import { CompanyField } from './CompanyField';
 import { TemplateField } from './TemplateField';
 
@@ -14,20 +15,22 @@ export function DetailFields({ hasTitle = true }: { hasTitle?: boolean }) {
   const { t } = useTranslation();
   const { control } = useFormContext<JobFormValues>();
   const { field: typeField } = useController({ control, name: 'type' });
+  const [TypeGroup, TypeChoice] = useIsLargeText() ? [Column, ChoiceRow] : [Row, ChoiceTile];
   return (
     <>
       <CompanyField />
       <Field label={t('jobForm.type')}>
-        <Row align="stretch" role="radiogroup" aria-label={t('jobForm.type')}>
+        <TypeGroup gap="sm" align="stretch" role="radiogroup" aria-label={t('jobForm.type')}>
           {JOB_TYPES.map((type) => (
-            <ChoiceTile
+            <TypeChoice
               key={type}
+              role="radio"
               label={t(`catalogue.jobType.${type}`)}
               isSelected={type === typeField.value}
               onPress={() => typeField.onChange(type)}
             />
           ))}
-        </Row>
+        </TypeGroup>
       </Field>
       {hasTitle && (
         <FormTextField

@@ -9,12 +9,12 @@ import { useJobForm } from '../../hooks/useJobForm';
 import { useCreateJob } from '../../hooks/useJobMutations';
 import { type JobFormValues, toJobInput } from '../../services/jobs/jobFormValues';
 import { useSendJobOffers } from '../adminJobs/useSendJobOffers';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { ActionRow, Divider, PageIntro, Screen, StepHeader, SwitchRow } from '../ui';
 import { DETAIL_FIELD_NAMES, DetailFields } from './DetailFields';
 import { MatchCountBanner } from './MatchCountBanner';
 import { SITE_FIELD_NAMES, SiteFields } from './SiteFields';
-import { SubmitFooter } from './SubmitFooter';
 import { TERMS_FIELD_NAMES, TermsFields } from './TermsFields';
 
 const STEPS = ['details', 'site', 'terms'] as const;

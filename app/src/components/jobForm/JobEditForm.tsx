@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useJobForm } from '../../hooks/useJobForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { type JobFieldName, toFormValues, toJobInput } from '../../services/jobs/jobFormValues';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { Screen, ScreenHeader } from '../ui';
-import { SubmitFooter } from './SubmitFooter';
 
 interface JobEditFormProps extends PropsWithChildren {
   job: Job;

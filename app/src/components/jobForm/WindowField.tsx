@@ -1,20 +1,22 @@
 import { MINUTE_MS, toTurkiyeDate } from '@orada/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import type { JobFormValues, WindowValue } from '../../services/jobs/jobFormValues';
 import { DateTimeField } from '../shared/DateTimeField';
 import { Column, Field, Row, SwitchRow } from '../ui';
+
+/** With less room than this for each picker, the two are stacked. */
+const MIN_PICKER_WIDTH = 150;
 
 /** `isEndOnly` is for an accepted job, whose start is fixed. */
 export function WindowField({ isEndOnly = false }: { isEndOnly?: boolean }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController<JobFormValues, 'window'>({ name: 'window' });
   const today = toTurkiyeDate(useNow(MINUTE_MS));
-  const isLargeText = useIsLargeText();
-  const Pair = isLargeText ? Column : Row;
+  const { fontScale } = useWindowDimensions();
 
   function updateWindow(changes: Partial<WindowValue>) {
     const value = { ...field.value, ...changes };
@@ -26,7 +28,7 @@ export function WindowField({ isEndOnly = false }: { isEndOnly?: boolean }) {
     const { startDate } = field.value;
     const minDate = key === 'endDate' && startDate > today ? startDate : today;
     return (
-      <Column fill={!isLargeText}>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_PICKER_WIDTH * fontScale }}>
         <DateTimeField
           mode={mode}
           label={t(`jobForm.window.${key}`)}
@@ -40,10 +42,10 @@ export function WindowField({ isEndOnly = false }: { isEndOnly?: boolean }) {
 
   return (
     <Field label={t('jobForm.window.label')} isLabelHidden error={fieldState.error?.message}>
-      <Pair gap="md">
+      <Row wrap gap="md" align="flex-start">
         {!isEndOnly && renderPicker('startDate', 'date')}
         {renderPicker('endDate', 'date')}
-      </Pair>
+      </Row>
       {!isEndOnly && (
         <SwitchRow
           label={t('jobForm.window.hasTimes')}
@@ -53,10 +55,10 @@ export function WindowField({ isEndOnly = false }: { isEndOnly?: boolean }) {
         />
       )}
       {field.value.hasTimes && (
-        <Pair gap="md">
+        <Row wrap gap="md" align="flex-start">
           {!isEndOnly && renderPicker('startTime', 'time')}
           {renderPicker('endTime', 'time')}
-        </Pair>
+        </Row>
       )}
     </Field>
   );

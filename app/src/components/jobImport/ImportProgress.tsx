@@ -14,7 +14,7 @@ import type { JobImport } from '../../services/jobs/JobImport';
 import type { ScreenProps } from '../../types/navigation';
 import { BatchProgress } from '../adminJobs/BatchProgress';
 import { SendProgress } from '../adminJobs/SendProgress';
-import { SubmitFooter } from '../jobForm/SubmitFooter';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { Button, Card, ConfirmSheet, Screen, ScreenHeader, StateMessage, Text } from '../ui';
 
@@ -25,6 +25,8 @@ const PHASE_STYLES = {
   finished: { icon: CircleCheck, tone: 'success' },
   interrupted: { icon: CirclePause, tone: 'warning' },
 } as const;
+type Phase = keyof typeof PHASE_STYLES;
+
 const PHASES_BY_SEND_STATUS = {
   idle: 'created',
   pending: 'sending',
@@ -51,20 +53,21 @@ export function ImportProgress({
   const navigation = useNavigation<ScreenProps<'JobImport'>['navigation']>();
   const { importedCount, createdCount, unsentJobIds } = useStore(jobImport.store);
   const { offerSend, mutation: sending, startOrResume } = useBulkSend(() => unsentJobIds);
-  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const [phaseToStop, setPhaseToStop] = useState<Phase | null>(null);
   const leaveImport = () => navigation.popTo('AdminTabs', { screen: 'Jobs' });
 
-  function getPhase(): keyof typeof PHASE_STYLES {
+  function getPhase(): Phase {
     if (!creation.isSuccess) return creation.error ? 'interrupted' : 'creating';
     return unsentJobIds.length === 0 ? 'finished' : PHASES_BY_SEND_STATUS[sending.status];
   }
   const phase = getPhase();
+  const isRunning = phase === 'creating' || phase === 'sending';
   const title = t(`jobImport.phases.${phase}.title`);
   useAnnouncement(title);
 
   function goBack() {
     if (creation.error) onReturnToForm();
-    else if (phase === 'creating' || phase === 'sending') setIsConfirmingStop(true);
+    else if (isRunning) setPhaseToStop(phase);
     else leaveImport();
   }
 
@@ -115,13 +118,13 @@ export function ImportProgress({
         </Card>
       )}
       <UnsavedChangesGuard hasUnsavedChanges={false} onStepBack={goBack} />
-      {isConfirmingStop && (
+      {isRunning && phaseToStop === phase && (
         <ConfirmSheet
           title={t('jobImport.stop.title')}
           message={t(creation.isSuccess ? 'jobImport.stop.sending' : 'jobImport.stop.creating')}
           dismissLabel={t('jobImport.stop.dismiss')}
           confirm={{ label: t('jobImport.stop.confirm'), variant: 'danger', onPress: leaveImport }}
-          onClose={() => setIsConfirmingStop(false)}
+          onClose={() => setPhaseToStop(null)}
         />
       )}
     </Screen>

@@ -10,7 +10,7 @@ import {
   type ApplicationValues,
   toApplicationValues,
 } from '../../services/registration/applicationValues';
-import { SubmitFooter } from '../jobForm/SubmitFooter';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { Screen, ScreenHeader, showToast } from '../ui';
 

@@ -11,8 +11,8 @@ import {
   toApplicationInput,
 } from '../../services/registration/applicationValues';
 import type { RegistrationDraft } from '../../services/registration/RegistrationDraftStorage';
-import { SubmitFooter } from '../jobForm/SubmitFooter';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { SubmitFooter } from '../shared/SubmitFooter';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { ActionRow, type ButtonProps, PageIntro, Screen, StepHeader } from '../ui';
 import { APPLICATION_STEPS } from './applicationSteps';

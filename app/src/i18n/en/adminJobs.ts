@@ -138,11 +138,11 @@ export const adminJobs = {
   },
   firstRun: {
     title: 'Set up your agency',
-    message: 'Three steps, and your first offers are on their way.',
+    message: 'Three steps to your first offers.',
     done: 'Done',
     company: {
-      title: 'Add a client',
-      message: 'The company whose sites you inspect.',
+      title: 'Add a client company',
+      message: 'The business whose sites you inspect.',
       action: 'Add a company',
     },
     template: {

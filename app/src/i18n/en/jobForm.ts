@@ -10,7 +10,7 @@ export const jobForm = {
     },
     terms: {
       name: 'Dates and fee',
-      title: 'When, and for what fee?',
+      title: 'Set dates and fee',
     },
   },
   fixErrors: 'Check the marked fields.',

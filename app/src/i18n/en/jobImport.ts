@@ -79,7 +79,7 @@ export const jobImport = {
     },
     finished: {
       title: 'Import complete',
-      message: 'Any job without offers waits under Needs action.',
+      message: 'Jobs without offers are listed under “Needs action” on the Jobs tab.',
     },
     interrupted: {
       title: 'Paused',
@@ -90,7 +90,7 @@ export const jobImport = {
     title: 'Stop now?',
     creating:
       'The jobs created so far stay. Import the same list with the same dates to add the rest.',
-    sending: 'The offers sent so far stay. Send the rest from Jobs, with Send all.',
+    sending: 'The offers sent so far stay. Send the rest from Jobs, with “Send all”.',
     confirm: 'Stop',
     dismiss: 'Keep going',
   },

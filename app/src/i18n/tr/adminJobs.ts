@@ -7,8 +7,8 @@ export const adminJobs: typeof en.adminJobs = {
   ended: 'Bitiş: {{day}}',
   timeLeft: '{{duration}} kaldı',
   released: 'Bırakıldı',
-  expiredOffers_one: '{{count}} teklif yanıtsız',
-  expiredOffers_other: '{{count}} teklif yanıtsız',
+  expiredOffers_one: '{{count}} yanıtsız',
+  expiredOffers_other: '{{count}} yanıtsız',
   reasonLabel: 'Denetçiye gösterilecek neden',
   keep: 'Vazgeç',
   filters: {
@@ -111,7 +111,7 @@ export const adminJobs: typeof en.adminJobs = {
   },
   offers: {
     title: 'Teklifler',
-    expiry: 'Son yanıt: {{time}}',
+    expiry: 'Son süre: {{time}}',
     loadFailed: 'Teklifler yüklenemedi.',
     listPending: 'Bu teklifler az önce değişti. Liste birkaç dakika içinde hazır olur.',
     statuses: {

@@ -12,7 +12,7 @@ export const jobForm: typeof en.jobForm = {
     },
     terms: {
       name: 'Tarih ve ücret',
-      title: 'Ne zaman, ne kadara?',
+      title: 'Tarih ve ücret',
     },
   },
   fixErrors: 'İşaretli alanları kontrol edin.',

@@ -81,7 +81,7 @@ export const jobImport: typeof en.jobImport = {
     },
     finished: {
       title: 'Aktarım tamamlandı',
-      message: 'Teklifsiz kalan işler İşlem bekleyen altında görünür.',
+      message: 'Teklifsiz kalan işler “İşlem bekleyen” altında görünür.',
     },
     interrupted: {
       title: 'Duraklatıldı',
@@ -93,7 +93,7 @@ export const jobImport: typeof en.jobImport = {
     creating:
       'Oluşturulan işler kalır. Kalanlar için aynı listeyi aynı tarihlerle yeniden aktarın.',
     sending:
-      'Gönderilen teklifler kalır. Kalanları İşler sekmesindeki Tümünü gönder ile iletebilirsiniz.',
+      'Gönderilen teklifler kalır. Kalanları İşler sekmesindeki “Tümünü gönder” ile iletebilirsiniz.',
     confirm: 'Durdur',
     dismiss: 'Devam et',
   },

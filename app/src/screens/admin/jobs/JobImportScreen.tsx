@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailFields } from '../../../components/jobForm/DetailFields';
 import { RadiusField } from '../../../components/jobForm/RadiusField';
-import { SubmitFooter } from '../../../components/jobForm/SubmitFooter';
 import { TERMS_FIELD_NAMES, TermsFields } from '../../../components/jobForm/TermsFields';
 import { ImportConfirmSheet } from '../../../components/jobImport/ImportConfirmSheet';
 import { ImportPreviewList } from '../../../components/jobImport/ImportPreviewList';
 import { ImportProgress } from '../../../components/jobImport/ImportProgress';
 import { ImportSourceFields } from '../../../components/jobImport/ImportSourceFields';
+import { SubmitFooter } from '../../../components/shared/SubmitFooter';
 import { UnsavedChangesGuard } from '../../../components/shared/UnsavedChangesGuard';
 import { ActionRow, PageIntro, Screen, StepHeader } from '../../../components/ui';
 import { useBranchList } from '../../../hooks/useBranchList';
