@@ -28,7 +28,7 @@ export function Badge({ icon, label, tone }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
-    gap: 5,
+    columnGap: 5,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 3,

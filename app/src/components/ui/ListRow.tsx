@@ -76,5 +76,5 @@ export function MenuRow({ icon, label, value, isDestructive = false, onPress }: 
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
-  labelAndValue: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labelAndValue: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
 });
