@@ -18,7 +18,7 @@ import {
   fetchSubmittedForm,
 } from '../services/queries/myJobs';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache/UserQueryCache';
-import { useActiveJobsRevision, useFieldworkState, useWork } from './useFieldwork';
+import { useActiveJobsRevision, useFieldworkState, useFocusedFieldworkState } from './useFieldwork';
 import { useInvalidateOnChange } from './useInvalidateOnChange';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -39,7 +39,7 @@ export function useActionableJobCount(): number {
 export function useMyJobs() {
   const { firebase, clock } = useServices();
   const { userId, fieldwork } = useUserServices();
-  const { workById, syncedAt, hasSyncError } = useFieldworkState((state) => state);
+  const { workById, syncedAt, hasSyncError } = useFocusedFieldworkState((state) => state);
   const approvedQuery = usePagedQuery({
     queryKey: APPROVED_QUERY_KEY,
     fetchPage: (cursor) => fetchApprovedAssignmentPage(firebase.firestore, userId, cursor),
@@ -81,7 +81,7 @@ function findClosedAssignment(queryClient: QueryClient, assignmentId: string) {
 export function useJobEntry(assignmentId: string) {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
-  const work = useWork(assignmentId);
+  const work = useFocusedFieldworkState((state) => state.workById[assignmentId]);
   const query = useQuery({
     queryKey: [...CLOSED_QUERY_KEY, 'byId', assignmentId],
     queryFn: () => fetchDocument(firebase.firestore, 'assignments', assignmentId),

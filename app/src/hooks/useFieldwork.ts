@@ -1,5 +1,6 @@
 import { ACTIVE_STATUSES, calculateProgress, type Progress } from '@orada/domain';
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useUserServices } from '../contexts/ServicesContext';
@@ -8,6 +9,20 @@ import { useLanguage } from './useLanguage';
 
 export function useFieldworkState<Value>(selector: (state: FieldworkState) => Value): Value {
   return useStore(useUserServices().fieldwork.store, selector);
+}
+
+function skipSubscription() {
+  return () => {};
+}
+
+/**
+ * For a screen that stays mounted under the form, where each keystroke changes the store.
+ * A change renders it only while it has the focus.
+ */
+export function useFocusedFieldworkState<Value>(selector: (state: FieldworkState) => Value): Value {
+  const { store } = useUserServices().fieldwork;
+  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 /** Returns undefined for an assignment that this phone holds no work for. */

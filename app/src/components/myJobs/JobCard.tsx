@@ -52,7 +52,7 @@ interface JobCardProps extends JobEntry {
   now: number;
 }
 
-/** Memoized, because My jobs stays mounted under the form, where each keystroke changes the store. */
+/** Memoized, so that the upload progress of one job renders no other card. */
 export const JobCard = memo(function JobCard({ position, now, ...entry }: JobCardProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatDistance } = useFormatters();

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@orada/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderVisit } from '../../../../tests/support/visit/renderVisit';
 
@@ -79,4 +79,30 @@ it('shows why a job was cancelled', async () => {
 
   expect(screen.getByText('The agency took this job back')).toBeOnTheScreen();
   expect(screen.getByText('The store is closed.')).toBeOnTheScreen();
+});
+
+describe('under an open form', () => {
+  async function answerQuestion() {
+    const visit = await openMyJobs({ answers: {} });
+    await visit.pressButton(/^Continue form/);
+    fireEvent.press(screen.getByRole('radio', { name: 'Yes' }));
+    await visit.app.advanceTime(0);
+    return visit;
+  }
+
+  it('does not render for an answer', async () => {
+    await answerQuestion();
+
+    expect(screen.getByTestId('job-card', { includeHiddenElements: true })).toHaveTextContent(
+      /0 of 1/,
+    );
+  });
+
+  it('shows the new progress when the form closes', async () => {
+    const visit = await answerQuestion();
+
+    await visit.pressButton('Close');
+
+    expect(screen.getByTestId('job-card')).toHaveTextContent(/1 of 1/);
+  });
 });

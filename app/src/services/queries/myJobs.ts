@@ -1,33 +1,21 @@
-import {
-  type Assignment,
-  type AssignmentStatus,
-  DAY_MS,
-  getTemplateVersionId,
-} from '@orada/domain';
+import { type Assignment, DAY_MS, getTemplateVersionId } from '@orada/domain';
 import { type Firestore, query, where } from 'firebase/firestore';
 
 import { ApiError } from '../api/ApiError';
-import { fetchDocument, getCollection } from '../firestore/documents';
+import { fetchDocument } from '../firestore/documents';
 import { fetchPage, type PageCursor } from '../firestore/pages';
+import { queryInspectorAssignments } from './queryInspectorAssignments';
 
 /** How long My jobs explains a cancellation for which this phone holds no draft. */
 const CANCELLATION_DISPLAY_MS = 7 * DAY_MS;
 const LATEST_CHANGE_FIRST = { sortField: 'updatedAt', direction: 'desc' } as const;
-
-function queryAssignments(firestore: Firestore, inspectorId: string, status: AssignmentStatus) {
-  return query(
-    getCollection(firestore, 'assignments'),
-    where('inspectorId', '==', inspectorId),
-    where('status', '==', status),
-  );
-}
 
 export function fetchApprovedAssignmentPage(
   firestore: Firestore,
   inspectorId: string,
   cursor: PageCursor | null,
 ) {
-  const approvedQuery = queryAssignments(firestore, inspectorId, 'approved');
+  const approvedQuery = queryInspectorAssignments(firestore, inspectorId, ['approved']);
   return fetchPage(approvedQuery, { ...LATEST_CHANGE_FIRST, cursor });
 }
 
@@ -38,7 +26,7 @@ export async function fetchRecentCancellations(
   now: number,
 ): Promise<Assignment[]> {
   const recentQuery = query(
-    queryAssignments(firestore, inspectorId, 'cancelled'),
+    queryInspectorAssignments(firestore, inspectorId, ['cancelled']),
     where('updatedAt', '>=', now - CANCELLATION_DISPLAY_MS),
   );
   const { items } = await fetchPage(recentQuery, { ...LATEST_CHANGE_FIRST, cursor: null });
