@@ -42,8 +42,11 @@ test('writing a form', async ({ capture, t }) => {
   await editor.selectType('yes_no_na');
   await phone.getButton(t('common.done')).click();
   await editor.addQuestion(t('templates.starters.questions.obstructionPhoto'), 'photo');
-  await editor.setCondition(label, t('form.answer.no'));
+  await phone.getText(t('templates.photos.maximum')).scrollIntoViewIfNeeded();
   await capture('templates-question-photo');
+  await editor.setCondition(label, t('form.answer.no'));
+  await phone.getButton(t('common.done')).scrollIntoViewIfNeeded();
+  await capture('templates-question-condition');
 
   await editor.openPicker(t('templates.condition.label'));
   await capture('templates-condition-picker');
@@ -134,4 +137,17 @@ test('the list of forms without a connection', async ({ capture, t }) => {
   await phone.setNetwork('offline');
   await expect(phone.getText(t('connection.offlineTitle'))).toBeVisible();
   await capture('templates-offline');
+
+  await phone.updateSettings({ isDiskFull: true });
+  await templatesPage.createForm(t('templates.starters.fireSafety.name'));
+  await expect(phone.getText(t('form.save.errorMessage'))).toBeVisible();
+  await capture('templates-editor-not-saved');
+});
+
+test('searching forms', async ({ seeder, capture, t }) => {
+  await Promise.all(Array.from({ length: 7 }, () => seeder.addTemplate()));
+  await templatesPage.open();
+  await phone.page.getByRole('textbox', { name: t('templates.search') }).fill('otel');
+  await expect(phone.getText(t('common.noMatchesTitle'))).toBeVisible();
+  await capture('templates-no-matches');
 });

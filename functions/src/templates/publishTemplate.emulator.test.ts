@@ -1,4 +1,4 @@
-import type { Admin, Question } from '@orada/domain';
+import { type Admin, type Question, toTurkiyeDate } from '@orada/domain';
 
 import { buildQuestion } from '../../../dev/seed/builders';
 import { seedJobInput } from '../../../tests/support/jobs/seedJobInput';
@@ -141,11 +141,16 @@ describe('after a new version is published during a fill', () => {
     await expectRefusal(submitAnswers({ note: 'Tidy' }), 'answers_invalid');
   });
 
-  test("the assignment under review still names the job's version", async () => {
+  test("the approved visit is reported with the questions of the job's version", async () => {
     await submitAnswers({ greeted: true });
-    expect(await server.readDocument('assignments', assignment.id)).toMatchObject({
-      status: 'submitted',
-      job: { templateId: TEMPLATE_ID, templateVersion: 1 },
-    });
+    const [{ id: submissionId }] = await server.readCollection('submissions');
+    await server.call(admin, 'approveSubmission', { assignmentId: assignment.id, submissionId });
+
+    const { companyId, templateId } = assignment.job;
+    const today = toTurkiyeDate(server.clock.now());
+    const filter = { companyId, templateId, templateVersion: 1, fromDate: today, toDate: today };
+    const report = await server.call(admin, 'exportClientReport', { ...filter, language: 'en' });
+
+    expect(report).toMatchObject({ rowCount: 1, content: expect.stringContaining(GREETED.label) });
   });
 });

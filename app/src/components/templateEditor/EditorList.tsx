@@ -107,6 +107,7 @@ export function EditorList({ editor, header }: { editor: Editor; header: ReactEl
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={null}
       ListHeaderComponent={header}
       ListFooterComponent={
         <Button

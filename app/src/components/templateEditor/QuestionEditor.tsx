@@ -87,8 +87,7 @@ const useStyles = createStyleHook((colors) => ({
     marginVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.button,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.primary,
-    backgroundColor: colors.background,
   },
 }));

@@ -1,6 +1,6 @@
 export const starterTemplates = {
   storeVisit: { name: 'Store visit', hint: 'Service, shelves and checkout' },
-  fireSafety: { name: 'Fire safety check', hint: 'Extinguishers, escape routes and drills' },
+  fireSafety: { name: 'Fire safety check', hint: 'Extinguishers, exits and drills' },
   lift: { name: 'Lift check', hint: 'Label, car, doors and machinery' },
   sections: {
     entrance: 'Entrance',

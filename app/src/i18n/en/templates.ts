@@ -5,7 +5,7 @@ export const templates = {
   search: 'Search forms',
   new: 'New form',
   emptyTitle: 'Create your first form',
-  emptyMessage: 'Adapt a ready-made checklist, or write your own.',
+  emptyMessage: 'Start from a ready-made checklist and adapt it, or write your own questions.',
   blank: 'Blank form',
   blankHint: 'Write or paste your own questions',
   notApplicable: 'Not applicable',
@@ -41,7 +41,7 @@ export const templates = {
   deleteDraft: {
     action: 'Delete this form',
     title: 'Delete this form?',
-    message: 'It has never been published, so nothing of it will remain.',
+    message: 'It has never been published, so all of its questions will be lost.',
   },
   section: {
     number: 'Section {{number}}',
@@ -104,7 +104,7 @@ export const templates = {
     action: 'Paste a list',
     label: 'Questions',
     placeholder: '1. Is the entrance clean?\n2. Are the prices visible?',
-    hint: 'One question a line. Bullets and numbering are removed.',
+    hint: 'Put each question on its own line. Bullets and numbering are removed.',
     empty: 'Paste or type at least one question.',
     add: 'Add',
     confirm_one: 'Add {{count}} question',

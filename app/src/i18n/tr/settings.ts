@@ -5,7 +5,6 @@ export const settings: typeof en.settings = {
   agency: 'Ajansınız',
   companiesHint: 'Şubelerini denetlediğiniz müşteriler',
   templatesHint: 'Denetçilerin yanıtladığı sorular',
-  clientReport: 'Müşteri raporu',
   clientReportHint: 'Paylaşmaya hazır onaylı ziyaretler',
   account: 'Hesabınız',
   version: 'Orada {{version}}',

@@ -1,10 +1,10 @@
-import Constants from 'expo-constants';
 import Building from 'lucide-react-native/icons/building';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
+import appPackage from '../../../../package.json';
 import { SignOutRow } from '../../../components/profile/SignOutRow';
 import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
 import { LanguageRow } from '../../../components/shared/LanguageRow';
@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         />
         <InfoRow
           icon={FileSpreadsheet}
-          title={t('settings.clientReport')}
+          title={t('reports.title')}
           subtitle={t('settings.clientReportHint')}
           onPress={() => navigation.navigate('ClientReport')}
         />
@@ -46,7 +46,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         <SignOutRow />
       </ListCard>
       <Text variant="caption" color="textMuted" align="center">
-        {t('settings.version', { version: Constants.expoConfig?.version })}
+        {t('settings.version', { version: appPackage.version })}
       </Text>
     </Screen>
   );
