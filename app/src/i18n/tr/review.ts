@@ -40,7 +40,7 @@ export const review: typeof en.review = {
   },
   evidence: {
     title: 'Konum doğrulandı',
-    details: 'Ayrıntılar',
+    details: 'Detay',
     sheetTitle: 'Konum ve saatler',
     inspector: 'Denetçi',
     distance: 'Uzaklık',

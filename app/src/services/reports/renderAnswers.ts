@@ -15,12 +15,14 @@ const PHOTOS_PER_ROW = 3;
 /** A longer answer goes under its question instead of beside it. */
 const MAX_INLINE_ANSWER_LENGTH = 40;
 
-function renderPhoto({ t, formatters, submission }: RenderContext, photo: EmbeddedPhoto): Html {
+/** Each photo has a `title`, because the photos of one question can fill several pages. */
+function renderPhoto(context: RenderContext, photo: EmbeddedPhoto, title: string): Html {
+  const { t, formatters, submission } = context;
   const time = formatFullDateTime(formatters, getCorrectedPhotoTime(photo, submission));
   return buildHtml`
     <figure>
       <img src="${photo.dataUri}" alt="" />
-      <figcaption>${time} · ${t(`photos.source.${photo.source}`)}</figcaption>
+      <figcaption><b>${title}</b>${time} · ${t(`photos.source.${photo.source}`)}</figcaption>
     </figure>`;
 }
 
@@ -46,7 +48,7 @@ function renderTextAnswer({ t, formatters, submission }: RenderContext, question
 function renderQuestion(context: RenderContext, question: Question): Html[] {
   const figures = context.photos
     .filter((photo) => photo.questionId === question.id)
-    .map((photo) => renderPhoto(context, photo));
+    .map((photo, index) => renderPhoto(context, photo, `${index + 1} · ${question.label}`));
   if (figures.length === 0) return [renderTextAnswer(context, question)];
   const rows = splitIntoChunks(figures, PHOTOS_PER_ROW);
   return prependHeading(

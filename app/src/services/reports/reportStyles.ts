@@ -54,8 +54,9 @@ export const REPORT_STYLES = buildHtml`
   .inline .unanswered { flex: none; color: ${colors.textMuted}; }
   .paragraph { margin-top: 5pt; padding: 8pt 10pt; border-radius: 6pt; background: ${colors.background}; white-space: pre-wrap; }
 
-  .photos { display: flex; gap: 2%; padding-bottom: 8pt; }
-  figure { width: 32%; }
-  figure img { display: block; width: 100%; height: 126pt; border-radius: 6pt; background: ${colors.surfaceMuted}; object-fit: contain; }
+  .photos { display: flex; gap: 5%; padding-bottom: 9pt; }
+  figure { width: 30%; }
+  figure img { display: block; width: 100%; height: 118pt; border-radius: 6pt; background: ${colors.surfaceMuted}; object-fit: contain; }
   figcaption { margin-top: 3pt; color: ${colors.textMuted}; font-size: 7.5pt; }
+  figcaption b { display: block; overflow: hidden; color: ${colors.text}; text-overflow: ellipsis; white-space: nowrap; }
 `;

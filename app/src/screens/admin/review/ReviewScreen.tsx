@@ -68,7 +68,8 @@ export function ReviewScreen({ navigation }: TabScreenProps<'Review'>) {
   return (
     <Screen isScrollable={false} header={header}>
       <PagedList
-        key={filter}
+        // A list that empties under another screen keeps a row height of 0 and draws no new row.
+        key={`${filter}/${assignments.length === 0}`}
         query={query}
         data={assignments}
         keyExtractor={({ id }) => id}
