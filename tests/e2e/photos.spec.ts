@@ -4,6 +4,7 @@ import { buildQuestion } from '../../dev/seed/builders';
 import { getPhotoPath } from '../../dev/seed/photoFiles';
 import { openSeededForm } from '../support/form/openSeededForm';
 import { createSidewaysJpeg, inspectImage } from '../support/form/orientedJpeg';
+import { ReviewPage } from './pages/ReviewPage';
 import { SubmitCheckPage } from './pages/SubmitCheckPage';
 import { expect, test } from './support';
 
@@ -32,8 +33,9 @@ test('a portrait photo stored sideways reaches the reviewer upright', async ({
   await submitCheckPage.waitUntilSent();
 
   const adminPhone = await openPhone(await seeder.addAdmin());
-  await adminPhone.getTab('review').click();
-  await adminPhone.getText(assignment.job.title).click();
+  const reviewPage = new ReviewPage(adminPhone);
+  await reviewPage.open();
+  await reviewPage.openSubmission(assignment.job.title);
   const url = await adminPhone.page.getByTestId('thumbnail').locator('img').getAttribute('src');
   expect(await inspectImage(adminPhone.page, url)).toEqual({
     width: 1067,
