@@ -95,6 +95,10 @@ test('a long checklist with long names', async ({ seeder, openPhone, capture }) 
   await formPage.chooseOption(label, 'Hayır');
   await formPage.waitUntilSaved();
   await capture('form-long-names');
+
+  await formPage.openSection(sections[12].title);
+  await formPage.sectionButton.click();
+  await capture('form-long-sections');
 });
 
 test('photos', async ({ seeder, openPhone, capture, t }) => {

@@ -4,8 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useUserServices } from '../contexts/ServicesContext';
 import { type DraftState, type OpenDraft, openStoredDraft } from '../store/openDraft';
-import type { SaveState } from '../types/fieldwork';
-import { useFieldworkState } from './useFieldwork';
+import type { FieldworkState, SaveState } from '../types/fieldwork';
 
 /** Longer than the pause between two keystrokes. */
 const SAVED_DISPLAY_DELAY_MS = 600;
@@ -21,23 +20,37 @@ export function useDraftState<Value>(draft: OpenDraft, selector: (state: DraftSt
   return useSyncExternalStore(draft.subscribe, () => selectStableValue(draft.getState()));
 }
 
+function getSaveState(state: FieldworkState, assignmentId: string): SaveState {
+  return state.workById[assignmentId]?.saveState ?? 'saved';
+}
+
 /**
  * Returns the save state without the flicker of one write per keystroke. It leaves `saved` at once
  * and returns to it late, so it never claims more than is stored. `error` lasts until then.
  */
 export function useDisplayedSaveState(assignmentId: string): SaveState {
-  const saveState = useFieldworkState(
-    (state) => state.workById[assignmentId]?.saveState ?? 'saved',
+  const { store } = useUserServices().fieldwork;
+  const [displayedState, setDisplayedState] = useState(() =>
+    getSaveState(store.getState(), assignmentId),
   );
-  const [displayedState, setDisplayedState] = useState(saveState);
-  if (saveState !== 'saved' && saveState !== displayedState && displayedState !== 'error') {
-    setDisplayedState(saveState);
-  }
   useEffect(() => {
-    if (saveState !== 'saved' || displayedState === 'saved') return;
-    const timer = setTimeout(() => setDisplayedState('saved'), SAVED_DISPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [saveState, displayedState]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function updateDisplayedState() {
+      const saveState = getSaveState(store.getState(), assignmentId);
+      clearTimeout(timer);
+      if (saveState === 'saved') {
+        timer = setTimeout(() => setDisplayedState('saved'), SAVED_DISPLAY_DELAY_MS);
+      } else {
+        setDisplayedState((previousState) => (previousState === 'error' ? 'error' : saveState));
+      }
+    }
+    updateDisplayedState();
+    const unsubscribe = store.subscribe(updateDisplayedState);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [assignmentId, store]);
   return displayedState;
 }
 

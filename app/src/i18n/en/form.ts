@@ -14,7 +14,7 @@ export const form = {
     pickerTitle: 'Sections',
     progress: 'Answered questions',
     answered: '{{answered}} of {{total}} answered',
-    remaining: '{{count}} to do',
+    remaining: '{{count}} left',
     noQuestions: 'Nothing to answer',
     noQuestionsMessage: 'Given your earlier answers, no question in this section applies.',
     issues_one: '{{count}} question to finish here',

@@ -86,7 +86,7 @@ describe('sections', () => {
   test('the picker counts the visible questions of a section', async () => {
     await openForm([[CLEAN, REASON, WEIGHT, SCORE]], { answers: { clean: true } });
     await pressButton('Part 1, choose another section');
-    expect(screen.getByText('1 of 3 answered · 1 to do')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 3 answered · 1 left')).toBeOnTheScreen();
   });
 
   test('the questionId parameter opens the section of that question', async () => {
