@@ -199,6 +199,17 @@ describe('after a lost response', () => {
     expect(server.submissions).toHaveLength(1);
   });
 
+  test('a new tap is refused if the first is confirmed while it is being stored', async () => {
+    await phone.fieldwork.discardProof(assignmentId);
+    const resumeWrites = phone.storage.faults.stallCalls('setItem', /drafts/);
+    await setAnswers({ note: 'edited' });
+    const tap = phone.submitForm(assignmentId);
+    phone.connection.isListenerConnected = true;
+    await reconnectPhone();
+    resumeWrites();
+    await expect(tap).rejects.toMatchObject({ reason: 'form_already_received' });
+  });
+
   describe('and an edit', () => {
     beforeEach(async () => {
       await phone.fieldwork.discardProof(assignmentId);

@@ -66,6 +66,10 @@ export class SubmissionQueue {
 
   private async enqueueForm(assignmentId: string, fix: PositionFix, language: Language) {
     const { clock, crypto, records, view } = this.context;
+    const delivery = view.getWork(assignmentId)?.delivery;
+    const isRepeatedTap = delivery && delivery.status !== 'refused';
+    if (isRepeatedTap) return;
+
     const submittedAt = clock.now();
     await this.collaborators.settlePhotos(assignmentId);
     // After a refusal the inspector continues from the draft, so it must hold all that is frozen.
@@ -74,9 +78,7 @@ export class SubmissionQueue {
 
     const work = view.getWork(assignmentId);
     if (!work) throw new ApiError('assignment_closed');
-    const { assignment, template, answers, delivery, formStatus } = work;
-    const isRepeatedTap = delivery !== null && delivery.status !== 'refused';
-    if (isRepeatedTap) return;
+    const { assignment, template, answers, formStatus } = work;
     const statusViolation = findStatusViolation(assignment);
     if (statusViolation) throw new ApiError(statusViolation.reason);
     if (!template || formStatus !== 'ready') {
