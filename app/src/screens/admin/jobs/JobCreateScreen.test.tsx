@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildAdmin, buildJob } from '../../../../../dev/seed/builders';
+import { renderApp } from '../../../../../tests/support/phone/renderApp';
+
+/** Opens the form as a duplicate, so that every field starts valid. */
+async function openFilledForm() {
+  const job = buildJob();
+  const app = await renderApp({ user: buildAdmin() });
+  const { queryClient } = app.userServices.queryCache;
+  queryClient.setQueryData(['jobs', 'snapshot', job.id], job);
+  queryClient.setQueryData(
+    ['templates', 'entries'],
+    [{ id: job.templateId, latestVersion: 1, form: job.form }],
+  );
+  await act(async () => app.navigationRef.navigate('JobCreate', { sourceJobId: job.id }));
+  return app;
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function openLastStep() {
+  const app = await openFilledForm();
+  pressButton('Next: Site');
+  await screen.findByText('Where is the site?');
+  pressButton('Next: Dates and fee');
+  await screen.findByLabelText('Fee');
+  return app;
+}
+
+test('an invalid field keeps the form on its step', async () => {
+  await openFilledForm();
+  fireEvent.changeText(screen.getByLabelText('Title'), '');
+  pressButton('Next: Site');
+
+  expect(await screen.findByText('Enter a title, such as the branch’s name.')).toBeOnTheScreen();
+});
+
+test('a back action returns to the previous step with its input', async () => {
+  const app = await openFilledForm();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Pendik');
+  pressButton('Next: Site');
+  await screen.findByText('Where is the site?');
+
+  await act(async () => app.navigationRef.goBack());
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pendik');
+});
+
+test('leaving asks before discarding the input of a later step', async () => {
+  const app = await openFilledForm();
+  pressButton('Next: Site');
+  fireEvent.changeText(await screen.findByLabelText('Address'), 'Bağdat Cd. 1');
+  await act(async () => app.navigationRef.goBack());
+
+  await act(async () => app.navigationRef.goBack());
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a retry after a lost response saves later edits to the same job', async () => {
+  const { backend } = (await openLastStep()).adapters;
+  pressButton('Send offers');
+  await screen.findByText(/Orada could not be reached/);
+  backend.handleCalls('createJob', () => ({ isReplay: true }));
+  backend.stallCalls('updateJob');
+
+  fireEvent.changeText(screen.getByLabelText('Fee'), '1.250');
+  pressButton('Send offers');
+
+  const [{ jobId }] = backend.getInputs('createJob');
+  await waitFor(() =>
+    expect(backend.getInputs('updateJob')).toMatchObject([{ jobId, job: { feeMinor: 125_000 } }]),
+  );
+});
+
+test('a job can be saved without sending offers', async () => {
+  const app = await openLastStep();
+  app.adapters.backend.handleCalls('createJob', () => ({ isReplay: false }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Send offers right away' }));
+  pressButton('Save job');
+
+  await waitFor(() => expect(app.navigationRef.getCurrentRoute()?.name).toBe('AdminJobDetail'));
+  expect(app.adapters.backend.getInputs('sendOffers')).toEqual([]);
+});
+
+test('offline, sending is disabled with the reason', async () => {
+  const app = await openLastStep();
+  await act(async () => app.adapters.network.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Send offers' })).toBeDisabled();
+  expect(screen.getByText('You need a connection for this.')).toBeOnTheScreen();
+});
