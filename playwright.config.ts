@@ -25,6 +25,7 @@ export default defineConfig<PhoneOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'benchmarks', testDir: 'benchmarks' },
     { name: 'screenshots-light', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'screenshots-dark',

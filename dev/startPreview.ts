@@ -1,6 +1,6 @@
 import { runWithShutdown } from './backend/childProcesses';
 import { printTestLogins, startDemoBackend } from './backend/startDemoBackend';
-import { startPreviewServer } from './backend/startPreviewServer';
+import { startPreviewServer } from './backend/previewServers';
 import { PREVIEW_URL } from './environment';
 
 runWithShutdown(async () => {

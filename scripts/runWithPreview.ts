@@ -1,10 +1,10 @@
 import { runCommand, runWithShutdown } from '../dev/backend/childProcesses';
 import { startBackend } from '../dev/backend/startBackend';
-import { startPreviewServer } from '../dev/backend/startPreviewServer';
+import { servePreviewBuild } from '../dev/backend/previewServers';
 
 // Runs the command in the arguments while the backend and the browser preview are up.
 runWithShutdown(async () => {
   await startBackend();
-  await startPreviewServer();
+  await servePreviewBuild();
   return runCommand(process.argv.slice(2));
 });
