@@ -22,6 +22,8 @@ import {
 import { clearEmulators } from '../../../dev/seed/clearEmulators';
 import { Seeder } from '../../../dev/seed/Seeder';
 import type { Collections } from '../../../functions/src/core/collections';
+import { listMissingIndexes } from '../../support/indexes/findMissingIndex';
+import { readQueryRequests } from '../../support/indexes/readQueryRequests';
 import { Phone } from './Phone';
 
 const LOCALES = { en: 'en-GB', tr: 'tr-TR' };
@@ -39,6 +41,8 @@ type LaunchSettings = Partial<Omit<DeviceSettings, 'network'>>;
 interface TestFixtures {
   emptyBackend: undefined;
   phones: Phone[];
+  /** Every Firestore query that a phone sends must have its index. */
+  queryRequests: object[];
   t: TFunction;
   seeder: Seeder;
   collections: Collections;
@@ -82,7 +86,13 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, { emulators: Em
       expect(messages, 'unexpected page errors and console output').toEqual([]);
     },
 
-    openPhone: ({ browser, phones, collections, language, fontScale, t }, provide) =>
+    queryRequests: async ({}, provide) => {
+      const requests: object[] = [];
+      await provide(requests);
+      expect(listMissingIndexes(requests), 'missing Firestore indexes').toEqual([]);
+    },
+
+    openPhone: ({ browser, phones, queryRequests, collections, language, fontScale, t }, provide) =>
       provide(async (user, settings) => {
         const value = JSON.stringify({ fontScale, showsNotificationBanners: false, ...settings });
         const localStorage = [{ name: DEVICE_SETTINGS_KEY, value }];
@@ -90,6 +100,9 @@ export const test = baseTest.extend<PhoneOptions & TestFixtures, { emulators: Em
           locale: LOCALES[language],
           storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
         });
+        context.on('request', (request) =>
+          queryRequests.push(...readQueryRequests(request.url(), request.postData())),
+        );
         const phone = new Phone(await context.newPage(), language, t);
         phones.push(phone);
         await phone.launch();

@@ -1,6 +1,11 @@
 import type { RefusalReason } from '@orada/domain';
+import { AggregateQuery, Query } from 'firebase-admin/firestore';
 
+import { listMissingIndexes } from '../indexes/findMissingIndex';
 import { TestServer } from './TestServer';
+
+/** The SDK builds the request of every query in `toProto`. */
+const querySpies = [Query, AggregateQuery].map(({ prototype }) => jest.spyOn(prototype, 'toProto'));
 
 /** Replaced before each test of the importing file. */
 export let server: TestServer;
@@ -9,7 +14,12 @@ beforeEach(() => {
   server = new TestServer();
 });
 
-afterEach(() => server.close());
+afterEach(async () => {
+  await server.close();
+  const requests = querySpies.flatMap((spy) => spy.mock.results.map(({ value }) => value));
+  querySpies.forEach((spy) => spy.mockClear());
+  expect(listMissingIndexes(requests)).toEqual([]);
+});
 
 export async function expectRefusal(call: Promise<unknown>, reason: RefusalReason) {
   await expect(call).rejects.toMatchObject({ details: { reason } });
