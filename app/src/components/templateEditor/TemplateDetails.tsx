@@ -1,6 +1,7 @@
 import { LIMITS } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { SPACING } from '../../constants/theme';
 import type { OpenTemplate } from '../../hooks/useOpenTemplate';
@@ -18,10 +19,11 @@ interface TemplateDetailsProps {
 /** The status and the name of the form, above its sections. */
 export function TemplateDetails({ openTemplate, editor, onDiscard }: TemplateDetailsProps) {
   const { t } = useTranslation();
-  const { draft, hasEdits, conflictingVersion } = openTemplate;
+  const { drafts, draft, hasEdits, conflictingVersion } = openTemplate;
+  const hasSaveError = useStore(drafts.store, (state) => state.hasSaveError);
   return (
     <Column gap="md" style={styles.details}>
-      <ConnectionBanner offlineMessage={t('templates.editor.offline')} />
+      <ConnectionBanner offlineMessage={hasSaveError ? undefined : t('templates.editor.offline')} />
       {conflictingVersion !== null && (
         <Banner
           tone="warning"
