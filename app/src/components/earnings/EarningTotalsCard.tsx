@@ -8,6 +8,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { EarningTotals } from '../../services/queries/earnings';
 import { Column, Row, Text } from '../ui';
 
+/** From ₺1,000,000 the display size is too wide for a small phone. */
+const MIN_WIDE_TOTAL_MINOR = 100_000_000;
+
 interface TotalProps {
   status: EarningStatus;
   totals: EarningTotals | undefined;
@@ -39,9 +42,10 @@ function Total({ status, totals, variant }: TotalProps) {
 /** `totals` is undefined until it has been loaded. */
 export function EarningTotalsCard({ totals }: Pick<TotalProps, 'totals'>) {
   const styles = useStyles();
+  const isWide = (totals?.approved ?? 0) >= MIN_WIDE_TOTAL_MINOR;
   return (
     <View style={styles.card}>
-      <Total status="approved" totals={totals} variant="display" />
+      <Total status="approved" totals={totals} variant={isWide ? 'pageTitle' : 'display'} />
       <View style={styles.divider} />
       <Row wrap gap="md" align="flex-start">
         <Total status="pending" totals={totals} variant="cardTitle" />

@@ -22,7 +22,7 @@ export function JobFacts({ job }: { job: JobSnapshot }) {
   return (
     <>
       <ListCard>
-        <InfoRow icon={MapPin} title={job.address} subtitle={locationParts.join(' · ')} />
+        <InfoRow icon={MapPin} title={job.address} subtitle={locationParts.join('\n')} />
         <InfoRow
           icon={Calendar}
           title={formatWindow(job)}

@@ -26,7 +26,7 @@ export function CheckActions({
   const openSettings = useOpenSettings();
   const submit = { label: t('submitCheck.submit'), onPress: onSubmit };
   const disabledSubmit = { ...submit, icon: Lock, isDisabled: true };
-  const retry = { label: t('common.retry'), icon: RefreshCw, onPress: onRetry };
+  const retry = { label: t('common.retry'), onPress: onRetry };
 
   switch (status) {
     case 'passed':
@@ -51,6 +51,6 @@ export function CheckActions({
         />
       );
     default:
-      return <ActionRow secondary={retry} primary={disabledSubmit} />;
+      return <ActionRow secondary={{ ...retry, icon: RefreshCw }} primary={disabledSubmit} />;
   }
 }

@@ -26,7 +26,7 @@ export const myJobs: typeof en.myJobs = {
     continueForm: 'Forma devam et',
     correctForm: 'Formu düzelt',
     openForm: 'Formu aç',
-    viewAnswers: 'Yanıtları gör',
+    viewAnswers: 'Yanıtlarım',
     sendNow: 'Şimdi gönder',
     sendAgain: 'Tekrar gönder',
   },
@@ -57,7 +57,7 @@ export const myJobs: typeof en.myJobs = {
     message: 'Bu kayıt artık yok. Güncel işlerinizi görmek için geri dönün.',
   },
   detail: {
-    title: 'İş',
+    title: 'İş ayrıntısı',
     hint: 'İşin ayrıntılarını açar',
     offline: 'Telefonunuzdaki kopyayı görüyorsunuz.',
     brief: 'Göreviniz',

@@ -4,7 +4,7 @@ export const submitCheck: typeof en.submitCheck = {
   title: 'Gönderim kontrolü',
   submit: 'Gönder',
   backToForm: 'Forma dön',
-  backToJobs: 'İşlerime dön',
+  backToJobs: 'İşlerim',
   liveNote: 'Siz hareket ettikçe güncellenir.',
   noTracking: 'Arka planda takip yok',
   privacyNote: 'Konumunuz yalnızca bir kez, bu formla gönderilir.',

@@ -8,7 +8,7 @@ import {
 
 export const SITE_PIN_HEIGHT = 36;
 /** The horizontal padding keeps the dot clear of the north mark in the top left corner. */
-const PADDING = { x: 28, y: 14 };
+const PADDING = { x: 36, y: 14 };
 /** Room around the dot for its label. */
 const DOT_MARGIN = 28;
 const LABEL_OFFSET = 24;
