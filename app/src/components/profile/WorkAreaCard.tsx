@@ -24,7 +24,7 @@ export function WorkAreaCard({ inspector, action }: WorkAreaCardProps) {
       />
       <Row wrap justify="space-between" lineGap="none">
         <Column style={styles.texts}>
-          <Text weight="bold">{`${city} · ${radiusKm} km`}</Text>
+          <Text weight="bold">{`${city} · ${radiusKm}\u00a0km`}</Text>
           <Text variant="caption" color="textMuted">
             {t('profile.locationAge', { age: formatAge(locationUpdatedAt) })}
           </Text>

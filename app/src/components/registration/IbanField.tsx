@@ -2,6 +2,7 @@ import { formatIban, formatMaskedIban, parseIban } from '@orada/domain';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ApplicationValues } from '../../services/registration/applicationValues';
 import { FormTextField } from '../ui';
 
@@ -14,6 +15,7 @@ interface IbanFieldProps {
 export function IbanField({ label, keptIbanLast4 }: IbanFieldProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<ApplicationValues>();
+  const isLargeText = useIsLargeText();
 
   function validateIban(text: string) {
     const result = parseIban(text);
@@ -38,6 +40,8 @@ export function IbanField({ label, keptIbanLast4 }: IbanFieldProps) {
       autoComplete="off"
       autoCorrect={false}
       inputMode="numeric"
+      // Every digit stays in view, so that the user can check it.
+      multiline={isLargeText}
     />
   );
 }
