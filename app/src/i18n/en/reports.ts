@@ -16,7 +16,7 @@ export const reports = {
     incomplete: 'Choose a company and a form first.',
     matches_one: '{{total}} approved visit is in this report.',
     matches_other: '{{total}} approved visits are in this report.',
-    noMatches: 'No approved visits match. Try other dates, or another form or version.',
+    noMatches: 'No approved visits. Try other dates or another version.',
     countFailed: 'The visits could not be counted.',
     pdfHint: 'For one visit with its photos, open it under Approved in Review and share its PDF.',
     action: 'Export CSV',

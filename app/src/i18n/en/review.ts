@@ -77,7 +77,7 @@ export const review = {
     correctionDue: 'Waiting for the inspector. The correction is due {{time}}.',
     rejected: 'Rejected {{time}}',
     earlierAttempt: 'This earlier attempt was returned',
-    requestedCorrection: 'The correction that was asked for',
+    requestedCorrection: 'Requested correction',
     unchanged: 'No answer has changed since the previous attempt.',
     changed_one: '{{count}} answer changed',
     changed_other: '{{count}} answers changed',

@@ -18,7 +18,7 @@ export const reports: typeof en.reports = {
     incomplete: 'Önce bir şirket ve bir form seçin.',
     matches_one: 'Bu raporda {{total}} onaylı ziyaret var.',
     matches_other: 'Bu raporda {{total}} onaylı ziyaret var.',
-    noMatches: 'Eşleşen onaylı ziyaret yok. Başka bir tarih aralığı, form veya sürüm deneyin.',
+    noMatches: 'Onaylı ziyaret yok. Başka bir tarih aralığı veya sürüm deneyin.',
     countFailed: 'Ziyaretler sayılamadı.',
     pdfHint:
       'Tek bir ziyaretin fotoğraflı raporu için ziyareti İnceleme’deki Onaylanan listesinden açıp PDF’ini paylaşın.',
