@@ -103,7 +103,7 @@ function isUnavailableRefusal(error: unknown): boolean {
 }
 
 export type OfferDecision = 'accept' | 'decline';
-export type OfferState = 'open' | 'accepted' | 'declined' | 'unavailable';
+type OfferState = 'open' | 'accepted' | 'declined' | 'unavailable';
 
 /** Accept and Decline, and what can still be done with `offer`. Neither is optimistic. */
 export function useOfferDecision(offer: Offer) {
