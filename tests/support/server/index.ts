@@ -1,11 +1,15 @@
 import type { RefusalReason } from '@orada/domain';
-import { AggregateQuery, Query } from 'firebase-admin/firestore';
+import { Firestore, Query } from 'firebase-admin/firestore';
 
 import { listMissingIndexes } from '../indexes/findMissingIndex';
 import { TestServer } from './TestServer';
 
+// The SDK does not export the class of an aggregation query.
+const aggregatePrototype = Object.getPrototypeOf(new Firestore().collection('users').count());
 /** The SDK builds the request of every query in `toProto`. */
-const querySpies = [Query, AggregateQuery].map(({ prototype }) => jest.spyOn(prototype, 'toProto'));
+const querySpies = [Query.prototype, aggregatePrototype].map((prototype) =>
+  jest.spyOn(prototype, 'toProto'),
+);
 
 /** Replaced before each test of the importing file. */
 export let server: TestServer;
