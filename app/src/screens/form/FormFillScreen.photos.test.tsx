@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildQuestion } from '../../../../dev/seed/builders';
 import { getQuestion, pickSection, pressButton } from '../../../../tests/support/form/formActions';
 import { openForm, restartOnForm } from '../../../../tests/support/form/openForm';
+import { renderApp } from '../../../../tests/support/phone/renderApp';
+import { restartFakeAdapters } from '../../../../tests/support/phone/restartFakeAdapters';
 
 const CLEAN = buildQuestion({ id: 'clean', type: 'yes_no' });
 const SHELF = buildQuestion({ id: 'shelf', type: 'photo', minPhotos: 2, maxPhotos: 3 });
@@ -83,8 +85,12 @@ describe('a kill while the camera is open', () => {
     app.adapters.photoPicker.faults.stallCalls('takePhoto');
     await pickSection('Part 2');
     await pressButton('Camera');
-    app.adapters.photoPicker.pendingPhotoCount = pendingPhotoCount;
-    await (await app.restart()).advanceTime(100);
+    const adapters = await act(() => restartFakeAdapters(app.adapters));
+    screen.unmount();
+    // Android hands the result to the picker of the next process.
+    adapters.photoPicker.pendingPhotoCount = pendingPhotoCount;
+    const restartedApp = await renderApp({ user: null, adapters });
+    await restartedApp.advanceTime(100);
   }
 
   test('reopens the question with the photo that Android kept', async () => {
