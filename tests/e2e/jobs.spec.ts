@@ -9,6 +9,7 @@ import {
 
 import { MODA } from '../../dev/seed/builders';
 import { AdminJobsPage } from './pages/AdminJobsPage';
+import { CompaniesPage } from './pages/CompaniesPage';
 import { expect, test } from './support';
 
 const TITLE = 'Lale Market, Moda';
@@ -200,4 +201,20 @@ test('the inspector of a cancelled job is notified and sees why', async ({ seede
   await inspectorPhone.pressNotification('One of your jobs was cancelled');
 
   await expect(inspectorPhone.getText(/The branch is closed for repairs/)).toBeVisible();
+});
+
+test('a renamed company appears on its job', async ({ seeder, openPhone }) => {
+  await seeder.addJob();
+  const phone = await openPhone(admin);
+  const companiesPage = new CompaniesPage(phone);
+  const jobsPage = new AdminJobsPage(phone);
+  await companiesPage.open();
+  await companiesPage.renameCompany('Lale Market', 'Sümbül Gıda');
+  await expect(companiesPage.getRow('Sümbül Gıda')).toBeVisible();
+
+  await jobsPage.goBack();
+  await phone.getTab('jobs').click();
+  await jobsPage.openJob(TITLE);
+
+  await expect(phone.getText('Sümbül Gıda · Mystery shopping')).toBeVisible();
 });

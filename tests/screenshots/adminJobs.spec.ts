@@ -196,3 +196,11 @@ test('Job detail with an assignment', async ({ seeder, openPhone, capture, t }) 
   await expect(jobsPage.form.saveChangesButton).toBeVisible();
   await capture('job-form-edit-assigned');
 });
+
+test('Jobs tab that cannot be loaded', async ({ seeder, openPhone, capture, t }) => {
+  // The app refuses to parse this job, which fails the query while the phone stays online.
+  await seeder.addJob({ feeMinor: 0 });
+  const phone = await openPhone(await seeder.addAdmin());
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('admin-jobs-list-error');
+});

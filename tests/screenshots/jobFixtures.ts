@@ -51,6 +51,7 @@ export async function addReleasedJob(
     describeJob({
       title,
       companyCategory: 'coffee_shop',
+      sendCount: 1,
       cancelledAssignmentId: 'released',
       actionDueAt: releasedAt,
     }),
