@@ -37,7 +37,7 @@ export const adminJobs: typeof en.adminJobs = {
     changeDates: 'Tarihi değiştir',
     reassign: 'Yeniden ata',
     review: 'İncele',
-    duplicate: 'Kopyasını oluştur',
+    duplicate: 'İşi çoğalt',
     unassign: 'Atamayı kaldır',
     cancel: 'İşi iptal et',
   },
@@ -98,7 +98,7 @@ export const adminJobs: typeof en.adminJobs = {
     released: '{{name}} işi bıraktı',
     unassigned: 'Ataması kaldırıldı: {{name}}',
     rejected: 'Formu reddedildi: {{name}}',
-    job_cancelled: '{{name}} görevliyken iptal edildi',
+    job_cancelled: 'Atandıktan sonra iptal edildi: {{name}}',
     account_deleted: 'Denetçi hesabını sildi',
   },
   detail: {
@@ -111,7 +111,7 @@ export const adminJobs: typeof en.adminJobs = {
   },
   offers: {
     title: 'Teklifler',
-    expiry: 'Son süre: {{time}}',
+    expiry: 'Son tarih: {{time}}',
     loadFailed: 'Teklifler yüklenemedi.',
     listPending: 'Bu teklifler az önce değişti. Liste birkaç dakika içinde hazır olur.',
     statuses: {
@@ -125,7 +125,7 @@ export const adminJobs: typeof en.adminJobs = {
   offlineForm: {
     title: 'Çevrimdışı bekleyen bir form olabilir',
     message:
-      'Bağlantı yokken gönderilen bir form en geç {{time}} itibarıyla ulaşır. Devam ederseniz kabul edilmez ve ücreti ödenmez.',
+      'Bağlantı yokken gönderilen bir form hâlâ ulaşabilir (en geç {{time}}). Devam ederseniz form kabul edilmez ve ücreti ödenmez.',
   },
   unassign: {
     title: 'Atama kaldırılsın mı?',
@@ -177,18 +177,18 @@ export const jobRefusals: typeof en.jobRefusals = {
   import_quote_unbalanced:
     '{{rowNumber}}. satırda fazladan bir tırnak işareti (") var. Silin veya listeyi .xlsx olarak kaydedin.',
   import_too_many_rows:
-    'Listede {{limit, number}} satırdan fazlası var. Daha küçük dosyalara bölün.',
+    'Liste {{limit, number}} satır sınırını aşıyor. Daha küçük dosyalara bölün.',
   import_workbook_too_large:
     'Bu çalışma kitabı açılamayacak kadar büyük. Yalnızca şube listesini yeni bir dosyaya kopyalayın.',
   import_workbook_unreadable:
     'Dosya bozuk veya bir Excel çalışma kitabı değil. Dosyayı .xlsx veya CSV UTF-8 olarak kaydedip tekrar deneyin.',
-  job_not_assigned: 'Bu iş artık atanmış değil. Son durumu görmek için geri dönün.',
+  job_not_assigned: 'Bu iş artık bir denetçide değil. Son durumu görmek için geri dönün.',
   job_not_open: 'İş bu arada kabul veya iptal edildi. Son durumu görmek için geri dönün.',
   radius_narrowed: 'Kabulden sonra mesafe yalnızca artırılabilir.',
-  tags_required: 'En az bir uzmanlık seçin.',
+  tags_required: 'En az bir uzmanlık alanı seçin.',
   window_in_past: 'Bu aralık geçmişte kaldı. Daha ileri bir bitiş seçin.',
   window_reversed: 'Bitiş, başlangıçtan sonra olmalı.',
-  window_shortened: 'Kabulden sonra süre yalnızca uzatılabilir.',
+  window_shortened: 'Kabulden sonra ziyaret aralığı yalnızca uzatılabilir.',
   work_submitted:
     'Form gönderildiği için atama kaldırılamaz ve iş iptal edilemez. Kararı incelemede verin.',
 };

@@ -51,7 +51,7 @@ export const connection: typeof en.connection = {
   updated: 'Son güncelleme: {{time}}.',
   requiresConnection: 'Bunun için internet bağlantısı gerekiyor.',
   requiresSignIn: 'Bunun için yeniden giriş yapın.',
-  sessionLost: 'Oturumunuz kapandı. Çalışmalarınız bu telefonda güvende.',
+  sessionLost: 'Oturumunuz kapandı. Kaydettikleriniz bu telefonda güvende.',
   signIn: 'Giriş yap',
   signedOutTitle: 'Devam etmek için giriş yapın',
   offlineTitle: 'Çevrimdışısınız',
@@ -69,7 +69,7 @@ export const errors: typeof en.errors = {
   crashAction: 'Başa dön',
   storageTitle: 'Verileriniz açılamadı',
   storageMessage:
-    'Telefonun depolama alanı yanıt vermedi. Hiçbir şey silinmedi. Telefonun kilidini açın, biraz yer açın ve tekrar deneyin.',
+    'Telefonun depolama alanı yanıt vermedi. Hiçbir şey silinmedi. Ekran kilidini açın, biraz yer boşaltıp tekrar deneyin.',
 };
 
 export const commonRefusals: typeof en.commonRefusals = {

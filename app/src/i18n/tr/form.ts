@@ -74,13 +74,13 @@ export const form: typeof en.form = {
     showStatus: 'Durumu gör',
     editTitle: 'Form düzenlensin mi?',
     editMessage:
-      'Düzenlerseniz konum kontrolünüz silinir. Formu denetim yerinde yeniden göndermeniz gerekir.',
+      'Düzenlerseniz konum kontrolünüz silinir. Formu işletmede yeniden göndermeniz gerekir.',
     editConfirm: 'Yine de düzenle',
     editFailed: 'Form yeniden açılamadı. Telefonda yer açıp tekrar deneyin.',
   },
   submitted: {
     title: 'Form gönderildi',
-    message: 'Yanıtlarınızı yalnızca form size geri gönderilirse değiştirebilirsiniz.',
+    message: 'Yanıtlarınızı yalnızca düzeltme istenirse değiştirebilirsiniz.',
   },
   cancelled: {
     message: 'Yanıtlarınızı okuyabilirsiniz, ancak değiştiremez veya gönderemezsiniz.',
@@ -93,7 +93,7 @@ export const form: typeof en.form = {
     damagedMessage:
       'Bu form için telefona kaydedilenler artık okunamıyor. Diğer işleriniz etkilenmedi.',
     reset: 'Baştan başla',
-    resetTitle: 'Baştan başlansın mı?',
+    resetTitle: 'Forma baştan başlansın mı?',
     resetMessage:
       'Bozulan yanıtlar silinecek. Bu formu daha önce gönderdiyseniz o kopyadan devam edersiniz.',
   },

@@ -11,7 +11,7 @@ export const inspectors: typeof en.inspectors = {
   empty: {
     pending: {
       title: 'Bekleyen başvuru yok',
-      message: 'Uygulamaya kaydolanlar kararınız için burada görünür.',
+      message: 'Yeni başvurular burada onayınızı bekler.',
     },
     approved: {
       title: 'Henüz denetçi yok',
@@ -19,7 +19,7 @@ export const inspectors: typeof en.inspectors = {
     },
     suspended: {
       title: 'Askıda denetçi yok',
-      message: 'Birinin tekliflerini durdurmak için sayfasını açıp Askıya al’ı seçin.',
+      message: 'Birinin tekliflerini durdurmak için sayfasını açıp “Askıya al” seçeneğine dokunun.',
     },
     rejected: {
       title: 'Reddedilen başvuru yok',
@@ -53,7 +53,7 @@ export const inspectors: typeof en.inspectors = {
     call: 'Telefonla ara',
     sendEmail: 'E-posta gönder',
     noContactApp: 'Bu telefonda bunu açabilecek bir uygulama yok.',
-    ibanChanged: 'IBAN, {{date}} tarihinde değişti',
+    ibanChanged: 'IBAN (değişiklik: {{date}})',
   },
   approve: {
     label: 'Onayla',
@@ -72,7 +72,7 @@ export const inspectors: typeof en.inspectors = {
     label: 'Askıya al',
     title: 'Denetçi askıya alınsın mı?',
     message:
-      '{{name}} için açık teklifler geri çekilir ve yenisi gönderilmez. Onaylanmış kazançlar ödenebilir kalır.',
+      '{{name}} için açık teklifler geri çekilir ve yenisi gönderilmez. Onaylanmış kazançları yine de ödenir.',
     unfinishedWarning_one: 'Süren {{count}} iş atanmış kalır. Ardından atamayı kaldırabilirsiniz.',
     unfinishedWarning_other:
       'Süren {{count}} iş atanmış kalır. Ardından atamaları kaldırabilirsiniz.',
@@ -86,5 +86,5 @@ export const inspectors: typeof en.inspectors = {
     confirm: 'Etkinleştir',
     done: 'Denetçi yeniden etkin.',
   },
-  reasonHint: 'Bunu uygulamada ve e-postayla görür.',
+  reasonHint: 'Kendisine uygulamada gösterilir ve e-postayla iletilir.',
 };

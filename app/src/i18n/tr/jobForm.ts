@@ -71,7 +71,7 @@ export const jobForm: typeof en.jobForm = {
     startTime: 'Başlangıç saati',
     endTime: 'Bitiş saati',
     hasTimes: 'Saat belirle',
-    allDayHint: 'Saat yoksa iki gün de tam sayılır.',
+    allDayHint: 'Saat belirlemezseniz ilk ve son günün tamamı dahildir.',
     timesHint: 'Türkiye saatiyle.',
   },
   fee: {
@@ -95,12 +95,12 @@ export const jobForm: typeof en.jobForm = {
     mystery_other: 'Bu konuma {{count}} gizli müşteri gidebilir.',
     technical_one: 'Bu konuma {{count}} teknik denetçi gidebilir.',
     technical_other: 'Bu konuma {{count}} teknik denetçi gidebilir.',
-    expert_one: 'Bu konuma bu uzmanlığa sahip {{count}} denetçi gidebilir.',
-    expert_other: 'Bu konuma bu uzmanlığa sahip {{count}} denetçi gidebilir.',
+    expert_one: 'Bu konuma {{count}} uzman denetçi gidebilir.',
+    expert_other: 'Bu konuma {{count}} uzman denetçi gidebilir.',
     none: {
       mystery: 'Bu konuma gidebilecek gizli müşteri henüz yok.',
       technical: 'Bu konuma gidebilecek teknik denetçi henüz yok.',
-      expert: 'Bu konuma gidebilecek, bu uzmanlığa sahip denetçi henüz yok.',
+      expert: 'Bu konuma gidebilecek uzman denetçi henüz yok.',
     },
   },
   edit: {
@@ -110,6 +110,6 @@ export const jobForm: typeof en.jobForm = {
     withdrawsOffers:
       'Değişikliği kaydedince mevcut teklifler geri çekilir. Ardından yenilerini gönderebilirsiniz.',
     accepted:
-      'İş kabul edildiği için yalnızca süreyi uzatabilir, konumu düzeltebilir ve mesafeyi artırabilirsiniz. Denetçiye bildirim gider.',
+      'İş kabul edildiği için yalnızca ziyaret aralığını uzatabilir, konumu düzeltebilir ve mesafeyi artırabilirsiniz. Denetçiye bildirim gider.',
   },
 };

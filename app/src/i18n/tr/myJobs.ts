@@ -31,10 +31,10 @@ export const myJobs: typeof en.myJobs = {
     sendAgain: 'Tekrar gönder',
   },
   delivery: {
-    deadline: 'Bu formun gönderilmesi için Orada’yı {{time}} olmadan internete bağlıyken açın.',
+    deadline: 'Bu formun gönderilmesi için internete bağlanıp Orada’yı açın. Son tarih: {{time}}.',
     photos_one: '{{sent}}/{{count}} fotoğraf gönderildi',
     photos_other: '{{sent}}/{{count}} fotoğraf gönderildi',
-    stillWaiting: 'Orada’ya ulaşılamadı. Çalışmanız güvende, denemeye devam edeceğiz.',
+    stillWaiting: 'Orada’ya ulaşılamadı. Kaydettikleriniz güvende; denemeye devam edeceğiz.',
     refused: 'Form kabul edilmedi',
     expired: 'Konum kontrolünün süresi doldu',
     photoRefused: 'Bir fotoğraf gönderilemedi',

@@ -1,8 +1,8 @@
 import type * as en from '../en/offers';
 
 export const offers: typeof en.offers = {
-  sortedFromPosition: 'Konumunuza göre, en yakın önce',
-  sortedFromHome: 'Evinize göre, en yakın önce',
+  sortedFromPosition: 'Konumunuza göre yakından uzağa',
+  sortedFromHome: 'Evinize göre yakından uzağa',
   showMap: 'Harita',
   showList: 'Liste',
   filters: { all: 'Tümü', near_me: 'Yakınımda', my_expertise: 'Uzmanlığım' },
@@ -18,7 +18,7 @@ export const offers: typeof en.offers = {
   filteredOut: {
     near_me: {
       title: 'Yakınınızda iş yok',
-      message: 'Size {{distance}} mesafe içinde bir teklif bulunmuyor.',
+      message: '{{distance}} çevrenizde teklif yok.',
     },
     my_expertise: {
       title: 'Alanınızda iş yok',
@@ -52,5 +52,5 @@ export const offers: typeof en.offers = {
 export const offerRefusals: typeof en.offerRefusals = {
   offer_not_declined: 'Bu teklif reddedilmediği için neden belirtmeniz gerekmiyor.',
   release_after_submission: 'Bu işin formunu gönderdiğiniz için işi artık bırakamazsınız.',
-  unavailable: 'Bu iş artık mevcut değil',
+  unavailable: 'Bu teklif artık geçerli değil',
 };

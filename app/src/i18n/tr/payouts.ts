@@ -9,7 +9,7 @@ export const payouts: typeof en.payouts = {
     },
     exported: {
       title: 'Henüz aktarım yok',
-      message: 'Ödenecek listesinden kazanç seçip bankanız için dosya olarak aktarın.',
+      message: '“Ödenecek” listesinden kazanç seçip bankanız için dosya olarak aktarın.',
     },
     paid: {
       title: 'Henüz ödeme yok',
@@ -34,7 +34,7 @@ export const payouts: typeof en.payouts = {
     action: 'Aktar',
     title: 'Banka için dışa aktar',
     message:
-      'Dosyada her denetçi için bir satır bulunur: ad, IBAN, tutar ve açıklama. Bu işler, iki kez aktarılmasın diye Aktarılan listesine geçer.',
+      'Dosyada her denetçi için bir satır bulunur: ad, IBAN, tutar ve açıklama. Bu işler, iki kez aktarılmasın diye “Aktarılan” listesine geçer.',
     ibanWarning: 'Son ödemeden sonra IBAN’ı değişenler: {{names}}. Havaleden önce teyit edin.',
     confirm: 'Aktar ve paylaş',
     progress: 'Aktarılıyor',
@@ -47,14 +47,14 @@ export const payouts: typeof en.payouts = {
     action: 'Aktarımı geri al',
     title: 'Aktarım geri alınsın mı?',
     message:
-      'Ödenmemiş işler Ödenecek listesine döner ve dosya artık indirilemez. Bankanın bu dosyayı işlemeyeceğinden emin olun.',
+      'Ödenmemiş işler “Ödenecek” listesine döner ve dosya artık indirilemez. Bankanın bu dosyayı işlemeyeceğinden emin olun.',
     unfinished: 'Geri alma işlemi yarıda kaldı. Tamamlamak için yeniden geri alın.',
     done: 'Aktarım geri alındı.',
   },
   markPaid: {
     action: 'Ödendi işaretle',
     title: 'Ödendi olarak işaretle',
-    message: 'Bunu banka ödemeyi yaptıktan sonra yapın. Denetçilere bildirim gider.',
+    message: 'Banka ödemeyi yaptıktan sonra işaretleyin. Denetçilere bildirim gider.',
     dateLabel: 'Ödeme tarihi',
     confirm: 'Ödemeyi onayla',
     progress: 'İşaretleniyor',
@@ -67,11 +67,11 @@ export const payouts: typeof en.payouts = {
     progress: 'Geri alınıyor',
     done: 'Ödeme geri alındı.',
   },
-  reasonLabel: 'Gerekçe',
+  reasonLabel: 'Neden',
   reasonHint: 'İşlem kaydında saklanır.',
 };
 
 export const payoutRefusals: typeof en.payoutRefusals = {
-  export_closed: 'Bu aktarımı başka bir yönetici kapattı. Aktarılan listesinden kontrol edin.',
-  paid_date_in_future: 'Ödeme tarihi ileri bir tarih olamaz.',
+  export_closed: 'Bu aktarımı başka bir yönetici kapattı. “Aktarılan” listesinden kontrol edin.',
+  paid_date_in_future: 'Ödeme tarihi bugünden sonra olamaz.',
 };

@@ -23,7 +23,7 @@ export const privacy: typeof en.privacy = {
     location: {
       title: 'Konumunuz',
       paragraphs: [
-        'Orada konumunuzu yalnızca açıkken okur, arka planda asla okumaz. İşlere olan uzaklık telefonunuzda hesaplanır.',
+        'Orada, konumunuzu yalnızca uygulama açıkken okur, arka planda asla okumaz. İşlere olan uzaklık telefonunuzda hesaplanır.',
         'Konumu yalnızca ev konumunuzu belirlediğinizde ve form gönderdiğinizde kaydederiz. Fotoğrafların içindeki konum verisi yüklemeden önce silinir.',
       ],
     },
@@ -38,7 +38,7 @@ export const privacy: typeof en.privacy = {
     recipients: {
       title: 'Kimlere aktarılır?',
       paragraphs: [
-        'Ajansın yöneticileri profilinizi ve işlerinizi görür. Müşteri firmalara onaylanmış yanıtlar, fotoğraflar ve ziyaret kanıtı, iletişim ve ödeme bilgileriniz olmadan iletilir.',
+        'Ajansın yöneticileri profilinizi ve işlerinizi görür. Müşteri şirketlere onaylanmış yanıtlar, fotoğraflar ve ziyaret kanıtı, iletişim ve ödeme bilgileriniz olmadan iletilir.',
         'IBAN’ınız şifreli saklanır. Bir yönetici tamamını yalnızca bankaya verilen ödeme dosyasında, adınız ve tutarla birlikte görür.',
         'Google (giriş, barındırma ve harita), Bugsnag (hata raporları) ve bir e-posta sağlayıcısı, yurt dışındaki sunucular dahil, verileri bizim adımıza işler. Kanun gerektirdiğinde yetkili kurumlara aktarım yapılır. Verilerinizi satmayız ve reklam için kullanmayız.',
       ],

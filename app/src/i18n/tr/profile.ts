@@ -18,14 +18,14 @@ export const profile: typeof en.profile = {
     message: 'Yeniden giriş için {{email}} adresine gelecek kod gerekir.',
     unsentTitle: 'Gönderilmemiş işleriniz var',
     unsentMessage:
-      'Burada yeniden giriş yapana kadar bu telefonda kalır ve başka hesaplara görünmez.',
+      'Bunlar siz yeniden giriş yapana kadar bu telefonda kalır ve başka hesaplara görünmez.',
     queuedFormWarning:
-      'Bekleyen bir form 24 saat içinde iletilmezse adrese yeniden gitmeniz gerekir.',
+      'Bekleyen bir form 24 saat içinde gönderilmezse işletmeye yeniden gitmeniz gerekir.',
     confirmAnyway: 'Yine de çık',
   },
   unsentWork: {
-    queuedFormCount_one: '{{count}} form iletilmeyi bekliyor',
-    queuedFormCount_other: '{{count}} form iletilmeyi bekliyor',
+    queuedFormCount_one: '{{count}} form gönderilmeyi bekliyor',
+    queuedFormCount_other: '{{count}} form gönderilmeyi bekliyor',
     draftCount_one: '{{count}} form taslak durumunda',
     draftCount_other: '{{count}} form taslak durumunda',
     photoCount_one: '{{count}} fotoğraf yüklenmedi',

@@ -79,13 +79,13 @@ export const registration: typeof en.registration = {
     title: 'Açık rızanız',
     required: 'Başvurmak için bu kutuyu işaretleyin.',
     location: {
-      label: 'Orada konumumu kullanabilir',
+      label: 'Konumumun kullanılmasına izin veriyorum',
       description:
-        'İş eşleştirmek için evim, ziyareti doğrulamak için anlık konumum. Arka planda asla.',
+        'Teklifler için ev konumum, ziyareti doğrulamak için anlık konumum kullanılır. Arka planda takip yapılmaz.',
     },
     payment: {
-      label: 'Orada ödeme bilgilerimi kullanabilir',
-      description: 'Kazancımı banka yoluyla ödemek için adım ve IBAN’ım.',
+      label: 'Ödeme bilgilerimin kullanılmasına izin veriyorum',
+      description: 'Kazancımı banka yoluyla ödemek için adım ve IBAN’ım kullanılır.',
     },
   },
   pending: {
@@ -105,7 +105,7 @@ export const registration: typeof en.registration = {
   suspended: {
     title: 'Hesabınız askıya alındı',
     message:
-      'Bir yönetici hesabınızı yeniden açana kadar teklif almazsınız. Onaylanmış kazançlarınız yine de ödenir.',
+      'Bir yönetici hesabınızı yeniden etkinleştirene kadar teklif almazsınız. Onaylanmış kazançlarınız yine de ödenir.',
     unsentTitle: 'Bu telefonda bekleyenler',
     unsentMessage:
       'Askıya alınmadan önce gönderdiğiniz bir form, fotoğraflarıyla birlikte yine de iletilir.',

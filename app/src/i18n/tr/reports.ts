@@ -21,7 +21,7 @@ export const reports: typeof en.reports = {
     noMatches: 'Onaylı ziyaret yok. Başka bir tarih aralığı veya sürüm deneyin.',
     countFailed: 'Ziyaretler sayılamadı.',
     pdfHint:
-      'Tek bir ziyaretin fotoğraflı raporu için ziyareti İnceleme’deki Onaylanan listesinden açıp PDF’ini paylaşın.',
+      'Tek bir ziyaretin fotoğraflı raporu için ziyareti İnceleme sekmesindeki “Onaylanan” listesinden açıp PDF’ini paylaşın.',
     action: 'CSV olarak aktar',
     progress: 'Ziyaretler toplanıyor',
     emptyTitle: 'Henüz raporlanacak bir şey yok',
@@ -31,7 +31,7 @@ export const reports: typeof en.reports = {
   pdf: {
     action: 'PDF raporu paylaş',
     progress: 'Fotoğraflar hazırlanıyor',
-    failed: 'Rapor oluşturulamadı. Bağlantınızı kontrol edip yeniden deneyin.',
+    failed: 'Rapor oluşturulamadı. Bağlantınızı kontrol edip tekrar deneyin.',
     heading: 'Ziyaret raporu',
     company: 'Müşteri',
     type: 'Ziyaret türü',
@@ -42,7 +42,7 @@ export const reports: typeof en.reports = {
     distance: 'İşletmeye uzaklık',
     accuracy: 'Konum hassasiyeti',
     radius: 'İzin verilen uzaklık',
-    approvedAt: 'Onaylandı',
+    approvedAt: 'Onay tarihi',
     evidenceNote:
       'Konum ve sahadaki saatler, ziyarette kullanılan telefondan alınmıştır. Tüm saatler Türkiye saatidir.',
   },

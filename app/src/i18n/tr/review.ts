@@ -3,7 +3,7 @@ import type * as en from '../en/review';
 export const review: typeof en.review = {
   filters: {
     submitted: 'Bekleyen',
-    returned: 'İade edilen',
+    returned: 'Düzeltmede',
     approved: 'Onaylanan',
     rejected: 'Reddedilen',
   },
@@ -14,7 +14,7 @@ export const review: typeof en.review = {
     },
     returned: {
       title: 'Beklenen düzeltme yok',
-      message: 'İade ettiğiniz form, denetçi yeniden gönderene kadar burada kalır.',
+      message: 'Düzeltme istediğiniz form, denetçi yeniden gönderene kadar burada kalır.',
     },
     approved: {
       title: 'Henüz onaylanan form yok',
@@ -62,7 +62,7 @@ export const review: typeof en.review = {
     library_photo_one: '{{count}} fotoğraf galeriden seçilmiş.',
     library_photo_other: '{{count}} fotoğraf galeriden seçilmiş.',
     outdatedPin:
-      'İşin önceki konumuna veya yarıçapına göre kontrol edildi. Güncel konuma uzaklık: {{distance}}.',
+      'İşin önceki konumuna veya mesafe sınırına göre kontrol edildi. Güncel konuma uzaklık: {{distance}}.',
     slowClock: 'Telefonun saati {{duration}} geriydi. Saatler düzeltildi.',
     fastClock: 'Telefonun saati {{duration}} ileriydi. Saatler düzeltildi.',
     lateArrival: 'Form, gönderildikten {{duration}} sonra ulaştı.',
@@ -75,10 +75,10 @@ export const review: typeof en.review = {
   outcome: {
     approved: 'Onaylandı: {{time}}',
     approvedMessage: 'İş tamamlandı, raporu paylaşılmaya hazır.',
-    returned: 'İade edildi: {{time}}',
+    returned: 'Düzeltme istendi: {{time}}',
     correctionDue: 'Denetçi bekleniyor. Düzeltme için son tarih: {{time}}.',
     rejected: 'Reddedildi: {{time}}',
-    earlierAttempt: 'Bu önceki gönderim iade edilmişti',
+    earlierAttempt: 'Bu gönderim için düzeltme istenmişti',
     requestedCorrection: 'İstenen düzeltme',
     unchanged: 'Önceki gönderimden bu yana hiçbir yanıt değişmedi.',
     changed_one: '{{count}} yanıt değişti',
@@ -89,15 +89,15 @@ export const review: typeof en.review = {
     done: '{{title}} onaylandı.',
   },
   return: {
-    action: 'İade et',
-    title: 'Düzeltme için iade et',
+    action: 'Düzelttir',
+    title: 'Düzeltme isteyin',
     noticeTitle: 'Denetçinin işletmeye yeniden gitmesi gerekir',
     notice: 'Yeniden gönderirken konumu tekrar kontrol edilir. Son tarih: {{time}}.',
     noteLabel: 'Ne düzeltilmeli?',
     questions: 'Düzeltilecek sorular (isteğe bağlı)',
     addQuestion: 'Soru ekle',
-    confirm: 'Formu iade et',
-    done: '{{title}} denetçiye iade edildi.',
+    confirm: 'Düzeltme iste',
+    done: '{{title}} için düzeltme istendi.',
   },
   reject: {
     action: 'Reddet',
@@ -105,7 +105,7 @@ export const review: typeof en.review = {
     message:
       'Denetçiye {{fee}} tutarındaki ücret ödenmez ve iş başka denetçilere yeniden açılır. Bu işlem geri alınamaz.',
     reasonLabel: 'Neden',
-    reasonHint: 'Denetçi bu yazıyı görür.',
+    reasonHint: 'Denetçiye gösterilir.',
     confirm: 'Formu reddet',
     done: '{{title}} reddedildi. İş yeniden açıldı.',
   },
@@ -114,7 +114,7 @@ export const review: typeof en.review = {
 export const reviewRefusals: typeof en.reviewRefusals = {
   already_approved: 'Bu form zaten onaylanmış.',
   already_rejected: 'Bu form zaten reddedilmiş.',
-  already_returned: 'Bu form zaten denetçiye iade edilmiş.',
+  already_returned: 'Bu form için zaten düzeltme istenmiş.',
   photos_pending: '{{arrivedCount}}/{{photoCount}} fotoğraf ulaştı. Onay için hepsi gerekli.',
   submission_superseded: 'Denetçi formu yeniden gönderdi. Yeni gönderimi inceleyin.',
   submission_withdrawn: 'Denetçi hesabını sildiği için bu form geri çekildi.',

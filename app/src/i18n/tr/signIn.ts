@@ -8,7 +8,7 @@ export const signIn: typeof en.signIn = {
   noPassword: 'Şifre yok. Size bir kod gönderiyoruz.',
   emailTitle: 'E-posta adresiniz nedir?',
   emailMessage:
-    'Giriş için altı haneli bir kod göndereceğiz. Yeniyseniz başvurunuz da buradan başlar.',
+    'Giriş için altı haneli bir kod göndereceğiz. Hesabınız yoksa başvurunuz da buradan başlar.',
   emailLabel: 'E-posta adresi',
   emailErrors: {
     empty: 'E-posta adresinizi girin.',

@@ -9,7 +9,7 @@ export const submitCheck: typeof en.submitCheck = {
   noTracking: 'Arka planda takip yok',
   privacyNote: 'Konumunuz yalnızca bir kez, bu formla gönderilir.',
   diagram: {
-    label: 'Ziyaret yerini ve {{radius}} çevresini gösteren şema',
+    label: 'İşletmeyi ve {{radius}} çevresini gösteren şema',
     north: 'K',
     you: 'Siz',
   },
@@ -19,15 +19,15 @@ export const submitCheck: typeof en.submitCheck = {
     no_fix: 'Konumunuz bulunamadı. Dışarı çıkın veya bir pencereye yaklaşıp tekrar deneyin.',
   },
   states: {
-    passed: { title: 'Ziyaret yerindesiniz', message: '{{company}} · {{address}}' },
+    passed: { title: 'İşletmedesiniz', message: '{{company}} · {{address}}' },
     searching: {
       title: 'Konumunuz aranıyor',
       message: 'Birkaç saniye sürer. Dışarıda veya pencere yanında daha hızlı bulunur.',
     },
     too_far: {
-      title: 'Ziyaret yerine {{distance}} uzaktasınız',
+      title: 'İşletmeye {{distance}} uzaktasınız',
       message: 'Göndermek için {{direction}} yönünde yaklaşık {{remainingDistance}} yürüyün.',
-      distantMessage: 'Ziyaret yeri {{direction}} yönünde: {{address}}.',
+      distantMessage: 'İşletme {{direction}} yönünde: {{address}}.',
     },
     inaccurate: {
       title: 'Konumunuz yeterince hassas değil',
@@ -60,13 +60,12 @@ export const submitCheck: typeof en.submitCheck = {
     },
     services_off: {
       title: 'Konum kapalı',
-      message:
-        'Ziyaret yerinde olduğunuzu doğrulayabilmemiz için telefon ayarlarından Konum’u açın.',
+      message: 'İşletmede olduğunuzu doğrulayabilmemiz için telefon ayarlarından Konum’u açın.',
     },
     approximate_permission: {
       title: 'Tam konumu açın',
       message:
-        'Yaklaşık konum, ziyaret yerinde olduğunuzu göstermeye yetmez. Ayarlardan Orada için tam konumu açın.',
+        'Yaklaşık konum, işletmede olduğunuzu göstermeye yetmez. Ayarlardan Orada için tam konumu açın.',
     },
     permission_denied: {
       title: 'Göndermek için konum izni verin',
@@ -100,21 +99,21 @@ export const submitCheck: typeof en.submitCheck = {
     justNow: 'Az önce',
     mocked: 'Sahte konum',
     wrongClock: 'Saat farklı',
-    window_open: 'Bitiş {{time}}',
-    window_not_started: 'Başlangıç {{time}}',
+    window_open: 'Bitiş: {{time}}',
+    window_not_started: 'Başlangıç: {{time}}',
     window_ended: 'Bitti: {{time}}',
   },
   notSubmitted: 'Form gönderilmedi',
   storageFailure:
-    'Form bu telefona kaydedilemedi. Ziyaret yerinden ayrılmadan biraz yer açın ve Gönder’e yeniden basın.',
+    'Form bu telefona kaydedilemedi. İşletmeden ayrılmadan biraz yer açın ve Gönder’e yeniden basın.',
   confirmation: {
     queuedTitle: 'Artık ayrılabilirsiniz',
     queuedMessage:
-      'Formunuzun gönderilmesi için Orada’yı <bold>{{deadline}}</bold> olmadan internete bağlıyken açın.',
+      'Formunuzun gönderilmesi için internete bağlanıp Orada’yı açın. Son tarih: <bold>{{deadline}}</bold>.',
     sentTitle: 'Form gönderildi',
     sentMessage: 'Artık ayrılabilirsiniz. İnceleme bitince size haber vereceğiz.',
     locationConfirmed: 'Konum doğrulandı',
-    locationDetail: 'Ziyaret yerine {{distance}}, {{time}}',
+    locationDetail: 'İşletmeye {{distance}}, {{time}}',
     form: {
       queued: 'Form gönderilmeyi bekliyor',
       sending: 'Form gönderiliyor',

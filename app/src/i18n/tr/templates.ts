@@ -123,8 +123,8 @@ export const templates: typeof en.templates = {
       'Siz düzenlemeye başladıktan sonra {{version}}. sürüm yayımlandı. Formunuz o sürümdeki değişiklikleri içermiyor ve onun yerini alacak.',
     replace: 'Yine de yayımla',
     done: '{{name}}, {{version}}. sürüm olarak yayımlandı.',
-    issuesTitle_one: 'Önce {{count}} sorunu giderin',
-    issuesTitle_other: 'Önce {{count}} sorunu giderin',
+    issuesTitle_one: 'Önce {{count}} hatayı düzeltin',
+    issuesTitle_other: 'Önce {{count}} hatayı düzeltin',
   },
   issues: {
     name_blank: 'Forma bir ad verin.',
