@@ -44,7 +44,7 @@ test('a technical inspector is offered only the technical job', async ({ seeder,
   });
   await jobsPage.expectSentOfferCount(1);
 
-  await expect(offersPage.cards).toHaveText([/Technical inspection.*10 km/]);
+  await expect(offersPage.cards).toHaveText([/Technical inspection.*10\skm/]);
 });
 
 test('the first accept wins and the second inspector loses the offer', async ({
@@ -150,7 +150,7 @@ test.describe('with one offer', () => {
     await seedOffer(seeder, inspector.id, { site: 'suadiye' });
     await phone.page.clock.setSystemTime(Date.now() - DAY_MS);
     await phone.restart();
-    await expect(offersPage.cards).toHaveText([/21 h left/, /21 h left/]);
+    await expect(offersPage.cards).toHaveText([/21\sh left/, /21\sh left/]);
   });
 });
 

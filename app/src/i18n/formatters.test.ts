@@ -34,10 +34,10 @@ test('a window of whole days shows no times', () => {
 });
 
 test.each([
-  [-1, '0 s'],
-  [HOUR_MS - 1, '59 min'],
-  [DAY_MS - 1, '23 h'],
-  [DAY_MS, '1 day'],
+  [-1, '0\u00a0s'],
+  [HOUR_MS - 1, '59\u00a0min'],
+  [DAY_MS - 1, '23\u00a0h'],
+  [DAY_MS, '1\u00a0day'],
 ])('a duration of %d ms is %s', (durationMs, expected) => {
   expect(en.formatDuration(durationMs)).toBe(expected);
 });
@@ -54,9 +54,9 @@ test('whole lira have no decimals', () => {
 });
 
 test.each([
-  [850.4, '850 m'],
-  [999.6, '1 km'],
-  [3_240, '3,2 km'],
+  [850.4, '850\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [3_240, '3,2\u00a0km'],
 ])('a distance of %d m is %s in Turkish', (distanceM, expected) => {
   expect(tr.formatDistance(distanceM)).toBe(expected);
 });

@@ -14,6 +14,9 @@ export function createNumberFormatters(language: Language) {
   const tenthsFormat = createFormat({ maximumFractionDigits: 1 });
   const hundredthsFormat = createFormat({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
+  /** `1,020 m`. The no-break space keeps the number and its unit on one line. */
+  const formatMetres = (distanceM: number) => `${integerFormat.format(distanceM)}\u00a0m`;
+
   return {
     /** `1,250`. */
     formatCount: (count: number) => integerFormat.format(count),
@@ -25,10 +28,12 @@ export function createNumberFormatters(language: Language) {
     formatMoney: (amountMinor: number) =>
       `₺${(amountMinor % 100 === 0 ? integerFormat : hundredthsFormat).format(amountMinor / 100)}`,
 
+    formatMetres,
+
     /** `850 m` or `3.2 km`. */
     formatDistance: (distanceM: number) =>
       Math.round(distanceM) < 1000
-        ? `${integerFormat.format(distanceM)} m`
-        : `${tenthsFormat.format(distanceM / 1000)} km`,
+        ? formatMetres(distanceM)
+        : `${tenthsFormat.format(distanceM / 1000)}\u00a0km`,
   };
 }

@@ -4,11 +4,11 @@ import type { TFunction } from 'i18next';
 import type { Formatters } from './formatters';
 
 /** `80 m`, `± 30 m` and `200 m`. */
-export function formatProximity({ formatCount }: Formatters, submission: Submission, site: Site) {
+export function formatProximity({ formatMetres }: Formatters, submission: Submission, site: Site) {
   return {
-    distance: `${formatCount(submission.distanceM)} m`,
-    accuracy: `± ${formatCount(submission.accuracyM)} m`,
-    radius: `${formatCount(site.radiusM)} m`,
+    distance: formatMetres(submission.distanceM),
+    accuracy: `± ${formatMetres(submission.accuracyM)}`,
+    radius: formatMetres(site.radiusM),
   };
 }
 

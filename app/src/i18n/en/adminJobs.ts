@@ -167,7 +167,7 @@ export const jobRefusals = {
     'There are no branches to import. Choose a file, or paste the header and the rows under it.',
   import_encoding_unsupported:
     'This file’s text could not be read. Save it as .xlsx or CSV UTF-8 and try again.',
-  import_file_too_large: 'The list is larger than {{limit}} MB. Split it into smaller files.',
+  import_file_too_large: 'The list is larger than {{limit}}\u00a0MB. Split it into smaller files.',
   import_header_missing:
     'No header was found. Above the branches, add a row that names the columns: Title, Address, Latitude, Longitude.',
   import_quote_unbalanced:

@@ -81,11 +81,11 @@ export const time = {
   yesterday: 'Yesterday',
   justNow: 'just now',
   ago: '{{duration}} ago',
-  seconds: '{{count}} s',
-  minutes: '{{count}} min',
-  hours: '{{count}} h',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
+  seconds: '{{count}}\u00a0s',
+  minutes: '{{count}}\u00a0min',
+  hours: '{{count}}\u00a0h',
+  days_one: '{{count}}\u00a0day',
+  days_other: '{{count}}\u00a0days',
 };
 
 export const formSummary = {

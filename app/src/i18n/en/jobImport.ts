@@ -20,7 +20,7 @@ export const jobImport = {
       'Each row becomes a job. It needs a title, an address, a latitude and a longitude, in any order.',
     pickFile: 'Choose an Excel or CSV file',
     pasteLabel: 'Or paste the rows, with their header',
-    limits: 'Up to {{rows}} rows and {{size}} MB.',
+    limits: 'Up to {{rows}} rows and {{size}}\u00a0MB.',
     action: 'Check the list',
   },
   preview: {

@@ -92,7 +92,7 @@ export const registration = {
     inReview: 'In review',
     inReviewDetail: 'An administrator checks your details',
     offersStart: 'Offers start',
-    offersStartDetail: 'Within {{radiusKm}} km of your home in {{city}}',
+    offersStartDetail: 'Within {{radiusKm}}\u00a0km of your home in {{city}}',
   },
   rejected: {
     title: 'Your application was not approved',

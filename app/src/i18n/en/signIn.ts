@@ -25,9 +25,9 @@ export const signIn = {
 };
 
 export const signInRefusals = {
-  code_already_sent: 'A code was sent a moment ago. You can ask again in {{count}} s.',
+  code_already_sent: 'A code was sent a moment ago. You can ask again in {{count}}\u00a0s.',
   code_expired: 'This code no longer works. Ask for a new one.',
   code_incorrect: 'That code is not right. Attempts left: {{count}}.',
   email_undeliverable: 'This address does not accept e-mail. Check its spelling.',
-  rate_limited: 'Too many attempts. Try again in {{count}} min.',
+  rate_limited: 'Too many attempts. Try again in {{count}}\u00a0min.',
 };

@@ -1,6 +1,7 @@
 export const submissionRefusals = {
   answers_invalid: 'Some answers are missing or not valid. Check the form and submit it again.',
-  answers_too_large: 'A form can hold up to {{limit}} kB of answers. Shorten the longest ones.',
+  answers_too_large:
+    'A form can hold up to {{limit}}\u00a0kB of answers. Shorten the longest ones.',
   assignment_closed: 'This job is closed, so nothing more can be sent for it.',
   assignment_photo_limit:
     'This job has reached its limit of {{limit}} photos. Submit the form, then try this photo again.',
@@ -21,7 +22,7 @@ export const submissionRefusals = {
   photo_mismatch: 'A photo file is damaged. Delete the photo and take it again.',
   photo_not_jpeg: 'This file is not a supported photo. Delete it and take it again.',
   photo_store_refused: 'This photo could not be stored. It is safe on this phone, so try again.',
-  photo_too_large: 'A photo can be up to {{limit}} MB. Delete this one and take it again.',
+  photo_too_large: 'A photo can be up to {{limit}}\u00a0MB. Delete this one and take it again.',
   proof_damaged:
     'The saved location check could not be read. Your answers and photos are safe. Go to the site and submit again.',
   proof_expired:

@@ -132,7 +132,7 @@ export const templates = {
     too_many_sections: 'A form can have up to {{limit}} sections.',
     too_many_questions: 'A form can have up to {{limit}} questions.',
     too_many_required_photos: 'A form can require up to {{limit}} photos in total.',
-    too_large: 'A form can hold up to {{limit}} kB. Shorten it or split it in two.',
+    too_large: 'A form can hold up to {{limit}}\u00a0kB. Shorten it or split it in two.',
     title_blank: 'Give the section a title.',
     title_too_long: 'A title can have up to {{limit}} characters.',
     no_questions: 'Add a question to this section.',

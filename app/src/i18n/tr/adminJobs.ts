@@ -171,7 +171,7 @@ export const jobRefusals: typeof en.jobRefusals = {
     'İçe aktarılacak şube yok. Bir dosya seçin veya sütun adlarını altındaki satırlarla birlikte yapıştırın.',
   import_encoding_unsupported:
     'Dosyadaki metin okunamadı. Dosyayı .xlsx veya CSV UTF-8 olarak kaydedip tekrar deneyin.',
-  import_file_too_large: 'Liste {{limit}} MB sınırını aşıyor. Daha küçük dosyalara bölün.',
+  import_file_too_large: 'Liste {{limit}}\u00a0MB sınırını aşıyor. Daha küçük dosyalara bölün.',
   import_header_missing:
     'Sütun adları bulunamadı. Şubelerin üstüne şu satırı ekleyin: Başlık, Adres, Enlem, Boylam.',
   import_quote_unbalanced:

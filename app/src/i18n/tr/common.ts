@@ -84,11 +84,11 @@ export const time: typeof en.time = {
   yesterday: 'Dün',
   justNow: 'az önce',
   ago: '{{duration}} önce',
-  seconds: '{{count}} sn',
-  minutes: '{{count}} dk',
-  hours: '{{count}} sa',
-  days_one: '{{count}} gün',
-  days_other: '{{count}} gün',
+  seconds: '{{count}}\u00a0sn',
+  minutes: '{{count}}\u00a0dk',
+  hours: '{{count}}\u00a0sa',
+  days_one: '{{count}}\u00a0gün',
+  days_other: '{{count}}\u00a0gün',
 };
 
 export const formSummary: typeof en.formSummary = {

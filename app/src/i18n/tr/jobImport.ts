@@ -22,7 +22,7 @@ export const jobImport: typeof en.jobImport = {
       'Her satır bir iş olur. Başlık, adres, enlem ve boylam sütunları gerekir; sırası önemli değil.',
     pickFile: 'Excel veya CSV seç',
     pasteLabel: 'Ya da satırları sütun adlarıyla yapıştırın',
-    limits: 'En fazla {{rows}} satır ve {{size}} MB.',
+    limits: 'En fazla {{rows}} satır ve {{size}}\u00a0MB.',
     action: 'Listeyi kontrol et',
   },
   preview: {

@@ -95,7 +95,7 @@ export const registration: typeof en.registration = {
     inReview: 'İnceleniyor',
     inReviewDetail: 'Bir yönetici bilgilerinizi kontrol ediyor',
     offersStart: 'Teklifler başlar',
-    offersStartDetail: '{{city}}, evinizin {{radiusKm}} km çevresi',
+    offersStartDetail: '{{city}}, evinizin {{radiusKm}}\u00a0km çevresi',
   },
   rejected: {
     title: 'Başvurunuz onaylanmadı',

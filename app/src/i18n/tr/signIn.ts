@@ -28,9 +28,10 @@ export const signIn: typeof en.signIn = {
 };
 
 export const signInRefusals: typeof en.signInRefusals = {
-  code_already_sent: 'Az önce bir kod gönderildi. {{count}} sn sonra yenisini isteyebilirsiniz.',
+  code_already_sent:
+    'Az önce bir kod gönderildi. {{count}}\u00a0sn sonra yenisini isteyebilirsiniz.',
   code_expired: 'Bu kod artık geçerli değil. Yeni bir kod isteyin.',
   code_incorrect: 'Kod yanlış. Kalan deneme hakkı: {{count}}.',
   email_undeliverable: 'Bu adres e-posta kabul etmiyor. Yazımını kontrol edin.',
-  rate_limited: 'Çok fazla deneme yapıldı. {{count}} dk sonra tekrar deneyin.',
+  rate_limited: 'Çok fazla deneme yapıldı. {{count}}\u00a0dk sonra tekrar deneyin.',
 };

@@ -3,7 +3,7 @@ import type * as en from '../en/submissions';
 export const submissionRefusals: typeof en.submissionRefusals = {
   answers_invalid: 'Bazı yanıtlar eksik veya geçersiz. Formu kontrol edip yeniden gönderin.',
   answers_too_large:
-    'Bir formdaki yanıtlar en fazla {{limit}} kB olabilir. En uzun yanıtları kısaltın.',
+    'Bir formdaki yanıtlar en fazla {{limit}}\u00a0kB olabilir. En uzun yanıtları kısaltın.',
   assignment_closed: 'Bu iş kapandığı için artık gönderim yapılamaz.',
   assignment_photo_limit:
     'Bu işte {{limit}} fotoğraf sınırına ulaşıldı. Formu gönderdikten sonra bu fotoğrafı tekrar deneyin.',
@@ -22,7 +22,7 @@ export const submissionRefusals: typeof en.submissionRefusals = {
   photo_mismatch: 'Bir fotoğraf dosyası bozulmuş. Fotoğrafı silip yeniden çekin.',
   photo_not_jpeg: 'Bu dosya desteklenen bir fotoğraf değil. Silip yeniden çekin.',
   photo_store_refused: 'Bu fotoğraf yüklenemedi. Telefonunuzda duruyor, tekrar deneyebilirsiniz.',
-  photo_too_large: 'Bir fotoğraf en fazla {{limit}} MB olabilir. Bunu silip yeniden çekin.',
+  photo_too_large: 'Bir fotoğraf en fazla {{limit}}\u00a0MB olabilir. Bunu silip yeniden çekin.',
   proof_damaged:
     'Kayıtlı konum kontrolü okunamadı. Yanıtlarınız ve fotoğraflarınız güvende. İşletmeye gidip yeniden gönderin.',
   proof_expired:

@@ -133,7 +133,7 @@ export const templates: typeof en.templates = {
     too_many_sections: 'Bir formda en fazla {{limit}} bölüm olabilir.',
     too_many_questions: 'Bir formda en fazla {{limit}} soru olabilir.',
     too_many_required_photos: 'Bir formda toplam en fazla {{limit}} fotoğraf zorunlu olabilir.',
-    too_large: 'Bir form en fazla {{limit}} kB olabilir. Formu kısaltın veya ikiye bölün.',
+    too_large: 'Bir form en fazla {{limit}}\u00a0kB olabilir. Formu kısaltın veya ikiye bölün.',
     title_blank: 'Bölüme bir başlık verin.',
     title_too_long: 'Başlık en fazla {{limit}} karakter olabilir.',
     no_questions: 'Bu bölüme bir soru ekleyin.',
