@@ -94,7 +94,7 @@ export const adminJobs = {
   cancellations: {
     released: '{{name}} released this job',
     unassigned: '{{name}} was unassigned',
-    rejected: 'The form of {{name}} was rejected',
+    rejected: '{{name}}’s form was rejected',
     job_cancelled: 'Cancelled while assigned to {{name}}',
     account_deleted: 'The inspector deleted their account',
   },

@@ -69,7 +69,7 @@ export const inspectors = {
     label: 'Suspend',
     title: 'Suspend this inspector?',
     message:
-      'The open offers of {{name}} are withdrawn and no new ones are sent. Approved earnings stay payable.',
+      '{{name}}’s open offers are withdrawn and no new ones are sent. Approved earnings stay payable.',
     unfinishedWarning_one: '{{count}} unfinished job stays assigned. You can unassign it next.',
     unfinishedWarning_other: '{{count}} unfinished jobs stay assigned. You can unassign them next.',
     confirm: 'Suspend inspector',

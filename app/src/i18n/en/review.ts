@@ -60,7 +60,7 @@ export const review = {
     library_photo_one: '{{count}} photo was chosen from the library.',
     library_photo_other: '{{count}} photos were chosen from the library.',
     outdatedPin:
-      'Checked against an earlier pin or radius. The current pin is {{distance}} from this position.',
+      'Checked against an earlier pin or allowed distance. The current pin is {{distance}} from this position.',
     slowClock: 'The phone’s clock was {{duration}} behind. The times are corrected.',
     fastClock: 'The phone’s clock was {{duration}} ahead. The times are corrected.',
     lateArrival: 'The form arrived {{duration}} after it was submitted.',
@@ -113,7 +113,8 @@ export const reviewRefusals = {
   already_approved: 'This form has already been approved.',
   already_rejected: 'This form has already been rejected.',
   already_returned: 'This form has already been returned to the inspector.',
-  photos_pending: '{{arrivedCount}} of {{photoCount}} photos have arrived. Approve needs them all.',
+  photos_pending:
+    '{{arrivedCount}} of {{photoCount}} photos have arrived. You can approve once they all have.',
   submission_superseded: 'The inspector has sent a newer attempt. Review that one instead.',
   submission_withdrawn: 'The inspector deleted their account, so this form was withdrawn.',
 };
