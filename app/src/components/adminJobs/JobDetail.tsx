@@ -11,7 +11,16 @@ import { useRefreshJobs } from '../../hooks/useJobMutations';
 import { useJobAssignment } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
 import { JobHeading } from '../shared/JobHeading';
-import { ActionRow, Banner, type ButtonProps, IconButton, Row, Screen, ScreenHeader } from '../ui';
+import {
+  ActionRow,
+  Banner,
+  type ButtonProps,
+  IconButton,
+  Row,
+  Screen,
+  ScreenHeader,
+  SheetSequence,
+} from '../ui';
 import { AssignmentCard } from './AssignmentCard';
 import { CancelJobSheet } from './CancelJobSheet';
 import { JobDescription } from './JobDescription';
@@ -101,21 +110,25 @@ export function JobDetail({ job, connectionBanner }: { job: Job; connectionBanne
       {job.sendCount > 0 && <OfferSummaryCard job={job} />}
       <JobDescription job={job} />
 
-      {sheet?.kind === 'menu' && (
-        <JobMenuSheet
-          job={job}
-          stage={stage}
-          assignment={currentAssignment}
-          onUnassign={confirmUnassign}
-          onCancel={() => setSheet({ kind: 'cancel', assignment: currentAssignment })}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === 'unassign' && (
-        <UnassignSheet assignment={sheet.assignment} onClose={closeSheet} />
-      )}
-      {sheet?.kind === 'cancel' && (
-        <CancelJobSheet jobId={job.id} assignment={sheet.assignment} onClose={closeSheet} />
+      {sheet && (
+        <SheetSequence>
+          {sheet.kind === 'menu' && (
+            <JobMenuSheet
+              job={job}
+              stage={stage}
+              assignment={currentAssignment}
+              onUnassign={confirmUnassign}
+              onCancel={() => setSheet({ kind: 'cancel', assignment: currentAssignment })}
+              onClose={closeSheet}
+            />
+          )}
+          {sheet.kind === 'unassign' && (
+            <UnassignSheet assignment={sheet.assignment} onClose={closeSheet} />
+          )}
+          {sheet.kind === 'cancel' && (
+            <CancelJobSheet jobId={job.id} assignment={sheet.assignment} onClose={closeSheet} />
+          )}
+        </SheetSequence>
       )}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { JobFormValues } from '../../services/jobs/jobFormValues';
 import { CompanyList } from '../companies/CompanyList';
 import { CompanySheet } from '../companies/CompanySheet';
-import { Button, SelectField, Sheet } from '../ui';
+import { Button, SelectField, Sheet, SheetSequence } from '../ui';
 
 export function CompanyField() {
   const { t } = useTranslation();
@@ -28,25 +28,27 @@ export function CompanyField() {
         onPress={() => setOpenSheet('picker')}
       />
       {openSheet && (
-        <Sheet
-          title={t('jobForm.company.label')}
-          isScrollable={false}
-          footer={
-            <Button
-              variant="secondary"
-              icon={Plus}
-              label={t('companies.new')}
-              onPress={() => setOpenSheet('editor')}
-            />
-          }
-          onClose={() => setOpenSheet(null)}
-        >
-          <CompanyList selectedId={field.value?.id ?? null} onSelect={selectCompany} />
-          {/* iOS presents a second modal only from inside the first. */}
-          {openSheet === 'editor' && (
+        <SheetSequence>
+          {openSheet === 'picker' ? (
+            <Sheet
+              title={t('jobForm.company.label')}
+              isScrollable={false}
+              footer={
+                <Button
+                  variant="secondary"
+                  icon={Plus}
+                  label={t('companies.new')}
+                  onPress={() => setOpenSheet('editor')}
+                />
+              }
+              onClose={() => setOpenSheet(null)}
+            >
+              <CompanyList selectedId={field.value?.id ?? null} onSelect={selectCompany} />
+            </Sheet>
+          ) : (
             <CompanySheet onSaved={selectCompany} onClose={() => setOpenSheet('picker')} />
           )}
-        </Sheet>
+        </SheetSequence>
       )}
     </>
   );

@@ -8,7 +8,7 @@ import { useTemplateEntries } from '../../hooks/useJobs';
 import { formatFormSize } from '../../i18n/formSummaryTexts';
 import { type JobFormValues, selectLatestVersion } from '../../services/jobs/jobFormValues';
 import { QueryFallback } from '../shared/QueryFallback';
-import { PickerSheet, SelectField, Sheet, StateMessage } from '../ui';
+import { PickerSheet, SelectField, Sheet, SheetSequence, StateMessage } from '../ui';
 
 export function TemplateField() {
   const { t } = useTranslation();
@@ -47,33 +47,39 @@ export function TemplateField() {
         error={fieldState.error?.message}
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && entries.length > 0 && (
-        <PickerSheet
-          title={label}
-          options={entries.map(({ id, form }) => ({
-            value: id,
-            label: form.name,
-            description: formatFormSize(t, form),
-          }))}
-          value={field.value?.templateId}
-          onSelect={selectTemplate}
-          onClose={closePicker}
-        />
-      )}
-      {isPickerOpen && entries.length === 0 && (
-        <Sheet title={label} onClose={closePicker}>
-          {query.data ? (
-            <StateMessage
-              isInline
-              icon={ClipboardList}
-              title={t('jobForm.template.emptyTitle')}
-              message={t('jobForm.template.emptyMessage')}
-              action={{ label: t('adminJobs.firstRun.template.action'), onPress: openTemplates }}
+      {isPickerOpen && (
+        <SheetSequence>
+          {entries.length > 0 ? (
+            <PickerSheet
+              title={label}
+              options={entries.map(({ id, form }) => ({
+                value: id,
+                label: form.name,
+                description: formatFormSize(t, form),
+              }))}
+              value={field.value?.templateId}
+              onSelect={selectTemplate}
+              onClose={closePicker}
             />
           ) : (
-            <QueryFallback query={query} />
+            <Sheet title={label} onClose={closePicker}>
+              {query.data ? (
+                <StateMessage
+                  isInline
+                  icon={ClipboardList}
+                  title={t('jobForm.template.emptyTitle')}
+                  message={t('jobForm.template.emptyMessage')}
+                  action={{
+                    label: t('adminJobs.firstRun.template.action'),
+                    onPress: openTemplates,
+                  }}
+                />
+              ) : (
+                <QueryFallback query={query} />
+              )}
+            </Sheet>
           )}
-        </Sheet>
+        </SheetSequence>
       )}
     </>
   );

@@ -2,7 +2,6 @@ import { LIMITS, parseFullName, parsePhoneNumber, PROVINCES } from '@orada/domai
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { ApplicationValues } from '../../services/registration/applicationValues';
 import { Column, FormTextField, PickerSheet, SelectField } from '../ui';
@@ -22,10 +21,7 @@ function CityField() {
         label={t('registration.city.label')}
         value={field.value ?? undefined}
         error={fieldState.error?.message}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <PickerSheet

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ANSWER_TYPES, type AnswerType } from '../../services/templates/questionFields';
 import { Chip, Row, SelectField, Sheet } from '../ui';
@@ -16,11 +15,6 @@ export function AnswerTypeField({ value, onChange }: AnswerTypeFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = t('templates.question.type');
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function selectType(type: AnswerType) {
     setIsPickerOpen(false);
     if (type !== value) onChange(type);
@@ -28,7 +22,11 @@ export function AnswerTypeField({ value, onChange }: AnswerTypeFieldProps) {
 
   return (
     <>
-      <SelectField label={label} value={t(`templates.types.${value}`)} onPress={openPicker} />
+      <SelectField
+        label={label}
+        value={t(`templates.types.${value}`)}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <Sheet title={label} onClose={() => setIsPickerOpen(false)}>
           <Row wrap lineGap="md" role="radiogroup" aria-label={label}>

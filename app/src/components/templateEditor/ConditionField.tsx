@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { formatItemName, formatQuestionNumber } from '../../i18n/templateTexts';
 import { listConditionCandidates } from '../../services/templates/questionEdits';
@@ -42,10 +41,7 @@ export function ConditionField({ editor, question, onEdit }: QuestionFieldProps)
         hint={isUnavailable ? t('templates.condition.unavailable') : undefined}
         error={editor.getError(question.id, 'visibleIf')}
         isDisabled={isUnavailable}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       {visibleIf && answers.length > 0 && (
         <Field label={t('templates.condition.answer')}>

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import type { OpenTemplate } from '../../hooks/useOpenTemplate';
 import { useTemplateEditor } from '../../hooks/useTemplateEditor';
-import { IconButton, Screen, ScreenHeader } from '../ui';
+import { IconButton, Screen, ScreenHeader, SheetSequence } from '../ui';
 import { DiscardSheet } from './DiscardSheet';
 import { EditorFooter } from './EditorFooter';
 import { EditorList } from './EditorList';
@@ -76,16 +76,24 @@ export function TemplateEditor({ openTemplate }: { openTemplate: OpenTemplate })
           />
         }
       />
-      {sheetName === 'menu' && (
-        <EditorMenuSheet
-          openTemplate={openTemplate}
-          onDiscard={() => openSheet('discard')}
-          onClose={closeSheet}
-        />
+      {sheetName && (
+        <SheetSequence>
+          {sheetName === 'menu' && (
+            <EditorMenuSheet
+              openTemplate={openTemplate}
+              onDiscard={() => openSheet('discard')}
+              onClose={closeSheet}
+            />
+          )}
+          {sheetName === 'discard' && (
+            <DiscardSheet openTemplate={openTemplate} onClose={closeSheet} />
+          )}
+          {sheetName === 'issues' && <IssuesSheet editor={editor} onClose={closeSheet} />}
+          {sheetName === 'publish' && (
+            <PublishSheet openTemplate={openTemplate} onClose={closeSheet} />
+          )}
+        </SheetSequence>
       )}
-      {sheetName === 'discard' && <DiscardSheet openTemplate={openTemplate} onClose={closeSheet} />}
-      {sheetName === 'issues' && <IssuesSheet editor={editor} onClose={closeSheet} />}
-      {sheetName === 'publish' && <PublishSheet openTemplate={openTemplate} onClose={closeSheet} />}
     </Screen>
   );
 }

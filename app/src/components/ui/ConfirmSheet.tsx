@@ -38,7 +38,12 @@ export function ConfirmSheet({
           {error ? <Banner tone="danger" message={error} /> : null}
           <ActionRow
             note={disabledReason}
-            secondary={{ label: dismissLabel ?? t('common.cancel'), onPress: sheetProps.onClose }}
+            secondary={{
+              label: dismissLabel ?? t('common.cancel'),
+              // A request that has been sent cannot be cancelled.
+              isDisabled: confirm.isLoading,
+              onPress: sheetProps.onClose,
+            }}
             primary={{ isDisabled: Boolean(disabledReason), ...confirm }}
           />
         </>

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Field, type FieldProps, useControlStyles } from './Field';
 import { Icon } from './Icon';
@@ -28,12 +29,19 @@ export function SelectField({
   const { t } = useTranslation();
   const styles = useControlStyles();
   const text = value ?? placeholder ?? t('common.choose');
+
+  function openPicker() {
+    // A field that keeps its focus reopens the keyboard when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
       <Pressable
         aria-label={`${fieldProps.label}: ${text}`}
         disabled={isDisabled}
-        onPress={onPress}
+        onPress={openPicker}
         style={[
           styles.box,
           Boolean(fieldProps.error) && styles.invalid,

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { createStyleHook } from '../../contexts/ThemeContext';
 import { ActionRow } from './ActionRow';
 import { IconButton } from './Button';
 import { Row } from './Layout';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 48;
@@ -56,13 +57,7 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
+    <SheetModal title={title} onRequestClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -98,7 +93,7 @@ export function Sheet({
           {shownFooter ? <View style={styles.content}>{shownFooter}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -23,6 +23,7 @@ export * from './Screen';
 export * from './SearchField';
 export * from './SelectField';
 export * from './Sheet';
+export { SheetSequence } from './SheetModal';
 export * from './Skeleton';
 export * from './Slider';
 export * from './Spinner';
