@@ -1,14 +1,16 @@
 import {
   type Earning,
+  hasIbanChangedSincePayout,
   type PayoutBatch,
   type PayoutBatchResult,
   splitIntoPayoutBatches,
 } from '@orada/domain';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
 import type { ApiClient } from '../services/api/ApiClient';
+import { fetchInspectorsById } from '../services/queries/inspectors';
 import {
   fetchEarningGroupPage,
   fetchPaidEarningPage,
@@ -17,10 +19,15 @@ import {
 } from '../services/queries/payouts';
 import { usePagedQuery } from './usePagedQuery';
 
+const SHARE_MUTATION_KEY = ['sharePayoutExport'];
+
 /** Returns a function that refetches every list and count of earnings. */
 export function useRefreshPayouts() {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['earnings'] });
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: ['earnings'] }),
+    [queryClient],
+  );
 }
 
 export function useEarningGroups(exportId: string | null) {
@@ -37,6 +44,23 @@ export function useUnexportedCount(): number | undefined {
     queryKey: ['earnings', 'unexportedCount'],
     queryFn: () => fetchUnexportedCount(firestore),
   }).data;
+}
+
+/** Names the inspectors of `earnings` whose IBAN has changed since their last payout. */
+export function useChangedIbanNames(earnings: Earning[]) {
+  const { firestore } = useServices().firebase;
+  const inspectorIds = [...new Set(earnings.map((earning) => earning.inspectorId))];
+  return useQuery({
+    queryKey: ['users', 'changedIbanNames', inspectorIds],
+    queryFn: async () => {
+      const inspectorsById = await fetchInspectorsById(firestore, inspectorIds);
+      return Object.values(inspectorsById).flatMap((inspector) =>
+        inspector && hasIbanChangedSincePayout(inspector) ? [inspector.fullName] : [],
+      );
+    },
+    // The administrator confirms a transfer against this list, so each sheet reads it again.
+    gcTime: 0,
+  });
 }
 
 export function usePaidEarnings() {
@@ -93,11 +117,17 @@ export function useSharePayoutExport() {
   const { fileSharer } = useServices();
   const { api } = useUserServices();
   return useMutation({
+    mutationKey: SHARE_MUTATION_KEY,
     mutationFn: async (exportId: string) => {
       const { fileName, content } = await api.call('downloadPayoutExport', { exportId });
       await fileSharer.shareCsv(fileName, content);
     },
   });
+}
+
+/** Returns whether any component is still downloading or sharing an export. */
+export function useIsSharingPayoutExport(): boolean {
+  return useIsMutating({ mutationKey: SHARE_MUTATION_KEY }) > 0;
 }
 
 export function useUndoPayoutExport(exportId: string) {

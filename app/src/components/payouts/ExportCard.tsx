@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useOfflineReason } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSharePayoutExport } from '../../hooks/usePayouts';
+import { useIsSharingPayoutExport, useSharePayoutExport } from '../../hooks/usePayouts';
 import { Button, IconButton, InfoRow, ListCard, PickerSheet, Row, showToast } from '../ui';
 import { UndoExportSheet } from './UndoExportSheet';
 
@@ -26,6 +26,7 @@ export function ExportCard({ payoutExport, allExports, onSelect, onUndone }: Exp
   const getErrorMessage = useErrorMessage();
   const offlineReason = useOfflineReason();
   const share = useSharePayoutExport();
+  const isSharing = useIsSharingPayoutExport();
   const [openSheet, setOpenSheet] = useState<'picker' | 'undo' | null>(null);
 
   function formatSummary({ createdAt, earningCount, totalMinor }: PayoutExport): string {
@@ -55,7 +56,7 @@ export function ExportCard({ payoutExport, allExports, onSelect, onUndone }: Exp
             variant="link"
             icon={Download}
             label={t('payouts.export.download')}
-            isLoading={share.isPending}
+            isLoading={isSharing}
             isDisabled={offlineReason !== null || payoutExport.undoneAt !== null}
             onPress={() =>
               share.mutate(payoutExport.id, {

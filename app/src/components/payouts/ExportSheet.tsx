@@ -2,11 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { usePayoutBatches, useSharePayoutExport } from '../../hooks/usePayouts';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import {
+  useChangedIbanNames,
+  usePayoutBatches,
+  useSharePayoutExport,
+} from '../../hooks/usePayouts';
 import { BatchProgress } from '../adminJobs/BatchProgress';
 import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { Banner, showToast } from '../ui';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
-import { ChangedIbanWarning } from './ChangedIbanWarning';
 import { SelectionSummary } from './SelectionSummary';
 
 interface ExportSheetProps extends BatchSheetProps {
@@ -18,7 +23,11 @@ export function ExportSheet({ earnings, onExported, onDone, onClose }: ExportShe
   const { t } = useTranslation();
   const { crypto } = useServices();
   const [exportId] = useState(() => crypto.createId());
-  const share = useSharePayoutExport();
+  const getErrorMessage = useErrorMessage();
+  const { mutateAsync: shareExport } = useSharePayoutExport();
+  // "Select all" includes rows that were never on screen, so the export waits for this check.
+  const ibanQuery = useChangedIbanNames(earnings);
+  const changedIbanNames = ibanQuery.data?.join(', ');
   const { mutation, doneCount } = usePayoutBatches<void>(earnings, (api, batch) =>
     api.call('exportEarnings', { ...batch, exportId }),
   );
@@ -30,12 +39,11 @@ export function ExportSheet({ earnings, onExported, onDone, onClose }: ExportShe
       showResult();
       return onDone();
     }
-    share.mutate(exportId, {
-      onSuccess: () => {
-        showResult();
-        onExported(exportId);
-      },
-    });
+    // The sheet closes first, because iOS cannot dismiss a modal under the share sheet.
+    onExported(exportId);
+    shareExport(exportId).then(showResult, (error) =>
+      showToast({ tone: 'danger', message: getErrorMessage(error) }),
+    );
   }
 
   return (
@@ -43,12 +51,25 @@ export function ExportSheet({ earnings, onExported, onDone, onClose }: ExportShe
       title={t('payouts.export.title')}
       message={t('payouts.export.message')}
       confirmLabel={t('payouts.export.confirm')}
-      mutation={mutation.isSuccess ? share : mutation}
+      mutation={mutation}
+      disabledReason={ibanQuery.data ? null : t('payouts.export.ibanCheckPending')}
       onConfirm={() => mutation.mutate(undefined, { onSuccess: shareFile })}
       onClose={mutation.isIdle ? onClose : onDone}
     >
       <SelectionSummary earnings={earnings} />
-      <ChangedIbanWarning earnings={earnings} />
+      {changedIbanNames ? (
+        <Banner
+          tone="warning"
+          message={t('payouts.export.ibanWarning', { names: changedIbanNames })}
+        />
+      ) : null}
+      {ibanQuery.isLoadingError && (
+        <Banner
+          tone="danger"
+          message={t('errors.unreachable')}
+          actions={[{ label: t('common.retry'), onPress: () => void ibanQuery.refetch() }]}
+        />
+      )}
       {!mutation.isIdle && (
         <BatchProgress
           label={t('payouts.export.progress')}

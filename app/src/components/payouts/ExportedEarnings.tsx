@@ -28,7 +28,10 @@ export function ExportedEarnings({
   const { t } = useTranslation();
   const query = usePayoutExports();
   const allExports = query.data ?? [];
-  const requestedExport = allExports.find(({ id }) => id === exportId);
+  // Another administrator's newer export must not replace the one whose earnings are selected.
+  const [selectedEarning] = selection.earningsById.values();
+  const requestedId = exportId ?? selectedEarning?.exportId;
+  const requestedExport = allExports.find(({ id }) => id === requestedId);
   // A new export is missing from the cached list until the refetch ends.
   const isAwaitingExport = exportId !== null && query.isFetching;
   const payoutExport = requestedExport ?? (isAwaitingExport ? undefined : allExports[0]);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { usePayoutBatches } from '../../hooks/usePayouts';
+import { ApiError } from '../../services/api/ApiError';
 import { BatchProgress } from '../adminJobs/BatchProgress';
 import { DateTimeField } from '../shared/DateTimeField';
 import { ServerActionSheet } from '../shared/ServerActionSheet';
@@ -17,6 +18,9 @@ export function MarkPaidSheet({ earnings, onDone, onClose }: BatchSheetProps) {
   const { mutation, doneCount } = usePayoutBatches(earnings, (api, batch, paidAt: string) =>
     api.call('markEarningsPaid', { ...batch, paidAt }),
   );
+
+  // The server ignores a new date for a batch that it has applied, even if the response was lost.
+  const isOutcomeUnknown = mutation.error instanceof ApiError && mutation.error.isRetryable;
 
   function handleSuccess(changedCount: number) {
     showBatchResult(t('payouts.markPaid.done'), earnings.length - changedCount);
@@ -38,7 +42,7 @@ export function MarkPaidSheet({ earnings, onDone, onClose }: BatchSheetProps) {
         label={t('payouts.markPaid.dateLabel')}
         value={date}
         maxDate={today}
-        isDisabled={doneCount > 0 || mutation.isPending}
+        isDisabled={doneCount > 0 || mutation.isPending || isOutcomeUnknown}
         onChange={setDate}
       />
       {!mutation.isIdle && (

@@ -31,6 +31,7 @@ export const payouts = {
     title: 'Export for the bank',
     message:
       'The file has one row per inspector: name, IBAN, amount and reference. These jobs move to Exported, so nobody exports them twice.',
+    ibanCheckPending: 'You can export once the IBANs are checked for changes.',
     ibanWarning: 'New IBAN since their last payout: {{names}}. Confirm it before you transfer.',
     confirm: 'Export and share',
     progress: 'Exporting',

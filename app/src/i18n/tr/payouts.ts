@@ -35,6 +35,7 @@ export const payouts: typeof en.payouts = {
     title: 'Banka için dışa aktar',
     message:
       'Dosyada her denetçi için bir satır bulunur: ad, IBAN, tutar ve açıklama. Bu işler, iki kez aktarılmasın diye “Aktarılan” listesine geçer.',
+    ibanCheckPending: 'IBAN değişiklikleri kontrol edilince aktarabilirsiniz.',
     ibanWarning: 'Son ödemeden sonra IBAN’ı değişenler: {{names}}. Havaleden önce teyit edin.',
     confirm: 'Aktar ve paylaş',
     progress: 'Aktarılıyor',

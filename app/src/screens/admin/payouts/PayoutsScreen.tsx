@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -8,7 +9,7 @@ import { PayoutEmptyState, type PayoutFilter } from '../../../components/payouts
 import { SelectionBar } from '../../../components/payouts/SelectionBar';
 import { UnpaidEarningList } from '../../../components/payouts/UnpaidEarningList';
 import { FilterChips, PageHeader, Screen } from '../../../components/ui';
-import { useUnexportedCount } from '../../../hooks/usePayouts';
+import { useRefreshPayouts, useUnexportedCount } from '../../../hooks/usePayouts';
 import { createEarningSelectionStore } from '../../../store/earningSelection';
 
 export function PayoutsScreen() {
@@ -18,6 +19,10 @@ export function PayoutsScreen() {
   const selection = useStore(selectionStore);
   const [filter, setFilter] = useState<PayoutFilter>('unexported');
   const [exportId, setExportId] = useState<string | null>(null);
+  const refreshPayouts = useRefreshPayouts();
+
+  // Other administrators approve, export and pay while the tab stays mounted.
+  useFocusEffect(useCallback(() => void refreshPayouts(), [refreshPayouts]));
 
   function showList(nextFilter: PayoutFilter, nextExportId: string | null = null) {
     selection.clearSelection();
