@@ -11,6 +11,7 @@ const JOB_QUERY_KEYS = [
   ['jobs'],
   ['offers'],
   ['assignments', 'ofJob'],
+  ['assignments', 'finishedCounts'],
   ['companies', 'hasDocuments'],
   ['templates', 'hasDocuments'],
 ];

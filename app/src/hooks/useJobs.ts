@@ -9,8 +9,8 @@ import {
   fetchHasDocuments,
   fetchJobPage,
   fetchNeedsActionCount,
+  fetchSendableJobCount,
   fetchTemplateEntries,
-  fetchUnsentJobCount,
   type JobFilter,
 } from '../services/queries/jobs';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache/UserQueryCache';
@@ -32,11 +32,11 @@ export function useJobCounts() {
   return useQuery({
     queryKey: ['jobs', 'counts'],
     queryFn: async () => {
-      const [needsActionCount, unsentCount] = await Promise.all([
+      const [needsActionCount, sendableCount] = await Promise.all([
         fetchNeedsActionCount(firebase.firestore, clock.now()),
-        fetchUnsentJobCount(firebase.firestore, clock.now()),
+        fetchSendableJobCount(firebase.firestore, clock.now()),
       ]);
-      return { needsActionCount, unsentCount };
+      return { needsActionCount, sendableCount };
     },
   });
 }

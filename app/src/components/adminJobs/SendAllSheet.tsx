@@ -3,25 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useBulkSend } from '../../hooks/useJobMutations';
-import { fetchUnsentJobIds } from '../../services/queries/jobs';
+import { fetchSendableJobIds } from '../../services/queries/jobs';
 import { SubmitFooter } from '../shared/SubmitFooter';
 import { Button, Sheet, Text } from '../ui';
 import { SendProgress } from './SendProgress';
 
-/** Sends every job that was never sent, such as the rest of an interrupted import. */
+/** Sends every job that has no active offers, such as those whose offers have expired. */
 export function SendAllSheet({
-  unsentCount,
+  sendableCount,
   onClose,
 }: {
-  unsentCount: number;
+  sendableCount: number;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
   const { firebase, clock } = useServices();
-  // The send itself lowers `unsentCount`.
-  const [initialCount] = useState(unsentCount);
+  // The send itself lowers `sendableCount`.
+  const [initialCount] = useState(sendableCount);
   const { offerSend, mutation, startOrResume } = useBulkSend(() =>
-    fetchUnsentJobIds(firebase.firestore, clock.now()),
+    fetchSendableJobIds(firebase.firestore, clock.now()),
   );
   const sendButton = {
     label: t(mutation.isError ? 'adminJobs.bulkSend.resume' : 'adminJobs.actions.send'),

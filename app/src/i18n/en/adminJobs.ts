@@ -72,8 +72,8 @@ export const adminJobs = {
     window_ended: 'No offers were sent: the job’s dates have passed.',
   },
   bulkSend: {
-    unsent_one: '{{count}} job is not sent',
-    unsent_other: '{{count}} jobs are not sent',
+    sendable_one: '{{count}} job needs offers',
+    sendable_other: '{{count}} jobs need offers',
     action: 'Send all',
     title_one: 'Send offers for {{count}} job',
     title_other: 'Send offers for {{count}} jobs',

@@ -74,8 +74,8 @@ export const adminJobs: typeof en.adminJobs = {
     window_ended: 'Teklif gönderilmedi: işin tarihi geçti.',
   },
   bulkSend: {
-    unsent_one: '{{count}} iş bekliyor',
-    unsent_other: '{{count}} iş bekliyor',
+    sendable_one: '{{count}} iş bekliyor',
+    sendable_other: '{{count}} iş bekliyor',
     action: 'Tümünü gönder',
     title_one: '{{count}} iş için teklif gönder',
     title_other: '{{count}} iş için teklif gönder',

@@ -47,29 +47,34 @@ export function fetchNeedsActionCount(firestore: Firestore, now: number): Promis
   return fetchCount(createFilterQuery(firestore, 'needs_action', now));
 }
 
-function createUnsentJobQuery(firestore: Firestore, now: number) {
-  return query(
-    createFilterQuery(firestore, 'open', now),
-    where('sendCount', '==', 0),
-    where('windowEnd', '>', now),
+/**
+ * Counts the open jobs that have no active offers and can still be visited. A job with a cancelled
+ * assignment is left out, because the cause, such as a wrong pin, may need an edit first.
+ */
+export function fetchSendableJobCount(firestore: Firestore, now: number): Promise<number> {
+  return fetchCount(
+    query(
+      createFilterQuery(firestore, 'needs_action', now),
+      where('status', '==', 'open'),
+      where('cancelledAssignmentId', '==', null),
+      where('windowEnd', '>', now),
+    ),
   );
 }
 
-export function fetchUnsentJobCount(firestore: Firestore, now: number): Promise<number> {
-  return fetchCount(createUnsentJobQuery(firestore, now));
-}
-
-/** Resolves to the ids of the open jobs that were never sent, earliest deadline first. */
-export async function fetchUnsentJobIds(firestore: Firestore, now: number): Promise<string[]> {
+/** Resolves to the ids of the jobs that `fetchSendableJobCount` counts. */
+export async function fetchSendableJobIds(firestore: Firestore, now: number): Promise<string[]> {
+  const isSendable = (job: Job) =>
+    job.status === 'open' && job.cancelledAssignmentId === null && job.windowEnd > now;
   const jobIds: string[] = [];
   let cursor: PageCursor | null = null;
   do {
-    const page: Page<Job> = await fetchPage(createUnsentJobQuery(firestore, now), {
-      sortField: 'windowEnd',
-      direction: 'asc',
+    const page: Page<Job> = await fetchJobPage(
+      firestore,
+      { filter: 'needs_action', searchText: '', now },
       cursor,
-    });
-    jobIds.push(...page.items.map((job) => job.id));
+    );
+    jobIds.push(...page.items.filter(isSendable).map((job) => job.id));
     cursor = page.nextCursor;
   } while (cursor);
   return jobIds;

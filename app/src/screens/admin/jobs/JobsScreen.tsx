@@ -9,9 +9,9 @@ import { StyleSheet } from 'react-native';
 import { FirstRunGuide } from '../../../components/adminJobs/FirstRunGuide';
 import { JobCard } from '../../../components/adminJobs/JobCard';
 import { JobListEmptyState } from '../../../components/adminJobs/JobListEmptyState';
+import { SendAllBanner } from '../../../components/adminJobs/SendAllBanner';
 import { SendAllSheet } from '../../../components/adminJobs/SendAllSheet';
 import { UnassignSheet } from '../../../components/adminJobs/UnassignSheet';
-import { UnsentJobsBanner } from '../../../components/adminJobs/UnsentJobsBanner';
 import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
 import { PagedList } from '../../../components/shared/PagedList';
 import {
@@ -53,7 +53,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>) {
 
   const query = useJobs(filter, searchText);
   const hasJobsQuery = useHasDocuments('jobs');
-  const { needsActionCount = 0, unsentCount = 0 } = useJobCounts().data ?? {};
+  const { needsActionCount = 0, sendableCount = 0 } = useJobCounts().data ?? {};
 
   // Inspectors and reviews change jobs while the tab stays mounted.
   useFocusEffect(useCallback(() => void refreshJobs(), [refreshJobs]));
@@ -122,8 +122,8 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>) {
         renderItem={({ item }) => <JobCard job={item} now={now} onReassign={setAssignmentToEnd} />}
         onRefresh={refreshJobs}
         ListHeaderComponent={
-          filter === 'needs_action' && !isSearching && unsentCount > 1 ? (
-            <UnsentJobsBanner unsentCount={unsentCount} onSendAll={() => setIsSendingAll(true)} />
+          filter === 'needs_action' && !isSearching && sendableCount > 1 ? (
+            <SendAllBanner sendableCount={sendableCount} onSendAll={() => setIsSendingAll(true)} />
           ) : null
         }
         skeleton={<ListSkeleton lineCount={1} />}
@@ -143,7 +143,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>) {
         <UnassignSheet assignment={assignmentToEnd} onClose={() => setAssignmentToEnd(null)} />
       )}
       {isSendingAll && (
-        <SendAllSheet unsentCount={unsentCount} onClose={() => setIsSendingAll(false)} />
+        <SendAllSheet sendableCount={sendableCount} onClose={() => setIsSendingAll(false)} />
       )}
     </Screen>
   );

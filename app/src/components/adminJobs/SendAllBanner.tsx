@@ -5,18 +5,18 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { Button, Row, Text } from '../ui';
 
-interface UnsentJobsBannerProps {
-  unsentCount: number;
+interface SendAllBannerProps {
+  sendableCount: number;
   onSendAll: () => void;
 }
 
-export function UnsentJobsBanner({ unsentCount, onSendAll }: UnsentJobsBannerProps) {
+export function SendAllBanner({ sendableCount, onSendAll }: SendAllBannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row wrap lineGap="none" justify="space-between" style={styles.banner}>
       <Text variant="caption" weight="medium" color="primary" style={styles.message}>
-        {t('adminJobs.bulkSend.unsent', { count: unsentCount })}
+        {t('adminJobs.bulkSend.sendable', { count: sendableCount })}
       </Text>
       <Button
         variant="link"
