@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OfferSend } from '../../services/jobs/OfferSend';
+import { BatchProgress } from '../shared/BatchProgress';
 import { StatRow } from '../ui';
-import { BatchProgress } from './BatchProgress';
 
 export function SendProgress({ offerSend }: { offerSend: OfferSend }) {
   const { t } = useTranslation();

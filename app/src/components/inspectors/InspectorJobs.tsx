@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFinishedAssignmentCounts, useUnfinishedAssignments } from '../../hooks/useInspectors';
-import { AssignmentRow } from '../profile/AssignmentRow';
+import { AssignmentRow } from '../shared/AssignmentRow';
 import {
   Banner,
   Card,

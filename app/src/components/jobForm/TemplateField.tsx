@@ -8,7 +8,8 @@ import { useTemplateEntries } from '../../hooks/useJobs';
 import { formatFormSize } from '../../i18n/formSummaryTexts';
 import { type JobFormValues, selectLatestVersion } from '../../services/jobs/jobFormValues';
 import { QueryFallback } from '../shared/QueryFallback';
-import { PickerSheet, SelectField, Sheet, SheetSequence, StateMessage } from '../ui';
+import { TemplatePickerSheet } from '../shared/TemplatePickerSheet';
+import { SelectField, Sheet, SheetSequence, StateMessage } from '../ui';
 
 export function TemplateField() {
   const { t } = useTranslation();
@@ -19,18 +20,13 @@ export function TemplateField() {
   const entries = query.data ?? [];
   const label = t('jobForm.template.label');
   const closePicker = () => setIsPickerOpen(false);
-  const findEntry = (templateId: string) => entries.find((entry) => entry.id === templateId);
 
   function getHint(): string | undefined {
     if (!field.value) return undefined;
     const { templateId, templateVersion, form } = field.value;
-    const isOutdated = (findEntry(templateId)?.latestVersion ?? 0) > templateVersion;
+    const entry = entries.find(({ id }) => id === templateId);
+    const isOutdated = (entry?.latestVersion ?? 0) > templateVersion;
     return isOutdated ? t('jobForm.template.outdated') : formatFormSize(t, form);
-  }
-
-  function selectTemplate(templateId: string) {
-    const entry = findEntry(templateId);
-    if (entry) field.onChange(selectLatestVersion(entry));
   }
 
   function openTemplates() {
@@ -50,15 +46,11 @@ export function TemplateField() {
       {isPickerOpen && (
         <SheetSequence>
           {entries.length > 0 ? (
-            <PickerSheet
+            <TemplatePickerSheet
               title={label}
-              options={entries.map(({ id, form }) => ({
-                value: id,
-                label: form.name,
-                description: formatFormSize(t, form),
-              }))}
-              value={field.value?.templateId}
-              onSelect={selectTemplate}
+              entries={entries}
+              selectedId={field.value?.templateId}
+              onSelect={(entry) => field.onChange(selectLatestVersion(entry))}
               onClose={closePicker}
             />
           ) : (

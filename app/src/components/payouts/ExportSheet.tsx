@@ -8,7 +8,7 @@ import {
   usePayoutBatches,
   useSharePayoutExport,
 } from '../../hooks/usePayouts';
-import { BatchProgress } from '../adminJobs/BatchProgress';
+import { BatchProgress } from '../shared/BatchProgress';
 import { ServerActionSheet } from '../shared/ServerActionSheet';
 import { Banner, showToast } from '../ui';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';

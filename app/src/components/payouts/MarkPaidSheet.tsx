@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { usePayoutBatches } from '../../hooks/usePayouts';
 import { ApiError } from '../../services/api/ApiError';
-import { BatchProgress } from '../adminJobs/BatchProgress';
+import { BatchProgress } from '../shared/BatchProgress';
 import { DateTimeField } from '../shared/DateTimeField';
 import { ServerActionSheet } from '../shared/ServerActionSheet';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePayoutBatches } from '../../hooks/usePayouts';
-import { BatchProgress } from '../adminJobs/BatchProgress';
+import { BatchProgress } from '../shared/BatchProgress';
 import { ReasonSheet } from '../shared/ReasonSheet';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
 import { SelectionSummary } from './SelectionSummary';

@@ -4,8 +4,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageRow } from '../shared/LanguageRow';
+import { SignOutRow } from '../shared/SignOutRow';
 import { Button, ListCard, MenuRow } from '../ui';
-import { SignOutRow } from './SignOutRow';
 
 /** The entries that an inspector has in every status. `children` are rows above them. */
 export function AccountMenu({ children }: PropsWithChildren) {

@@ -5,8 +5,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { AssignmentRow } from '../shared/AssignmentRow';
 import { InfoRow, ListCard, PageIntro, SectionHeader } from '../ui';
-import { AssignmentRow } from './AssignmentRow';
 
 export function DeletionConsequences({
   summary,

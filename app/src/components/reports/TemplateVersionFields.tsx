@@ -2,7 +2,7 @@ import type { TemplateEntry } from '@orada/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFormSize } from '../../i18n/formSummaryTexts';
+import { TemplatePickerSheet } from '../shared/TemplatePickerSheet';
 import { PickerSheet, SelectField } from '../ui';
 
 export interface TemplateSelection {
@@ -53,11 +53,6 @@ export function TemplateVersionFields({ entries, value, onChange }: TemplateVers
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function selectTemplate(templateId: string) {
-    const entry = entries.find(({ id }) => id === templateId);
-    if (entry) onChange({ entry, version: entry.latestVersion });
-  }
-
   return (
     <>
       <SelectField
@@ -67,15 +62,11 @@ export function TemplateVersionFields({ entries, value, onChange }: TemplateVers
       />
       {value && value.entry.latestVersion > 1 && <VersionField value={value} onChange={onChange} />}
       {isPickerOpen && (
-        <PickerSheet
+        <TemplatePickerSheet
           title={t('reports.csv.template')}
-          options={entries.map(({ id, form }) => ({
-            value: id,
-            label: form.name,
-            description: formatFormSize(t, form),
-          }))}
-          value={value?.entry.id}
-          onSelect={selectTemplate}
+          entries={entries}
+          selectedId={value?.entry.id}
+          onSelect={(entry) => onChange({ entry, version: entry.latestVersion })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 
 import type { ReviewQuery } from '../../hooks/useReviews';
-import { QueryFallback } from '../shared/QueryFallback';
-import { Screen, ScreenHeader, Skeleton, SkeletonBlock, SkeletonCard, StateMessage } from '../ui';
+import { DocumentFallbackScreen } from '../shared/DocumentFallbackScreen';
+import { Skeleton, SkeletonBlock, SkeletonCard } from '../ui';
 
 function ReviewSkeleton() {
   return (
@@ -21,19 +20,16 @@ function ReviewSkeleton() {
 /** The screen of a review that is loading, cannot be loaded or has no form. */
 export function ReviewFallbackScreen({ query }: { query: ReviewQuery }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Screen header={<ScreenHeader title={t('tabs.review')} onBack={() => navigation.goBack()} />}>
-      {query.data === undefined ? (
-        <QueryFallback query={query} skeleton={<ReviewSkeleton />} />
-      ) : (
-        <StateMessage
-          icon={FileX}
-          tone="neutral"
-          title={t('review.unavailable.title')}
-          message={t('review.unavailable.message')}
-        />
-      )}
-    </Screen>
+    <DocumentFallbackScreen
+      title={t('tabs.review')}
+      query={query}
+      skeleton={<ReviewSkeleton />}
+      missingState={{
+        icon: FileX,
+        title: t('review.unavailable.title'),
+        message: t('review.unavailable.message'),
+      }}
+    />
   );
 }

@@ -1,46 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type OpenTemplate, useOpenTemplate } from '../../hooks/useOpenTemplate';
 import { useTemplateDrafts } from '../../hooks/useTemplates';
 import type { TemplateDrafts } from '../../services/templates/TemplateDrafts';
-import { QueryFallback } from '../shared/QueryFallback';
-import { ListSkeleton, Screen, ScreenHeader, StateMessage } from '../ui';
-
-function FallbackScreen({ children }: PropsWithChildren) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Screen
-      header={<ScreenHeader title={t('templates.title')} onBack={() => navigation.goBack()} />}
-    >
-      {children}
-    </Screen>
-  );
-}
+import { DocumentFallbackScreen } from '../shared/DocumentFallbackScreen';
+import { StorageErrorMessage } from '../shared/StorageErrorMessage';
+import { ListSkeleton, Screen, ScreenHeader } from '../ui';
 
 /** Shows a whole screen until the drafts have been read from this phone. */
 export function DraftsLoader({ children }: { children: (drafts: TemplateDrafts) => ReactNode }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useTemplateDrafts();
   if (query.data) return children(query.data);
   return (
-    <FallbackScreen>
+    <Screen
+      header={<ScreenHeader title={t('templates.title')} onBack={() => navigation.goBack()} />}
+    >
       {query.isError ? (
-        <StateMessage
-          icon={HardDrive}
-          tone="danger"
-          title={t('errors.storageTitle')}
-          message={t('errors.storageMessage')}
-          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-        />
+        <StorageErrorMessage onRetry={() => void query.refetch()} />
       ) : (
         <ListSkeleton lineCount={1} />
       )}
-    </FallbackScreen>
+    </Screen>
   );
 }
 
@@ -58,18 +43,16 @@ function ContentLoader({
   const { query, openTemplate } = useOpenTemplate(drafts, templateId);
   if (openTemplate) return children(openTemplate);
   return (
-    <FallbackScreen>
-      {query.data === null ? (
-        <StateMessage
-          icon={FileX}
-          tone="neutral"
-          title={t('connection.loadFailedTitle')}
-          message={t('refusals.not_found')}
-        />
-      ) : (
-        <QueryFallback query={query} skeleton={<ListSkeleton lineCount={3} />} />
-      )}
-    </FallbackScreen>
+    <DocumentFallbackScreen
+      title={t('templates.title')}
+      query={query}
+      skeleton={<ListSkeleton lineCount={3} />}
+      missingState={{
+        icon: FileX,
+        title: t('connection.loadFailedTitle'),
+        message: t('refusals.not_found'),
+      }}
+    />
   );
 }
 

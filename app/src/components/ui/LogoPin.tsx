@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
 
-export const LOGO_PIN_ASPECT_RATIO = 30 / 40;
+const LOGO_PIN_ASPECT_RATIO = 30 / 40;
 
 interface LogoPinProps {
   height: number;

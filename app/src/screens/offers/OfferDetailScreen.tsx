@@ -2,8 +2,8 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 
 import { OfferReview } from '../../components/offers/OfferReview';
-import { QueryFallback } from '../../components/shared/QueryFallback';
-import { DetailSkeleton, Screen, ScreenHeader, StateMessage } from '../../components/ui';
+import { DocumentFallbackScreen } from '../../components/shared/DocumentFallbackScreen';
+import { DetailSkeleton } from '../../components/ui';
 import { useOffer } from '../../hooks/useOffers';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -30,18 +30,16 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
     );
   }
   return (
-    <Screen header={<ScreenHeader title={t('offers.detailTitle')} onBack={goBack} />}>
-      {offer === null ? (
-        <StateMessage
-          icon={CircleSlash}
-          tone="neutral"
-          title={t('refusals.unavailable')}
-          message={t('offers.missingMessage')}
-          action={{ label: t('offers.backToOffers'), onPress: goBack }}
-        />
-      ) : (
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-      )}
-    </Screen>
+    <DocumentFallbackScreen
+      title={t('offers.detailTitle')}
+      query={query}
+      skeleton={<DetailSkeleton />}
+      missingState={{
+        icon: CircleSlash,
+        title: t('refusals.unavailable'),
+        message: t('offers.missingMessage'),
+        action: { label: t('offers.backToOffers'), onPress: goBack },
+      }}
+    />
   );
 }

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { NotificationsRow } from '../../components/notifications/NotificationsRow';
 import { AccountMenu } from '../../components/profile/AccountMenu';
-import { InspectorHeading } from '../../components/profile/InspectorHeading';
 import { useUpdateHomeLocation } from '../../components/profile/useUpdateHomeLocation';
-import { WorkAreaCard } from '../../components/profile/WorkAreaCard';
 import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
+import { InspectorHeading } from '../../components/shared/InspectorHeading';
+import { WorkAreaCard } from '../../components/shared/WorkAreaCard';
 import { ListCard, MenuRow, PageHeader, Screen } from '../../components/ui';
 import { useInspector } from '../../hooks/useAccount';
 import { useConnectionStatus } from '../../hooks/useConnection';

@@ -1,17 +1,10 @@
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SignOutSheet } from '../../components/profile/SignOutSheet';
 import { ApplicationForm } from '../../components/registration/ApplicationForm';
-import {
-  Banner,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  SkeletonBlock,
-  StateMessage,
-} from '../../components/ui';
+import { SignOutSheet } from '../../components/shared/SignOutSheet';
+import { StorageErrorMessage } from '../../components/shared/StorageErrorMessage';
+import { Banner, Screen, ScreenHeader, Skeleton, SkeletonBlock } from '../../components/ui';
 import { SIZES } from '../../constants/theme';
 import { useRegistrationDraft } from '../../hooks/useRegistrationDraft';
 
@@ -24,13 +17,7 @@ export function RegistrationScreen() {
     return (
       <Screen header={<ScreenHeader title={t('registration.title')} />}>
         {draftQuery.isError ? (
-          <StateMessage
-            icon={HardDrive}
-            tone="danger"
-            title={t('errors.storageTitle')}
-            message={t('errors.storageMessage')}
-            action={{ label: t('common.retry'), onPress: () => void draftQuery.refetch() }}
-          />
+          <StorageErrorMessage onRetry={() => void draftQuery.refetch()} />
         ) : (
           <Skeleton>
             <SkeletonBlock width="70%" height={32} />

@@ -10,7 +10,7 @@ import { type Firestore, query, type QueryConstraint, where } from 'firebase/fir
 import { fetchCount, getCollection } from '../firestore/documents';
 import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
 
-export interface OfferSummary {
+interface OfferSummary {
   countsByStatus: Record<OfferStatus, number>;
   /** The reasons that were given, most frequent first. */
   declineReasons: { reason: DeclineReason; count: number }[];

@@ -28,7 +28,7 @@ export interface Attempt {
   returnNote: string | null;
 }
 
-export interface ReviewContent {
+interface ReviewContent {
   /** The version that the job uses. */
   template: FormTemplate;
   /** Oldest first. */

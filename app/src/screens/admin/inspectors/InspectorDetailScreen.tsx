@@ -14,14 +14,8 @@ import {
 import { InspectorDetails } from '../../../components/inspectors/InspectorDetails';
 import { useApproveApplications } from '../../../components/inspectors/useApproveApplications';
 import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { QueryFallback } from '../../../components/shared/QueryFallback';
-import {
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  showToast,
-  StateMessage,
-} from '../../../components/ui';
+import { DocumentFallbackScreen } from '../../../components/shared/DocumentFallbackScreen';
+import { ListSkeleton, Screen, ScreenHeader, showToast } from '../../../components/ui';
 import { useUserById } from '../../../hooks/useInspectors';
 import type { ScreenProps } from '../../../types/navigation';
 
@@ -37,18 +31,15 @@ export function InspectorDetailScreen({ navigation, route }: ScreenProps<'Inspec
 
   if (user?.role !== 'inspector' || user.deletionStartedAt !== null) {
     return (
-      <Screen header={<ScreenHeader onBack={goBack} />}>
-        {user === undefined ? (
-          <QueryFallback query={userQuery} skeleton={<ListSkeleton lineCount={2} />} />
-        ) : (
-          <StateMessage
-            icon={UserRoundX}
-            tone="neutral"
-            title={t('common.deletedAccount')}
-            message={t('inspectors.detail.deletedMessage')}
-          />
-        )}
-      </Screen>
+      <DocumentFallbackScreen
+        query={userQuery}
+        skeleton={<ListSkeleton lineCount={2} />}
+        missingState={{
+          icon: UserRoundX,
+          title: t('common.deletedAccount'),
+          message: t('inspectors.detail.deletedMessage'),
+        }}
+      />
     );
   }
 

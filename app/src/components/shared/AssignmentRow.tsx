@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { AssignmentStatusBadge } from '../shared/AssignmentStatusBadge';
 import { Icon, Pressable, Row, Text } from '../ui';
+import { AssignmentStatusBadge } from './AssignmentStatusBadge';
 
 interface AssignmentRowProps {
   title: string;

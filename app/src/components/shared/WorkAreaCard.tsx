@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { SiteMap } from '../shared/SiteMap';
 import { Button, type ButtonProps, Card, Column, Row, Text } from '../ui';
+import { SiteMap } from './SiteMap';
 
 interface WorkAreaCardProps {
   inspector: Inspector;
