@@ -9,9 +9,9 @@ export const notifications: typeof en.notifications = {
   allow: 'Bildirimlere izin ver',
   reminders: {
     windowTitle: 'Bir işin süresi dolmak üzere',
-    windowBody: 'Formunuzu yerinde gönderin. Son tarih: {{time}}.',
+    windowBody: 'Formunuzu yerinde gönderin. Son saat: {{time}}.',
     proofTitle: 'Gönderilmeyi bekleyen bir form var',
     proofBody:
-      'Ziyareti tekrarlamak zorunda kalmamak için internete bağlanıp Orada’yı açın. Son tarih: {{time}}.',
+      'Ziyareti tekrarlamak zorunda kalmamak için internete bağlanıp Orada’yı açın. Son saat: {{time}}.',
   },
 };
