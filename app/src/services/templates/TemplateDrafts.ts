@@ -3,9 +3,9 @@ import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters } from '../../types/adapters';
-import { StoredCollection } from '../fieldwork/records/StoredCollection';
-import { withCacheEviction } from '../fieldwork/records/withCacheEviction';
 import { getUserKey } from '../storage/storageKeys';
+import { StoredCollection } from '../storage/StoredCollection';
+import { withCacheEviction } from '../storage/withCacheEviction';
 import { type DraftContent, draftContentSchema } from './draftContent';
 
 const templateDraftSchema = z.object({

@@ -9,6 +9,8 @@ import { z } from 'zod/v3';
 
 import type { Adapters, KeyValueStorage } from '../../../types/adapters';
 import { getUserKey } from '../../storage/storageKeys';
+import { StoredCollection } from '../../storage/StoredCollection';
+import { withCacheEviction } from '../../storage/withCacheEviction';
 import {
   type Attempt,
   attemptSchema,
@@ -19,8 +21,6 @@ import {
   type UploadOutcomes,
   uploadOutcomesSchema,
 } from './schemas';
-import { StoredCollection } from './StoredCollection';
-import { withCacheEviction } from './withCacheEviction';
 
 /** Returns the id of an assignment's template in `Records.templates`. */
 export function getTemplateKey({ job }: Assignment): string {

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod/v3';
 
-import type { CrashReporter, KeyValueStorage } from '../../../types/adapters';
-import type { SaveState } from '../../../types/fieldwork';
-import { DamagedEntryError, StoredValue } from '../../storage/StoredValue';
+import type { CrashReporter, KeyValueStorage } from '../../types/adapters';
+import type { SaveState } from '../../types/fieldwork';
+import { DamagedEntryError, StoredValue } from './StoredValue';
 
 type ReadFault = 'read_failed' | 'damaged';
 

@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '../../../types/adapters';
-import { getQueryCacheKey } from '../../storage/storageKeys';
+import type { KeyValueStorage } from '../../types/adapters';
+import { getQueryCacheKey } from './storageKeys';
 
 /** Returns a storage that answers a failed write by removing the query cache and writing again. */
 export function withCacheEviction(storage: KeyValueStorage, userId: string): KeyValueStorage {
