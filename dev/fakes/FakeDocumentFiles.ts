@@ -26,11 +26,6 @@ export class FakeDocumentFiles implements DocumentFiles {
     return this.disk.readBytes(this.resolvePath(path));
   }
 
-  async readBase64(path: string): Promise<string> {
-    await this.faults.applyFaults('readBase64', path);
-    return this.disk.readBase64(this.resolvePath(path));
-  }
-
   async listFiles(directoryPath: string): Promise<string[]> {
     await this.faults.applyFaults('listFiles', directoryPath);
     return this.disk

@@ -39,7 +39,6 @@ export const documentFiles: DocumentFiles = {
   },
 
   readBytes: async (path) => new File(Paths.document, path).bytes(),
-  readBase64: async (path) => new File(Paths.document, path).base64(),
   listFiles: async (directoryPath) => listFilePaths(directoryPath),
 
   async deletePath(path) {

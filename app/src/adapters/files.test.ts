@@ -59,12 +59,6 @@ describe.each([
     expect([...(await files.documents.readBytes(PATH))]).toEqual([97, 98, 99]);
   });
 
-  it('reads an imported file as base64', async () => {
-    await importText('abc');
-
-    expect(await files.documents.readBase64(PATH)).toBe(btoa('abc'));
-  });
-
   it('removes the temporary file on import', async () => {
     const uri = files.createTemporaryFile('abc');
 
@@ -77,7 +71,7 @@ describe.each([
     await importText('first');
     await importText('second');
 
-    expect(await files.documents.readBase64(PATH)).toBe(btoa('second'));
+    expect(String.fromCharCode(...(await files.documents.readBytes(PATH)))).toBe('second');
   });
 
   it('refuses to import an empty file', async () => {

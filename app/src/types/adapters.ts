@@ -96,7 +96,6 @@ export interface DocumentFiles {
   /** Resolves to a URI for display, or to null if the file is missing. Never persist the URI. */
   getUri(path: string): Promise<string | null>;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
-  readBase64(path: string): Promise<string>;
   /** Resolves to the paths of all files under `directoryPath`, at any depth. */
   listFiles(directoryPath: string): Promise<string[]>;
   /** Deletes a file or a directory. A missing path is not an error. */

@@ -44,7 +44,6 @@ async function listFiles(directoryPath: string): Promise<string[]> {
 export const browserDocumentFiles: DocumentFiles = {
   listFiles,
   readBytes: async (path) => new Uint8Array(await (await readDocument(path)).arrayBuffer()),
-  readBase64: async (path) => encodeBase64(await readDocument(path)),
 
   async importFile(temporaryUri, path) {
     requireDiskSpace();

@@ -5,7 +5,7 @@ import { TimeoutError } from '../withTimeout';
 
 /** Failures without an answer from the server. The request may or may not have taken effect. */
 const TRANSPORT_FAILURES = ['timeout', 'unreachable', 'signed_out'] as const;
-export type TransportFailure = (typeof TRANSPORT_FAILURES)[number];
+type TransportFailure = (typeof TRANSPORT_FAILURES)[number];
 
 export class ApiError extends Error {
   /** Whether the same request can succeed later. */

@@ -21,7 +21,7 @@ export interface JobEntry {
   work?: Work;
 }
 
-export type JobRow =
+type JobRow =
   | { type: 'header'; key: string; group: JobGroup; count: number }
   | { type: 'job'; key: string; entry: JobEntry };
 

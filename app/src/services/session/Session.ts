@@ -15,7 +15,7 @@ const SIGN_IN_TIMEOUT_MS = 20_000;
 
 const identitySchema = z.object({ userId: z.string(), email: z.string() });
 
-export interface SessionState {
+interface SessionState {
   status: 'loading' | 'storage_error' | 'ready';
   /** Null while nobody is signed in. */
   userServices: UserServices | null;
