@@ -1,19 +1,21 @@
-import { type Assignment, type Progress, SECOND_MS } from '@orada/domain';
+import { type Progress, SECOND_MS } from '@orada/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
+import { hasPendingPhoto } from '../services/fieldwork/view/describePhotos';
 import { playSuccessHaptic } from '../services/haptics';
 import { evaluateSubmitCheck } from '../services/location/evaluateSubmitCheck';
 import { PositionTracker } from '../services/location/PositionTracker';
 import type { PositionFix } from '../types/adapters';
+import type { Work } from '../types/fieldwork';
 import { useLanguage } from './useLanguage';
 import { useNow } from './useNow';
 
 /** Follows the position while the caller is mounted, and submits the form with it. */
 export function useSubmitCheck(
-  { id, job }: Assignment,
+  { assignment: { id, job }, photos }: Work,
   progress: Progress,
   onSubmitted: () => void,
 ) {
@@ -22,7 +24,13 @@ export function useSubmitCheck(
   const language = useLanguage();
   const now = useNow(SECOND_MS);
   const [tracker] = useState(() => new PositionTracker(services));
-  const check = evaluateSubmitCheck({ ...useStore(tracker.store), job, progress, now });
+  const check = evaluateSubmitCheck({
+    ...useStore(tracker.store),
+    job,
+    progress,
+    isPreparingPhotos: hasPendingPhoto(photos),
+    now,
+  });
   const submission = useMutation({
     mutationFn: (fix: PositionFix) => fieldwork.submitForm(id, fix, language),
     onSuccess: () => {

@@ -32,6 +32,7 @@ export function CheckActions({
     case 'passed':
       return <ActionRow primary={{ ...submit, icon: Send, isLoading: isSubmitting }} />;
     case 'searching':
+    case 'preparing_photos':
       return <ActionRow primary={disabledSubmit} />;
     case 'permission_denied':
     case 'approximate_permission':

@@ -80,7 +80,7 @@ export function CheckHeadline({ check }: { check: SubmitCheck }) {
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {check.status === 'searching' && <Spinner />}
+        {(check.status === 'searching' || check.status === 'preparing_photos') && <Spinner />}
       </Row>
       <Text color="textMuted">{message}</Text>
     </Column>

@@ -69,6 +69,10 @@ export const submitCheck = {
       message:
         'Your position is the client’s proof that you visited the site, so a form cannot be submitted without it.',
     },
+    preparing_photos: {
+      title: 'Preparing your photos',
+      message: 'This takes a few seconds. Stay at the site, and submit when they are ready.',
+    },
     incomplete_form: {
       title: 'The form is not complete',
       message: 'Some answers are missing or need a correction. Finish them to submit.',

@@ -71,6 +71,10 @@ export const submitCheck: typeof en.submitCheck = {
       title: 'Göndermek için konum izni verin',
       message: 'Konumunuz, müşteri için ziyaretin kanıtıdır; konum olmadan form gönderilemez.',
     },
+    preparing_photos: {
+      title: 'Fotoğraflar hazırlanıyor',
+      message: 'Birkaç saniye sürer. Yerinizden ayrılmayın; hazır olunca formu gönderebilirsiniz.',
+    },
     incomplete_form: {
       title: 'Form tamamlanmadı',
       message: 'Eksik veya düzeltilmesi gereken yanıtlar var. Göndermek için bunları tamamlayın.',

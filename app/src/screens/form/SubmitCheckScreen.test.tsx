@@ -4,6 +4,7 @@ import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import type { FakeLocationProvider } from '../../../../dev/fakes/FakeLocationProvider';
+import { buildQuestion, buildTemplate } from '../../../../dev/seed/builders';
 import { createFakeAdapters } from '../../../../tests/support/phone/createFakeAdapters';
 import { renderVisit } from '../../../../tests/support/visit/renderVisit';
 import { FIX_TIMEOUT_MS } from '../../services/location/PositionTracker';
@@ -206,5 +207,35 @@ describe('with a job that cannot be submitted', () => {
     await visit.updateAssignment({ status: 'cancelled', cancelReason: 'job_cancelled' });
 
     expect(screen.getByText('The agency cancelled this job')).toBeOnTheScreen();
+  });
+});
+
+describe('while a photo is being compressed', () => {
+  async function openWithPendingPhoto() {
+    const questions = [buildQuestion({ id: 'shelves', type: 'photo', minPhotos: 1, maxPhotos: 1 })];
+    const template = buildTemplate({ sections: [{ title: 'Shelves', questions }] });
+    const visit = await openSubmitCheck({ template, answers: {} });
+    const { adapters, userServices } = visit.app;
+    const resumeCompression = adapters.imageCompressor.faults.stallCalls('compressImage');
+    const target = { assignmentId: visit.assignment.id, questionId: 'shelves' };
+    await act(async () => void userServices.fieldwork.capturePhotos(target, 'camera'));
+    await visit.emitFix(80);
+    return { visit, resumeCompression };
+  }
+
+  it('disables Submit and says why', async () => {
+    await openWithPendingPhoto();
+
+    expect(screen.getByText('Preparing your photos')).toBeOnTheScreen();
+    expect(getSubmitButton()).toBeDisabled();
+  });
+
+  it('enables Submit when the compression ends', async () => {
+    const { visit, resumeCompression } = await openWithPendingPhoto();
+
+    resumeCompression();
+    await visit.app.advanceTime(0);
+
+    expect(getSubmitButton()).toBeEnabled();
   });
 });

@@ -1,4 +1,4 @@
-import type { Assignment, Progress } from '@orada/domain';
+import type { Progress } from '@orada/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { useJobRedirect } from '../../hooks/useJobRedirect';
 import { useSubmitCheck } from '../../hooks/useSubmitCheck';
 import { ApiError } from '../../services/api/ApiError';
 import { getActiveDelivery } from '../../services/myJobs/deliveries';
+import type { Work } from '../../types/fieldwork';
 import type { ScreenProps } from '../../types/navigation';
 
 function SubmitErrorBanner({ error }: { error: Error }) {
@@ -23,15 +24,15 @@ function SubmitErrorBanner({ error }: { error: Error }) {
 }
 
 interface LiveCheckProps extends Pick<ScreenProps<'SubmitCheck'>, 'navigation'> {
-  assignment: Assignment;
+  work: Work;
   progress: Progress;
   onSubmitted: () => void;
 }
 
-function LiveCheck({ assignment, progress, onSubmitted, navigation }: LiveCheckProps) {
+function LiveCheck({ work, progress, onSubmitted, navigation }: LiveCheckProps) {
   const { t } = useTranslation();
   const { check, isSubmitting, submitError, retryCheck, submitForm } = useSubmitCheck(
-    assignment,
+    work,
     progress,
     onSubmitted,
   );
@@ -45,7 +46,7 @@ function LiveCheck({ assignment, progress, onSubmitted, navigation }: LiveCheckP
           isSubmitting={isSubmitting}
           onSubmit={submitForm}
           onRetry={retryCheck}
-          onBackToForm={() => navigation.popTo('FormFill', { assignmentId: assignment.id })}
+          onBackToForm={() => navigation.popTo('FormFill', { assignmentId: work.assignment.id })}
         />
       }
       scrollKey={submitError?.message}
@@ -75,7 +76,7 @@ export function SubmitCheckScreen({ navigation, route }: ScreenProps<'SubmitChec
   if (!work || !progress) return null;
   return (
     <LiveCheck
-      assignment={work.assignment}
+      work={work}
       progress={progress}
       navigation={navigation}
       onSubmitted={() => setHasStoredForm(true)}

@@ -45,7 +45,8 @@ export interface Fieldwork {
 
   /**
    * Freezes the form with its proof, and resolves when both are stored. `Work.delivery` then shows
-   * the progress. Rejects with `ApiError` if a rule fails, and with `Error` if storage does.
+   * the progress. Rejects with `ApiError` if a rule fails, and with `Error` if storage does or a
+   * photo is still being compressed.
    */
   submitForm: (assignmentId: string, fix: PositionFix, language: Language) => Promise<void>;
   /** Takes a form out of the queue, so that it can be edited. Rejects if storage fails. */

@@ -14,8 +14,8 @@ import { UploadQueue } from './queues/UploadQueue';
 export function createModules(context: FieldworkContext) {
   const files = new PhotoFiles(context);
   const uploads = new UploadQueue(context, files);
-  const draftRecovery = new DraftRecovery(context, settlePhotos);
-  const sync = new AssignmentSync(context, files, draftRecovery);
+  const draftRecovery = new DraftRecovery(context, resumePhotoWork);
+  const sync = new AssignmentSync(context, files, draftRecovery, resumePhotoWork);
   const listener = new AssignmentListener(context, (assignments) => {
     sync.applySnapshot(assignments);
     uploads.worker.requestPass();
@@ -25,18 +25,16 @@ export function createModules(context: FieldworkContext) {
     onPhotoAdded: () => uploads.worker.requestPass(),
   });
   const processor = new PhotoProcessor(context, files, drafts);
-  const submissions = new SubmissionQueue(context, {
-    settlePhotos,
-    onReceived(assignment) {
-      // A late response must not bring back work that has been removed.
-      if (context.records.attempts.get(assignment.id)) sync.applyResponse(assignment);
-      uploads.worker.requestPass();
-    },
+  const submissions = new SubmissionQueue(context, files, (assignment) => {
+    // A late response must not bring back work that has been removed.
+    if (context.records.attempts.get(assignment.id)) sync.applyResponse(assignment);
+    uploads.worker.requestPass();
   });
   const capture = new PhotoCapture(context, processor);
   const photoUris = new PhotoUris(context, files);
 
-  async function settlePhotos(assignmentId: string): Promise<void> {
+  /** Resumes the compression and the uploads that waited for a form to become ready. */
+  async function resumePhotoWork(assignmentId: string): Promise<void> {
     await processor.processPendingPhotos();
     await files.detectMissingFiles(assignmentId);
     uploads.worker.requestPass();

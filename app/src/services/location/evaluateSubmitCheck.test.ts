@@ -15,7 +15,8 @@ function buildFix(distanceM: number, overrides?: Partial<PositionFix>): Position
 function getStatus(fix: PositionFix, overrides?: Partial<SubmitCheck>) {
   const progress = { questionCount: 1, answeredCount: 1, issueCount: 0 };
   const state = { fix, accessFailure: null, hasTimedOut: false, isClockWrong: false };
-  return evaluateSubmitCheck({ ...state, job, progress, now, ...overrides }).status;
+  const input = { ...state, job, progress, isPreparingPhotos: false, now };
+  return evaluateSubmitCheck({ ...input, ...overrides }).status;
 }
 
 it('passes a fix that is 120 s old', () => {
@@ -48,4 +49,8 @@ it('passes a recent fix although the watch has since timed out', () => {
 
 it('reports a wrong clock instead of the closed window that it causes', () => {
   expect(getStatus(buildFix(80), { isClockWrong: true, now: now + DAY_MS })).toBe('wrong_clock');
+});
+
+it('reports the distance before photos that are being prepared', () => {
+  expect(getStatus(buildFix(450), { isPreparingPhotos: true })).toBe('too_far');
 });

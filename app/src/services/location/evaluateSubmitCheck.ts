@@ -22,11 +22,13 @@ export type SubmitCheckStatus =
   | 'mocked'
   | 'too_far'
   | 'inaccurate'
+  | 'preparing_photos'
   | 'passed';
 
 interface SubmitCheckInput extends TrackerState {
   job: JobSnapshot;
   progress: Progress;
+  isPreparingPhotos: boolean;
   now: number;
 }
 
@@ -51,7 +53,8 @@ function selectStatus(input: SubmitCheckInput, failures: LocationFailure[]): Sub
     // Waiting for a better fix helps only if the error could explain the distance.
     return excessDistanceM > (getKnownAccuracyM(fix) ?? Infinity) ? 'too_far' : 'inaccurate';
   }
-  return failures.length > 0 ? 'too_far' : 'passed';
+  if (failures.length > 0) return 'too_far';
+  return input.isPreparingPhotos ? 'preparing_photos' : 'passed';
 }
 
 /** Applies the location rule as if Submit were pressed at `now`. */

@@ -18,6 +18,7 @@ export class AssignmentSync {
     private readonly context: FieldworkContext,
     private readonly files: PhotoFiles,
     private readonly draftRecovery: DraftRecovery,
+    private readonly onFormDownloaded: (assignmentId: string) => Promise<void>,
   ) {
     this.worker = new QueueWorker(context, () => this.listTasks());
   }
@@ -122,6 +123,7 @@ export class AssignmentSync {
         await this.draftRecovery.downloadDraft(latestSubmissionId, template);
       }
       view.updateActivity(id, { hasDownloadFailed: false });
+      void this.onFormDownloaded(id);
     } catch (error) {
       view.updateActivity(id, { hasDownloadFailed: true });
       throw error;

@@ -129,6 +129,17 @@ describe('processing', () => {
     await flushWork();
     expect(getWork().photos).toMatchObject([{ id, uploadState: 'done' }]);
   });
+
+  test('a photo that waited for its template is finished after the download', async () => {
+    phone.imageCompressor.faults.stallCalls('compressImage');
+    const [id] = await attachPhotos(1);
+    phone.imageCompressor.faults.clearFaults();
+    const storageKeys = await phone.storage.getAllKeys();
+    await phone.storage.removeItem(storageKeys.find((key) => key.includes('/templates/')));
+    await phone.restart();
+    await flushWork();
+    expect(getWork().photos).toMatchObject([{ id, uploadState: 'done' }]);
+  });
 });
 
 describe('a kill while the camera is open', () => {

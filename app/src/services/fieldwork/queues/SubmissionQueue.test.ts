@@ -54,14 +54,18 @@ describe('Submit', () => {
     expect(server.getInputs('submitForm')).toHaveLength(1);
   });
 
-  test('includes a photo that is still being compressed', async () => {
-    await setAnswers({ greeted: true });
-    const resumeCompression = phone.imageCompressor.faults.stallCalls('compressImage');
-    const photoIds = await attachPhotos(1);
-    void phone.submitForm(assignmentId);
-    resumeCompression();
-    await flushWork();
-    expect(server.submissions[0].answers.shelves).toEqual(photoIds);
+  test('fails at once while a photo is being compressed', async () => {
+    phone.imageCompressor.faults.stallCalls('compressImage');
+    await attachPhotos(1);
+    await expect(completeAndSubmit()).rejects.toThrow('still being compressed');
+  });
+
+  test('does not wait for the photos of another form', async () => {
+    const otherId = await addAssignment();
+    phone.imageCompressor.faults.stallCalls('compressImage');
+    await attachPhotos(1);
+    await completeAndSubmit(otherId);
+    expect(server.submissions).toMatchObject([{ assignmentId: otherId }]);
   });
 });
 

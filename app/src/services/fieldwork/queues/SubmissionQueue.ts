@@ -9,7 +9,9 @@ import {
 import type { PositionFix } from '../../../types/adapters';
 import { ApiError } from '../../api/ApiError';
 import type { FieldworkContext } from '../context';
+import type { PhotoFiles } from '../photos/PhotoFiles';
 import { type Attempt, EMPTY_DRAFT } from '../records/schemas';
+import { hasPendingPhoto } from '../view/describePhotos';
 import { freezeForm } from './freezeForm';
 import { type QueueTask, QueueWorker } from './QueueWorker';
 import { requireRefusal } from './requireRefusal';
@@ -17,12 +19,6 @@ import { calculateTransferTimeoutMs } from './timing';
 
 /** Keeps an entry below the size that Android can read back, with 300 photos an attempt. */
 const MAX_EARLIER_ATTEMPT_COUNT = 10;
-
-interface Collaborators {
-  /** Resolves when every picked photo is in the draft and missing files are known. */
-  settlePhotos: (assignmentId: string) => Promise<void>;
-  onReceived: (assignment: Assignment) => void;
-}
 
 function supersedeAttempt(attempt: Attempt): Attempt {
   const status = attempt.status === 'queued' ? 'withdrawn' : attempt.status;
@@ -37,7 +33,8 @@ export class SubmissionQueue {
 
   constructor(
     private readonly context: FieldworkContext,
-    private readonly collaborators: Collaborators,
+    private readonly files: PhotoFiles,
+    private readonly onReceived: (assignment: Assignment) => void,
   ) {
     this.worker = new QueueWorker(context, () => this.listTasks());
   }
@@ -71,7 +68,7 @@ export class SubmissionQueue {
     if (isRepeatedTap) return;
 
     const submittedAt = clock.now();
-    await this.collaborators.settlePhotos(assignmentId);
+    await this.files.detectMissingFiles(assignmentId);
     // After a refusal the inspector continues from the draft, so it must hold all that is frozen.
     const isDraftStored = await records.drafts.flush(assignmentId);
     if (!isDraftStored) throw new Error(`draft of assignmentId ${assignmentId} is not stored`);
@@ -83,6 +80,10 @@ export class SubmissionQueue {
     if (statusViolation) throw new ApiError(statusViolation.reason);
     if (!template || formStatus !== 'ready') {
       throw new Error(`formStatus must be ready, is ${formStatus}`);
+    }
+    // Waiting for the compression would leave the proof in memory only, where a kill loses it.
+    if (hasPendingPhoto(work.photos)) {
+      throw new Error(`a photo of assignmentId ${assignmentId} is still being compressed`);
     }
 
     const { photos, editedAt } = records.drafts.get(assignmentId) ?? EMPTY_DRAFT;
@@ -117,7 +118,7 @@ export class SubmissionQueue {
         if ('clockOffsetMs' in requireRefusal(error).parameters) return this.sendForm(form);
         throw error;
       });
-      this.collaborators.onReceived(assignment);
+      this.onReceived(assignment);
       await this.updateAttempt(form, ['queued', 'withdrawn'], { status: 'sent' });
     } catch (error) {
       const refusal = requireRefusal(error);

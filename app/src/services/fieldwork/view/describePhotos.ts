@@ -39,6 +39,11 @@ export function describePhotos(
   return photos;
 }
 
+/** Whether a picked photo has yet to be compressed and added to the draft. */
+export function hasPendingPhoto(photos: FormPhoto[]): boolean {
+  return photos.some((photo) => photo.previewUri !== null);
+}
+
 /** A photo counts if its bytes are on this phone or on the server. */
 export function toPhotoAnswers(photos: FormPhoto[]): Record<string, string[]> {
   const photoIdsByQuestionId = new Map<string, string[]>();
