@@ -22,6 +22,11 @@ function createResponse(status: number, body: object): Response {
   return new Response(JSON.stringify(body), { status });
 }
 
+/** A function streams its result or refusal as one event. An HTTP 503 does not come from it. */
+async function toEventStream(response: Response): Promise<Response> {
+  return response.status === 503 ? response : new Response(`data: ${await response.text()}\n\n`);
+}
+
 /** Answers the Firebase SDK's HTTP requests. A callable without a handler gets HTTP 503. */
 export class FakeBackend {
   /** Every call that arrived with a valid input, in order. */
@@ -52,11 +57,13 @@ export class FakeBackend {
       .map((call) => call.input as ParsedCallableInput<Name>);
   }
 
-  async answerRequest(url: URL, body: string): Promise<Response> {
+  async answerRequest(url: URL, body: string, headers?: Headers): Promise<Response> {
     const endpoint = url.pathname.split('/').at(-1)!;
-    return endpoint in CALLABLE_CONTRACTS
-      ? this.answerCall(endpoint as CallableName, JSON.parse(body).data)
-      : createResponse(200, answerAuthRequest(endpoint, body));
+    if (!(endpoint in CALLABLE_CONTRACTS)) {
+      return createResponse(200, answerAuthRequest(endpoint, body));
+    }
+    const response = await this.answerCall(endpoint as CallableName, JSON.parse(body).data);
+    return headers?.get('Accept') === 'text/event-stream' ? toEventStream(response) : response;
   }
 
   private async answerCall(name: CallableName, data: unknown): Promise<Response> {

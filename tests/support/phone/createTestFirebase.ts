@@ -32,9 +32,9 @@ export function createTestFirebase(
   isConnected: () => boolean,
 ): FirebaseClients {
   const host = `${randomUUID()}.invalid`;
-  requestHandlers.set(host, async (url, body) => {
+  requestHandlers.set(host, async (url, body, headers) => {
     if (!isConnected()) throw new TypeError('Network request failed');
-    return backend.answerRequest(url, body);
+    return backend.answerRequest(url, body, headers);
   });
   const app = initializeApp(APP_OPTIONS, host);
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });

@@ -1,4 +1,4 @@
-type RequestHandler = (url: URL, body: string) => Promise<Response>;
+type RequestHandler = (url: URL, body: string, headers: Headers) => Promise<Response>;
 
 /** Requests to these host names are answered in process. */
 export const requestHandlers = new Map<string, RequestHandler>();
@@ -9,5 +9,6 @@ const originalFetch = globalThis.fetch;
 globalThis.fetch = (input, init) => {
   const url = new URL(typeof input === 'object' && 'url' in input ? input.url : input);
   const handleRequest = requestHandlers.get(url.hostname);
-  return handleRequest ? handleRequest(url, String(init?.body)) : originalFetch(input, init);
+  if (!handleRequest) return originalFetch(input, init);
+  return handleRequest(url, String(init?.body), new Headers(init?.headers));
 };

@@ -16,31 +16,47 @@ beforeEach(async () => {
   await storeSignedInUser(adapters, buildInspector({ id: 'deniz' }));
 });
 
-function callAs(userId) {
-  return createApiClient(adapters.firebase, userId).call('registerDevice', INPUT);
+function callAs(userId, options?) {
+  return createApiClient(adapters.firebase, userId).call('registerDevice', INPUT, options);
 }
 
-test('a call sends its input to the function', async () => {
-  adapters.backend.handleCalls('registerDevice', () => null);
-  await callAs('deniz');
-  expect(adapters.backend.getInputs('registerDevice')).toEqual([INPUT]);
+describe.each([{ abortsOnTimeout: false }, { abortsOnTimeout: true }])('with %j', (options) => {
+  test('a call sends its input to the function', async () => {
+    adapters.backend.handleCalls('registerDevice', () => null);
+    await callAs('deniz', options);
+    expect(adapters.backend.getInputs('registerDevice')).toEqual([INPUT]);
+  });
+
+  test('a refusal rejects with its reason', async () => {
+    adapters.backend.refuseCalls('registerDevice', 'not_permitted');
+    await expect(callAs('deniz', options)).rejects.toMatchObject({ reason: 'not_permitted' });
+  });
+
+  test('HTTP 503 rejects as unreachable', async () => {
+    adapters.backend.failCalls('registerDevice');
+    await expect(callAs('deniz', options)).rejects.toMatchObject({ reason: 'unreachable' });
+  });
+
+  test('a stalled call times out', async () => {
+    adapters.backend.stallCalls('registerDevice');
+    const outcome = callAs('deniz', options).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(25_000);
+    expect(await outcome).toMatchObject({ reason: 'timeout' });
+  });
+
+  test('a failed connection rejects as unreachable', async () => {
+    adapters.network.setOnline(false);
+    await expect(callAs('deniz', options)).rejects.toMatchObject({ reason: 'unreachable' });
+  });
 });
 
-test('a refusal rejects with its reason', async () => {
-  adapters.backend.refuseCalls('registerDevice', 'not_permitted');
-  await expect(callAs('deniz')).rejects.toMatchObject({ reason: 'not_permitted' });
-});
-
-test('HTTP 503 rejects as unreachable', async () => {
-  adapters.backend.failCalls('registerDevice');
-  await expect(callAs('deniz')).rejects.toMatchObject({ reason: 'unreachable' });
-});
-
-test('a stalled call times out', async () => {
+test('abortsOnTimeout closes the request of a stalled call', async () => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
   adapters.backend.stallCalls('registerDevice');
-  const outcome = callAs('deniz').catch((error) => error);
+  void Promise.allSettled([callAs('deniz', { abortsOnTimeout: true })]);
   await jest.advanceTimersByTimeAsync(25_000);
-  expect(await outcome).toMatchObject({ reason: 'timeout' });
+  const [, { signal }] = fetchSpy.mock.lastCall;
+  expect(signal.aborted).toBe(true);
 });
 
 test('a client sends nothing while another user is signed in', async () => {

@@ -113,7 +113,8 @@ export class UploadQueue {
     }
     try {
       const timeoutMs = calculateTransferTimeoutMs(base64.length);
-      await server.call('uploadPhoto', { assignmentId, photo, base64 }, { timeoutMs });
+      const input = { assignmentId, photo, base64 };
+      await server.call('uploadPhoto', input, { timeoutMs, abortsOnTimeout: true });
       return 'done';
     } catch (error) {
       const refusal = requireRefusal(error);

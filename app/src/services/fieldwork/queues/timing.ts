@@ -12,7 +12,7 @@ export function calculateBackoffMs(failureCount: number): number {
   return limitMs * (0.5 + Math.random() / 2);
 }
 
-/** A timeout does not abort its request, so a short one would add a second transfer to the link. */
+/** A retry starts from the first byte, so the timeout must let a slow link finish. */
 export function calculateTransferTimeoutMs(byteCount: number): number {
   return BASE_TIMEOUT_MS + Math.ceil(byteCount / MIN_UPLINK_BYTES_PER_MS);
 }
