@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useCodeRequest, useVerifyCode } from '../../hooks/useSignIn';
 import { toApiError } from '../../services/api/ApiError';
@@ -32,6 +33,8 @@ function CodeForm({ codeRequest, onChangeEmail }: CodeFormProps) {
   const [code, setCode] = useState('');
   const canRetry = verifyCode.isError && toApiError(verifyCode.error).isRetryable;
   const isRefused = verifyCode.isError && !canRetry;
+  // After a restart this is the first screen, where the button would close the app.
+  useAndroidBackButton(onChangeEmail);
 
   function submitCode(completeCode: string) {
     verifyCode.mutate(completeCode, {

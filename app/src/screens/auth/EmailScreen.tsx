@@ -11,6 +11,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequestCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
@@ -37,6 +38,9 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>) {
     if (session.store.getState().isReauthenticating) session.setReauthenticating(false);
     else navigation.popTo('Welcome');
   }
+
+  // After a lost auth session this is the first screen, where the button would close the app.
+  useAndroidBackButton(goBack);
 
   return (
     <Screen
