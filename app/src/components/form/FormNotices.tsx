@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFieldworkState } from '../../hooks/useFieldwork';
 import { useDisplayedSaveState } from '../../hooks/useOpenDraft';
-import { formatRefusal, formatRefusalTitle } from '../../i18n/deliveryTexts';
+import { RefusalNotice } from '../myJobs/RefusalNotice';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { Banner } from '../ui';
 import { ReturnNotice, type ReturnNoticeProps } from './ReturnNotice';
 
 /** The banners above the questions: the connection, a refused submission and a return. */
@@ -19,13 +18,7 @@ export function FormNotices(props: ReturnNoticeProps) {
       <ConnectionBanner
         offlineMessage={isReadyOffline && !hasSaveFailed ? t('form.save.offline') : undefined}
       />
-      {delivery?.status === 'refused' && (
-        <Banner
-          tone="danger"
-          title={formatRefusalTitle(t, delivery.refusal)}
-          message={formatRefusal(t, delivery.refusal)}
-        />
-      )}
+      {delivery?.status === 'refused' && <RefusalNotice refusal={delivery.refusal} />}
       {status === 'returned' && <ReturnNotice {...props} />}
     </>
   );

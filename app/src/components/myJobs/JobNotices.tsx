@@ -6,12 +6,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatRefusal, formatRefusalTitle } from '../../i18n/deliveryTexts';
-import { findPhotoRefusal, getRefusal } from '../../services/myJobs/deliveries';
+import { formatRefusal } from '../../i18n/deliveryTexts';
+import { findPhotoRefusal, getRefusal, isDeliveryPending } from '../../services/myJobs/deliveries';
 import { isFormDue, type JobEntry } from '../../services/myJobs/jobGroups';
 import type { Work } from '../../types/fieldwork';
 import { Banner } from '../ui';
 import { CancellationNotice } from './CancellationNotice';
+import { RefusalNotice } from './RefusalNotice';
 
 function DeliveryNotices({ work }: { work: Work }) {
   const { t } = useTranslation();
@@ -21,14 +22,8 @@ function DeliveryNotices({ work }: { work: Work }) {
   const photoRefusal = findPhotoRefusal(work);
   return (
     <>
-      {refusal && (
-        <Banner
-          tone="danger"
-          title={formatRefusalTitle(t, refusal)}
-          message={formatRefusal(t, refusal)}
-        />
-      )}
-      {(delivery?.status === 'queued' || delivery?.status === 'sending') && (
+      {refusal && <RefusalNotice refusal={refusal} />}
+      {isDeliveryPending(delivery) && (
         <Banner
           tone="warning"
           icon={CloudUpload}

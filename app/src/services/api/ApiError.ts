@@ -21,18 +21,18 @@ export class ApiError extends Error {
   }
 }
 
-const refusalSchema = z.object({
-  details: z.object({
-    // A newer server can send a reason that this release does not know.
-    reason: z.string().pipe(z.enum(REFUSAL_REASONS).catch('invalid_input')),
-    parameters: z.record(z.union([z.string(), z.number()])).catch({}),
-  }),
+export const refusalSchema = z.object({
+  // A newer server or an older stored entry can have a reason that this release does not know.
+  reason: z.string().pipe(z.enum(REFUSAL_REASONS).catch('invalid_input')),
+  parameters: z.record(z.union([z.string(), z.number()])).catch({}),
 });
+
+const refusalErrorSchema = z.object({ details: refusalSchema });
 
 /** Reads only `details.reason`, because Firebase's code `unavailable` also means HTTP 503. */
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof TimeoutError) return new ApiError('timeout');
-  const refusal = refusalSchema.safeParse(error).data?.details;
+  const refusal = refusalErrorSchema.safeParse(error).data?.details;
   return new ApiError(refusal?.reason ?? 'unreachable', refusal?.parameters, { cause: error });
 }

@@ -1,3 +1,4 @@
+import { isDeliveryPending } from '../myJobs/deliveries';
 import type { FieldworkAdapters, FieldworkContext } from './context';
 import { createModules } from './createModules';
 import type { Fieldwork } from './Fieldwork';
@@ -59,9 +60,7 @@ export function createFieldwork(
       const works = Object.values(view.store.getState().workById);
       return {
         draftCount: works.filter((work) => work.isEditable && work.hasUnsentEdits).length,
-        queuedFormCount: works.filter(
-          ({ delivery }) => delivery?.status === 'queued' || delivery?.status === 'sending',
-        ).length,
+        queuedFormCount: works.filter(({ delivery }) => isDeliveryPending(delivery)).length,
         photoCount: uploads.countUnsentPhotos(),
       };
     },

@@ -13,6 +13,7 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { splitIntoChunks } from '../splitIntoChunks';
 import { withTimeout } from '../withTimeout';
 
 // Every read here goes to the server. Offline, the SDK's default reads succeed with no documents.
@@ -49,16 +50,9 @@ export async function fetchDocumentsById<Name extends CollectionName>(
   name: Name,
   ids: string[],
 ): Promise<DocumentOf<Name>[]> {
-  const distinctIds = [...new Set(ids)];
-  const requests: Promise<DocumentOf<Name>[]>[] = [];
-  for (let start = 0; start < distinctIds.length; start += MAX_IN_FILTER_LENGTH) {
-    const filter = where(
-      documentId(),
-      'in',
-      distinctIds.slice(start, start + MAX_IN_FILTER_LENGTH),
-    );
-    requests.push(fetchDocuments(query(getCollection(firestore, name), filter)));
-  }
+  const requests = splitIntoChunks([...new Set(ids)], MAX_IN_FILTER_LENGTH).map((chunk) =>
+    fetchDocuments(query(getCollection(firestore, name), where(documentId(), 'in', chunk))),
+  );
   return (await Promise.all(requests)).flat();
 }
 

@@ -1,6 +1,6 @@
 import type { RefusalReason } from '@orada/domain';
 
-import type { ActiveDelivery, Refusal, Work } from '../../types/fieldwork';
+import type { ActiveDelivery, Delivery, Refusal, Work } from '../../types/fieldwork';
 
 /** Refusals that the agency or a phone setting can resolve, so that the same proof then passes. */
 const RESOLVABLE_REFUSAL_REASONS: RefusalReason[] = [
@@ -14,6 +14,13 @@ const RESOLVABLE_REFUSAL_REASONS: RefusalReason[] = [
 
 export function getActiveDelivery(work: Work | undefined): ActiveDelivery | null {
   return work?.delivery && work.delivery.status !== 'refused' ? work.delivery : null;
+}
+
+/** Whether the form waits on this phone or is being sent. */
+export function isDeliveryPending(
+  delivery: Delivery | null,
+): delivery is ActiveDelivery & { status: 'queued' | 'sending' } {
+  return delivery?.status === 'queued' || delivery?.status === 'sending';
 }
 
 export function getRefusal(work: Work | undefined): Refusal | null {

@@ -1,6 +1,7 @@
 import { EDITABLE_STATUSES, HOUR_MS } from '@orada/domain';
 
 import type { Work } from '../../types/fieldwork';
+import { isDeliveryPending } from '../myJobs/deliveries';
 
 const LEAD_TIMES_MS = { window: 2 * HOUR_MS, proof: 4 * HOUR_MS };
 /** Android keeps at most 50 scheduled notifications, and iOS 64. */
@@ -17,7 +18,7 @@ type RemindedWork = Pick<Work, 'assignment' | 'delivery'>;
 
 function findDeadline({ assignment, delivery }: RemindedWork) {
   if (!EDITABLE_STATUSES.includes(assignment.status)) return null;
-  return delivery?.status === 'queued' || delivery?.status === 'sending'
+  return isDeliveryPending(delivery)
     ? ({ kind: 'proof', deadline: delivery.expiresAt } as const)
     : ({ kind: 'window', deadline: assignment.job.windowEnd } as const);
 }

@@ -4,15 +4,10 @@ import {
   frozenFormSchema,
   idSchema,
   photoMetadataSchema,
-  REFUSAL_REASONS,
 } from '@orada/domain';
 import { z } from 'zod/v3';
 
-const refusalSchema = z.object({
-  // A later release may no longer know a stored reason.
-  reason: z.enum(REFUSAL_REASONS).catch('invalid_input'),
-  parameters: z.record(z.union([z.string(), z.number()])),
-});
+import { refusalSchema } from '../../api/ApiError';
 
 export const draftSchema = z.object({
   /** Without the answers to photo questions, which follow from `photos`. */
