@@ -113,3 +113,10 @@ test('a photo whose file is missing says so, and can be replaced', async () => {
   expect(screen.getByText(/no longer on this phone/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Camera' })).toBeOnTheScreen();
 });
+
+test('a thumbnail shows that its photo has been sent', async () => {
+  const app = await openForm([[SHELF]]);
+  app.adapters.backend.handleCalls('uploadPhoto', () => null);
+  await pressButton('Camera');
+  expect(await screen.findByRole('button', { name: 'Photo 1, Sent' })).toBeOnTheScreen();
+});
