@@ -130,6 +130,22 @@ describe('processing', () => {
     expect(getWork().photos).toMatchObject([{ id, uploadState: 'done' }]);
   });
 
+  test('a photo whose compression kills the app three times fails alone', async () => {
+    phone.imageCompressor.faults.stallCalls('compressImage');
+    const [, secondId] = await attachPhotos(2);
+    for (let restartCount = 0; restartCount < 2; restartCount += 1) {
+      await phone.restart();
+      await flushWork();
+    }
+    phone.imageCompressor.faults.clearFaults();
+    await phone.restart();
+    await flushWork();
+    expect(getWork()).toMatchObject({
+      photos: [{ id: secondId, uploadState: 'done' }],
+      captureFailures: { shelves: 'unreadable_image' },
+    });
+  });
+
   test('a photo that waited for its template is finished after the download', async () => {
     phone.imageCompressor.faults.stallCalls('compressImage');
     const [id] = await attachPhotos(1);

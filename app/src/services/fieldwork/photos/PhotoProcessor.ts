@@ -7,6 +7,8 @@ import type { PendingPhoto } from '../records/schemas';
 import type { PhotoFiles } from './PhotoFiles';
 
 const COMPRESSION_OPTIONS = { maxEdgePx: 1_600, quality: 0.7 };
+/** A photo that exhausts the memory kills the app, and would do so again at every start. */
+const MAX_COMPRESSION_ATTEMPT_COUNT = 3;
 /** The compressor writes its output to disk, and reports a full disk only in its message. */
 const FULL_DISK_PATTERN = /ENOSPC|no space|enough space|out of space/i;
 
@@ -54,7 +56,7 @@ export class PhotoProcessor {
     const capture = records.captures.get(assignmentId);
     if (capture) {
       const pendingPhotos = capture.pendingPhotos.filter(({ id }) => id !== photo.id);
-      records.captures.set(assignmentId, { ...capture, pendingPhotos });
+      records.captures.set(assignmentId, { ...capture, pendingPhotos, compressionAttemptCount: 0 });
     }
     await this.deleteTemporaryFile(photo.uri);
   }
@@ -63,6 +65,9 @@ export class PhotoProcessor {
     assignmentId: string,
     { uri, ...photo }: PendingPhoto,
   ): Promise<CaptureFailure | null> {
+    const attemptCount = await this.recordCompressionAttempt(assignmentId);
+    if (attemptCount > MAX_COMPRESSION_ATTEMPT_COUNT) return 'unreadable_image';
+
     let compressedUri: string;
     try {
       compressedUri = await this.context.imageCompressor.compressImage(uri, COMPRESSION_OPTIONS);
@@ -82,6 +87,17 @@ export class PhotoProcessor {
 
     this.drafts.addPhoto(assignmentId, { ...photo, sha256 });
     return null;
+  }
+
+  /** Resolves to the number of attempts, this one included, once a kill cannot reset it. */
+  private async recordCompressionAttempt(assignmentId: string): Promise<number> {
+    const { captures } = this.context.records;
+    const capture = captures.get(assignmentId);
+    if (!capture) return 1;
+    const compressionAttemptCount = capture.compressionAttemptCount + 1;
+    captures.set(assignmentId, { ...capture, compressionAttemptCount });
+    await captures.flush(assignmentId);
+    return compressionAttemptCount;
   }
 
   private deleteTemporaryFile(uri: string): Promise<void> {

@@ -55,8 +55,14 @@ export const captureSchema = z.object({
   openPicker: photoMetadataSchema.pick({ questionId: true, source: true }).nullable(),
   /** Picked files that are not in the draft yet. */
   pendingPhotos: z.array(photoMetadataSchema.omit({ sha256: true }).extend({ uri: z.string() })),
+  /** How often the compression of the first pending photo has started. */
+  compressionAttemptCount: countSchema.default(0),
 });
 export type Capture = z.infer<typeof captureSchema>;
 export type PendingPhoto = Capture['pendingPhotos'][number];
 
-export const EMPTY_CAPTURE: Capture = { openPicker: null, pendingPhotos: [] };
+export const EMPTY_CAPTURE: Capture = {
+  openPicker: null,
+  pendingPhotos: [],
+  compressionAttemptCount: 0,
+};
