@@ -52,6 +52,7 @@ export const REVIEW_REFUSAL_REASONS = [
   'already_rejected',
   'already_returned',
   'photos_pending',
+  'return_while_suspended',
   'submission_superseded',
   'submission_withdrawn',
 ] as const;

@@ -12,7 +12,7 @@ import {
   submitForm,
 } from '../../../tests/support/reviews/serverActions';
 import { expectRefusal, server } from '../../../tests/support/server';
-import { updateAssignment } from '../../../tests/support/server/fieldworkCalls';
+import { suspendInspector, updateAssignment } from '../../../tests/support/server/fieldworkCalls';
 
 test('stores the note and the distinct flagged questions in form order', async () => {
   await returnForm(await submitForm(), { flaggedQuestionIds: ['shelves', 'greeted', 'shelves'] });
@@ -53,6 +53,24 @@ test('lets the inspector resubmit after the original window', async () => {
   server.clock.advanceTime(71 * HOUR_MS);
   await submitForm();
   expect(await readAssignment()).toMatchObject({ status: 'submitted', submissionCount: 2 });
+});
+
+describe('when the inspector is suspended after submitting', () => {
+  let form;
+
+  beforeEach(async () => {
+    form = await submitForm();
+    await suspendInspector(inspector.id);
+  });
+
+  test('the return is refused', async () => {
+    await expectRefusal(returnForm(form), 'return_while_suspended');
+  });
+
+  test('the form can still be approved', async () => {
+    await approveForm(form);
+    expect(await server.readCollection('earnings')).toMatchObject([{ status: 'approved' }]);
+  });
 });
 
 describe('after a return and a resubmission', () => {

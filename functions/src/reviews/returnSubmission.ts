@@ -6,6 +6,7 @@ import {
   listQuestions,
 } from '@orada/domain';
 import { difference, intersection } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
@@ -32,6 +33,18 @@ async function parseFlaggedQuestionIds(
   return intersection(questionIds, flaggedIds);
 }
 
+/** A suspended inspector cannot resubmit, and a returned form can no longer be approved. */
+async function assertNotSuspended(
+  { collections }: ServerContext,
+  transaction: Transaction,
+  inspectorId: string,
+): Promise<void> {
+  const user = (await transaction.get(collections.users.doc(inspectorId))).data();
+  if (user?.role === 'inspector' && user.status === 'suspended') {
+    throw new RefusalError('return_while_suspended', `inspector ${inspectorId} is suspended`);
+  }
+}
+
 export const returnSubmission = defineCallable(
   'returnSubmission',
   { callers: ['admin'], secrets: ['SMTP_URL'] },
@@ -41,6 +54,7 @@ export const returnSubmission = defineCallable(
       context,
       { ...target, decision: 'return', adminId: admin.id, reason: note },
       async (transaction, assignment) => {
+        await assertNotSuspended(context, transaction, assignment.inspectorId);
         const ids = await parseFlaggedQuestionIds(context, assignment, flaggedQuestionIds ?? []);
         const now = context.clock.now();
         const windowEnd = calculateCorrectionDeadline(assignment.job, now);

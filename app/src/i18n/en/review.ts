@@ -115,6 +115,8 @@ export const reviewRefusals = {
   already_returned: 'This form has already been returned to the inspector.',
   photos_pending:
     '{{arrivedCount}} of {{photoCount}} photos have arrived. You can approve once they all have.',
+  return_while_suspended:
+    'This inspector is suspended and cannot correct the form. Approve or reject it, or reinstate them first.',
   submission_superseded: 'The inspector has sent a newer attempt. Review that one instead.',
   submission_withdrawn: 'The inspector deleted their account, so this form was withdrawn.',
 };

@@ -116,6 +116,8 @@ export const reviewRefusals: typeof en.reviewRefusals = {
   already_rejected: 'Bu form zaten reddedilmiş.',
   already_returned: 'Bu form için zaten düzeltme istenmiş.',
   photos_pending: '{{arrivedCount}}/{{photoCount}} fotoğraf ulaştı. Onay için hepsi gerekli.',
+  return_while_suspended:
+    'Bu denetçi askıda olduğu için formu düzeltemez. Formu onaylayın, reddedin ya da önce denetçiyi yeniden etkinleştirin.',
   submission_superseded: 'Denetçi formu yeniden gönderdi. Yeni gönderimi inceleyin.',
   submission_withdrawn: 'Denetçi hesabını sildiği için bu form geri çekildi.',
 };
