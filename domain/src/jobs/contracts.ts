@@ -40,6 +40,7 @@ export const JOB_CONTRACTS = {
       branches: z.array(branchSchema).min(1).max(IMPORT_BATCH_SIZE),
     }),
     output: z.object({
+      /** Includes the unsent jobs of an earlier import that were replaced with `settings`. */
       createdCount: countSchema,
       /** The open jobs of `branches`, new or not, that were never sent. */
       unsentJobIds: z.array(idSchema),

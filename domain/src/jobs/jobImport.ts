@@ -3,8 +3,11 @@ import { z } from 'zod/v3';
 import { LIMITS } from '../limits';
 import { branchSchema } from './jobRules';
 
-/** The number of jobs that one `importJobs` call creates at most. */
-export const IMPORT_BATCH_SIZE = 100;
+/**
+ * The number of jobs that one `importJobs` call creates at most. Firestore's 10 MiB transaction
+ * limit includes index entries, and those of a job's `searchTokens` can take about 250 kB.
+ */
+export const IMPORT_BATCH_SIZE = 30;
 export const IMPORT_LIMIT_MB = LIMITS.importBytes / 1_000_000;
 
 /** A row with an error cannot be imported. */

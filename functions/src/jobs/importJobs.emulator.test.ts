@@ -64,6 +64,38 @@ test('a job that was already sent is not returned for sending', async () => {
   expect(await importJobs([MODA])).toMatchObject({ unsentJobIds: [] });
 });
 
+describe('importing the same list with another fee', () => {
+  let jobId: string;
+
+  beforeEach(async () => {
+    [jobId] = (await importJobs([MODA], { feeMinor: 65_00 })).unsentJobIds;
+  });
+
+  test('corrects a job that was never sent', async () => {
+    await importJobs([MODA], { feeMinor: 650_00 });
+    expect(await server.readCollection('jobs')).toMatchObject([{ feeMinor: 650_00 }]);
+  });
+
+  test('keeps the fee of a job that was sent', async () => {
+    await server.call(admin, 'sendOffers', { sendId: 'send-1', jobIds: [jobId] });
+    await importJobs([MODA], { feeMinor: 650_00 });
+    expect(await server.readCollection('jobs')).toMatchObject([{ feeMinor: 65_00 }]);
+  });
+
+  test('keeps the fee of a job that was edited', async () => {
+    const job = { ...settings, ...MODA, feeMinor: 900_00 };
+    await server.call(admin, 'updateJob', { jobId, job });
+    await importJobs([MODA], { feeMinor: 650_00 });
+    expect(await server.readCollection('jobs')).toMatchObject([{ feeMinor: 900_00 }]);
+  });
+
+  test('does not reopen a cancelled job', async () => {
+    await server.call(admin, 'cancelJob', { jobId });
+    await importJobs([MODA], { feeMinor: 650_00 });
+    expect(await server.readCollection('jobs')).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
 test('a past window is refused', async () => {
   await expectRefusal(importJobs([MODA], { windowStart: 1, windowEnd: 2 }), 'window_in_past');
 });

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import type { Branch, JobSettings } from '@orada/domain';
+import { type Branch, type Job, type JobSettings, jobSettingsSchema } from '@orada/domain';
+import { isEqual } from 'es-toolkit';
 
 import { defineCallable } from '../core/defineFunction';
+import { readDocuments } from '../core/readDocuments';
 import { writeAuditEntry } from '../core/writeAuditEntry';
 import { createJobDocument, resolveJobSettings } from './jobDocuments';
 
@@ -18,6 +20,12 @@ function getImportedJobId(settings: JobSettings, { title, address, lat, lng }: B
   return createHash('sha256').update(JSON.stringify(key)).digest('hex').slice(0, JOB_ID_LENGTH);
 }
 
+/** Until a job is sent, edited or cancelled, another import corrects its fee and other settings. */
+function isReplacedByImport(job: Job, settings: JobSettings): boolean {
+  const isUnchanged = job.status === 'open' && job.sendCount === 0 && job.offerRound === 1;
+  return isUnchanged && !isEqual(jobSettingsSchema.parse(job), settings);
+}
+
 export const importJobs = defineCallable(
   'importJobs',
   { callers: ['admin'] },
@@ -27,18 +35,16 @@ export const importJobs = defineCallable(
       const branchesByJobId = new Map(
         branches.map((branch) => [getImportedJobId(settings, branch), branch]),
       );
-      const snapshots = await transaction.getAll(
-        ...[...branchesByJobId.keys()].map((jobId) => jobs.doc(jobId)),
-      );
-      const existingJobs = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
-      for (const job of existingJobs) branchesByJobId.delete(job.id);
+      const storedJobs = await readDocuments(transaction, jobs, [...branchesByJobId.keys()]);
+      const keptJobs = storedJobs.filter((job) => !isReplacedByImport(job, settings));
+      for (const job of keptJobs) branchesByJobId.delete(job.id);
 
       if (branchesByJobId.size > 0) {
         const resolvedSettings = await resolveJobSettings(context, transaction, settings);
         const now = context.clock.now();
         for (const [jobId, branch] of branchesByJobId) {
           const job = createJobDocument(jobId, { ...resolvedSettings, ...branch }, now);
-          transaction.create(jobs.doc(jobId), job);
+          transaction.set(jobs.doc(jobId), job);
         }
         writeAuditEntry(context, transaction, {
           action: 'jobs_imported',
@@ -48,7 +54,7 @@ export const importJobs = defineCallable(
         });
       }
 
-      const unsentJobs = existingJobs.filter((job) => job.status === 'open' && job.sendCount === 0);
+      const unsentJobs = keptJobs.filter((job) => job.status === 'open' && job.sendCount === 0);
       return {
         createdCount: branchesByJobId.size,
         unsentJobIds: [...unsentJobs.map((job) => job.id), ...branchesByJobId.keys()],
