@@ -1,5 +1,12 @@
-import { CALLABLE_CONTRACTS, FUNCTIONS_REGION, INSPECTOR_STATUSES } from '@orada/domain';
+import {
+  CALLABLE_CONTRACTS,
+  FUNCTIONS_REGION,
+  INSPECTOR_STATUSES,
+  LIMITS,
+  SECOND_MS,
+} from '@orada/domain';
 
+import { calculateTransferTimeoutMs } from '../../app/src/services/fieldwork/queues/timing';
 import { buildAdmin, buildInspector } from '../../dev/seed/builders';
 import { server } from '../../tests/support/server';
 
@@ -87,6 +94,14 @@ test('every function has the region and an instance limit', () => {
   for (const { __endpoint } of Object.values(server.functions)) {
     expect(__endpoint).toMatchObject({ region: [FUNCTIONS_REGION], maxInstances: 10 });
   }
+});
+
+test.each([
+  ['uploadPhoto', Buffer.alloc(LIMITS.photoBytes).toString('base64').length],
+  ['submitForm', LIMITS.answersBytes],
+])('%s does not time out before the app does on a request of %i bytes', (name, byteCount) => {
+  const timeoutMs = server.functions[name].__endpoint.timeoutSeconds * SECOND_MS;
+  expect(timeoutMs).toBeGreaterThanOrEqual(calculateTransferTimeoutMs(byteCount));
 });
 
 test.each(Object.entries(PERMITTED_CALLERS))('%s permits exactly %j', async (name, expected) => {

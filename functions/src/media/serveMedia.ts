@@ -12,7 +12,7 @@ const SECRET_NAMES = ['MEDIA_URL_KEY'] as const;
 /** Answers the URLs of `FirestoreMediaStore`. The signature is the only credential. */
 export function serveMedia({ clock, firestore }: ServerDependencies) {
   const options = {
-    ...createDeployOptions({ secrets: SECRET_NAMES, concurrency: 20 }),
+    ...createDeployOptions({ secrets: SECRET_NAMES, memory: '512MiB', concurrency: 20 }),
     cors: true,
   };
   return onRequest(options, async (request, response) => {

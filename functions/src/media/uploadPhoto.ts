@@ -59,8 +59,14 @@ async function storeBytes(context: ServerContext, bytes: Uint8Array, key: string
 
 export const uploadPhoto = defineCallable(
   'uploadPhoto',
-  // A request holds about three copies of a file of up to 3 MB.
-  { callers: ['approved', 'suspended'], memory: '512MiB', concurrency: 20 },
+  {
+    callers: ['approved', 'suspended'],
+    // A request holds several copies of a file of up to 3 MB.
+    memory: '512MiB',
+    concurrency: 20,
+    // The largest file takes 1,000 s at 32 kbit/s, the slowest uplink that the app waits for.
+    timeoutSeconds: 1_200,
+  },
   async (context, input, inspector) => {
     const { assignmentId, photo } = input;
     const bytes = Buffer.from(input.base64, 'base64');

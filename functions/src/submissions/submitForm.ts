@@ -63,7 +63,8 @@ function writeSubmission(
 
 export const submitForm = defineCallable(
   'submitForm',
-  { callers: ['approved', 'suspended'] },
+  // The largest form takes about 140 s at 32 kbit/s, the slowest uplink that the app waits for.
+  { callers: ['approved', 'suspended'], memory: '512MiB', timeoutSeconds: 180 },
   async (context, form, inspector) => {
     const { assignments, submissions } = context.collections;
     // Taken before the transaction, so that waiting for a lock is not mistaken for a slow clock.
