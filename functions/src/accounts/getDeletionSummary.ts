@@ -3,13 +3,13 @@ import {
   type Assignment,
   type EarningStatus,
   INSPECTOR_STATUSES,
+  sumAmountsMinor,
 } from '@orada/domain';
-import { sumBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
-import { readInTransaction } from '../offers/readInTransaction';
+import { readInTransaction } from '../core/readDocuments';
 
 export async function readEarningTotal(
   { collections }: ServerContext,
@@ -21,7 +21,7 @@ export async function readEarningTotal(
     transaction,
     collections.earnings.where('inspectorId', '==', inspectorId).where('status', '==', status),
   );
-  return sumBy(earnings, ({ amountMinor }) => amountMinor);
+  return sumAmountsMinor(earnings);
 }
 
 export function readActiveAssignments(

@@ -1,7 +1,6 @@
 import {
   type Branch,
   createSearchTokens,
-  getTemplateVersionId,
   type Job,
   type JobSettings,
   listJobSearchTexts,
@@ -13,6 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/RefusalError';
 import { requireDocument } from '../core/requireDocument';
+import { readTemplate } from '../templates/readTemplate';
 
 type ResolvedSettings = JobSettings & Pick<Job, 'companyName' | 'companyCategory' | 'form'>;
 
@@ -25,10 +25,9 @@ export async function resolveJobSettings(
   const [failure] = validateJobSettings(settings, context.clock.now());
   if (failure) throw new RefusalError(failure, `job settings are invalid: ${failure}`);
 
-  const { companies, templateVersions } = context.collections;
-  const templateVersionId = getTemplateVersionId(settings.templateId, settings.templateVersion);
+  const { companies } = context.collections;
   const company = requireDocument(await transaction.get(companies.doc(settings.companyId)));
-  const template = requireDocument(await transaction.get(templateVersions.doc(templateVersionId)));
+  const template = await readTemplate(context.collections, settings);
   return {
     ...settings,
     companyName: company.name,

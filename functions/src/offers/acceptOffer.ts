@@ -3,7 +3,6 @@ import {
   createAssignment,
   getAssignmentId,
   getOverdueTime,
-  getTemplateVersionId,
   isOfferActive,
   type Job,
   type Offer,
@@ -15,6 +14,7 @@ import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
 import { RefusalError } from '../core/RefusalError';
 import { requireDocument, requireOwnDocument } from '../core/requireDocument';
+import { readTemplate } from '../templates/readTemplate';
 import { withdrawOutdatedOffers } from './closeOffers';
 import { hasGrpcStatus } from './hasGrpcStatus';
 
@@ -106,11 +106,6 @@ export const acceptOffer = defineCallable(
     await withdrawOutdatedOffers(context, assignment.jobId).catch((error: unknown) => {
       logger.error(`offer withdrawal failed for jobId ${assignment.jobId}`, error);
     });
-    const { templateId, templateVersion } = assignment.job;
-    const versionId = getTemplateVersionId(templateId, templateVersion);
-    const template = requireDocument(
-      await context.collections.templateVersions.doc(versionId).get(),
-    );
-    return { assignment, template };
+    return { assignment, template: await readTemplate(context.collections, assignment.job) };
   },
 );

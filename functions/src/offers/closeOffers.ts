@@ -2,8 +2,8 @@ import { getAssignmentId, getFirstValidRound, type Offer } from '@orada/domain';
 import type { Query } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
+import { readInTransaction } from '../core/readDocuments';
 import { requireDocument } from '../core/requireDocument';
-import { readInTransaction } from './readInTransaction';
 import { updateActionDueTime } from './updateActionDueTime';
 
 const BATCH_SIZE = 400;

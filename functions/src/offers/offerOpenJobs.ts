@@ -9,8 +9,7 @@ import {
 import { chunk } from 'es-toolkit';
 
 import type { ServerContext } from '../core/context';
-import { requireDocument } from '../core/requireDocument';
-import { readInTransaction } from './readInTransaction';
+import { readDocuments, readInTransaction } from '../core/readDocuments';
 
 /** Firestore's limit on the values of an `in` filter. */
 const JOB_CHUNK_SIZE = 30;
@@ -32,7 +31,7 @@ function offerJobs(context: ServerContext, inspectorId: string, jobIds: string[]
   return context.firestore.runTransaction(async (transaction) => {
     const inspector = (await transaction.get(users.doc(inspectorId))).data();
     if (inspector?.role !== 'inspector') return 0;
-    const jobSnapshots = await transaction.getAll(...jobIds.map((jobId) => jobs.doc(jobId)));
+    const currentJobs = await readDocuments(transaction, jobs, jobIds);
     const history = {
       offers: await readInTransaction(
         transaction,
@@ -46,7 +45,7 @@ function offerJobs(context: ServerContext, inspectorId: string, jobIds: string[]
 
     const now = context.clock.now();
     let offerCount = 0;
-    for (const job of jobSnapshots.map(requireDocument)) {
+    for (const job of currentJobs) {
       const expiresAt = job.offersExpireAt;
       if (job.status !== 'open' || expiresAt === null || expiresAt <= now) continue;
       if (!isMatch(job, inspector)) continue;

@@ -11,9 +11,9 @@ import { pick } from 'es-toolkit';
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
+import { readInTransaction } from '../core/readDocuments';
 import { requireDocument } from '../core/requireDocument';
 import { createCandidateQuery } from './createCandidateQuery';
-import { readInTransaction } from './readInTransaction';
 import {
   createRetentionField,
   getProgressReference,

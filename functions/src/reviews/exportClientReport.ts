@@ -1,16 +1,11 @@
-import {
-  type Assignment,
-  getDayEnd,
-  getDayStart,
-  getTemplateVersionId,
-  type ParsedCallableInput,
-} from '@orada/domain';
+import { type Assignment, getDayEnd, getDayStart, type ParsedCallableInput } from '@orada/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { createCsv } from '../core/createCsv';
 import { defineCallable } from '../core/defineFunction';
 import { requireDocument } from '../core/requireDocument';
+import { readTemplate } from '../templates/readTemplate';
 import { createHeaderRow, createSubmissionRow } from './clientReportRows';
 
 /** With the largest permitted answers, a page stays below the 32 MB limit of a response. */
@@ -48,13 +43,11 @@ export const exportClientReport = defineCallable(
   'exportClientReport',
   { callers: ['admin'], memory: '512MiB' },
   async (context, input) => {
-    const { templateId, templateVersion, language, cursor } = input;
-    const templateVersionId = getTemplateVersionId(templateId, templateVersion);
-    const [templateSnapshot, assignments] = await Promise.all([
-      context.collections.templateVersions.doc(templateVersionId).get(),
+    const { language, cursor } = input;
+    const [template, assignments] = await Promise.all([
+      readTemplate(context.collections, input),
       readAssignmentPage(context, input),
     ]);
-    const template = requireDocument(templateSnapshot);
     const visits = await Promise.all(
       assignments.slice(0, PAGE_SIZE).map((assignment) => readVisit(context, assignment)),
     );

@@ -2,7 +2,6 @@ import {
   type Assignment,
   calculateCorrectionDeadline,
   getOverdueTime,
-  getTemplateVersionId,
   listQuestions,
 } from '@orada/domain';
 import { difference, intersection } from 'es-toolkit';
@@ -11,7 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
 import { RefusalError } from '../core/RefusalError';
-import { requireDocument } from '../core/requireDocument';
+import { readTemplate } from '../templates/readTemplate';
 import { commitDecision } from './commitDecision';
 
 /** Resolves to the distinct ids in form order. Refuses an id that the job's template lacks. */
@@ -20,14 +19,13 @@ async function parseFlaggedQuestionIds(
   { job }: Assignment,
   flaggedIds: string[],
 ): Promise<string[]> {
-  const templateVersionId = getTemplateVersionId(job.templateId, job.templateVersion);
-  const template = requireDocument(await collections.templateVersions.doc(templateVersionId).get());
+  const template = await readTemplate(collections, job);
   const questionIds = listQuestions(template).map(({ id }) => id);
   const unknownIds = difference(flaggedIds, questionIds);
   if (unknownIds.length > 0) {
     throw new RefusalError(
       'invalid_input',
-      `flaggedQuestionIds ${unknownIds.join(', ')} are not in template ${templateVersionId}`,
+      `flaggedQuestionIds ${unknownIds.join(', ')} are not in template version ${template.version}`,
     );
   }
   return intersection(questionIds, flaggedIds);

@@ -4,7 +4,6 @@ import {
   createPendingEarning,
   evaluateSubmission,
   findStoredPhotoViolation,
-  getTemplateVersionId,
   type Submission,
 } from '@orada/domain';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -12,21 +11,18 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
 import { RefusalError } from '../core/RefusalError';
-import { requireDocument, requireOwnDocument } from '../core/requireDocument';
+import { requireOwnDocument } from '../core/requireDocument';
+import { readTemplate } from '../templates/readTemplate';
 import { refuseViolation } from './refuseViolation';
 
 /** Templates and submissions are immutable, so they are read without a lock. */
 async function readImmutableInputs({ collections }: ServerContext, assignment: Assignment) {
   const { job, latestSubmissionId } = assignment;
-  const templateVersionId = getTemplateVersionId(job.templateId, job.templateVersion);
-  const [templateSnapshot, previousSnapshot] = await Promise.all([
-    collections.templateVersions.doc(templateVersionId).get(),
+  const [template, previousSnapshot] = await Promise.all([
+    readTemplate(collections, job),
     latestSubmissionId ? collections.submissions.doc(latestSubmissionId).get() : null,
   ]);
-  return {
-    template: requireDocument(templateSnapshot),
-    previousFixTime: previousSnapshot?.data()?.fixTime ?? null,
-  };
+  return { template, previousFixTime: previousSnapshot?.data()?.fixTime ?? null };
 }
 
 /** Checks the photos that arrived before the form. `uploadPhoto` checks the others. */
