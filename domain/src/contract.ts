@@ -1,7 +1,7 @@
 import type { z } from 'zod/v3';
 
 /** The schemas of one callable. The server parses `input` and the app parses `output`. */
-export interface CallableContract {
+interface CallableContract {
   input: z.ZodTypeAny;
   output: z.ZodTypeAny;
 }

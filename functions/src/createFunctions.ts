@@ -26,7 +26,7 @@ const DEFINITIONS = {
   ...templates,
 };
 
-export type CloudFunctions = {
+type CloudFunctions = {
   [Name in keyof typeof DEFINITIONS]: ReturnType<(typeof DEFINITIONS)[Name]>;
 };
 

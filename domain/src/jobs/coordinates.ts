@@ -2,7 +2,7 @@ import type { Coordinates } from '../geometry';
 import { latitudeSchema, longitudeSchema } from '../model';
 import type { ParseResult } from '../parseResult';
 
-export type CoordinatesFailure = 'empty' | 'invalid_format' | 'out_of_range';
+type CoordinatesFailure = 'empty' | 'invalid_format' | 'out_of_range';
 
 const MAX_TEXT_LENGTH = 100;
 

@@ -11,7 +11,7 @@ export const IMPORT_BATCH_SIZE = 30;
 export const IMPORT_LIMIT_MB = LIMITS.importBytes / 1_000_000;
 
 /** A row with an error cannot be imported. */
-export const IMPORT_ROW_ERRORS = [
+const IMPORT_ROW_ERRORS = [
   'extra_cells',
   'title_missing',
   'title_too_long',
@@ -22,10 +22,9 @@ export const IMPORT_ROW_ERRORS = [
   'coordinates_swapped',
   'duplicate_row',
 ] as const;
-export type ImportRowError = (typeof IMPORT_ROW_ERRORS)[number];
 
 /** A row with a warning is imported only if the administrator includes it. */
-export const IMPORT_ROW_WARNINGS = ['outside_turkiye', 'coordinates_imprecise'] as const;
+const IMPORT_ROW_WARNINGS = ['outside_turkiye', 'coordinates_imprecise'] as const;
 export type ImportRowWarning = (typeof IMPORT_ROW_WARNINGS)[number];
 
 /** The number that a spreadsheet shows beside the row. */

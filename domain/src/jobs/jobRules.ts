@@ -55,8 +55,8 @@ export const jobAmendmentSchema = jobInputSchema.pick({
 });
 export type JobAmendment = z.infer<typeof jobAmendmentSchema>;
 
-export type JobSettingsFailure = 'window_reversed' | 'window_in_past' | 'tags_required';
-export type JobAmendmentFailure = 'radius_narrowed' | 'window_shortened';
+type JobSettingsFailure = 'window_reversed' | 'window_in_past' | 'tags_required';
+type JobAmendmentFailure = 'radius_narrowed' | 'window_shortened';
 
 /** Returns every violated rule that involves several fields or the current time. */
 export function validateJobSettings(

@@ -1,6 +1,6 @@
 import type { ParseResult } from '../parseResult';
 
-export type MoneyFailure = 'empty' | 'invalid_format' | 'out_of_range';
+type MoneyFailure = 'empty' | 'invalid_format' | 'out_of_range';
 
 const CURRENCY_PATTERN = /^(?:₺|TL|TRY)\s*|\s*(?:₺|TL|TRY)$/i;
 /** Kuruş have at most two digits, so a separator before three digits always groups thousands. */

@@ -20,7 +20,7 @@ export const EDITABLE_STATUSES: AssignmentStatus[] = [...UNSUBMITTED_STATUSES, '
 /** Statuses that are not final. */
 export const ACTIVE_STATUSES: AssignmentStatus[] = [...EDITABLE_STATUSES, 'submitted'];
 
-export const CANCEL_REASONS = [
+const CANCEL_REASONS = [
   'released',
   'unassigned',
   'rejected',

@@ -31,4 +31,3 @@ export const deviceTokenSchema = z.object({
   token: idSchema,
   platform: z.enum(DEVICE_PLATFORMS),
 });
-export type DeviceToken = z.infer<typeof deviceTokenSchema>;

@@ -24,5 +24,4 @@ export const photoSchema = photoMetadataSchema.extend({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
-export const UPLOAD_STATES = ['local', 'uploading', 'done', 'failed'] as const;
-export type UploadState = (typeof UPLOAD_STATES)[number];
+export type UploadState = 'local' | 'uploading' | 'done' | 'failed';

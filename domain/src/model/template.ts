@@ -28,7 +28,7 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-export const sectionSchema = z.object({ title: z.string(), questions: z.array(questionSchema) });
+const sectionSchema = z.object({ title: z.string(), questions: z.array(questionSchema) });
 export type Section = z.infer<typeof sectionSchema>;
 
 export const templateContentSchema = z.object({

@@ -20,7 +20,7 @@ const accountSchema = z.object({
   createdAt: instantSchema,
 });
 
-export const adminSchema = accountSchema.extend({ role: z.literal('admin') });
+const adminSchema = accountSchema.extend({ role: z.literal('admin') });
 export type Admin = z.infer<typeof adminSchema>;
 
 export const inspectorSchema = accountSchema.extend({

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time';
 /** Retries on a weak connection take less. After that, only the phone vouches for the time. */
 const MAX_ARRIVAL_DELAY_MS = 10 * MINUTE_MS;
 
-export interface PhotoWarning {
+interface PhotoWarning {
   type: 'reused_photo' | 'old_photo' | 'library_photo';
   photoIds: string[];
 }

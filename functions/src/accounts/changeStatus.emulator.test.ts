@@ -124,14 +124,18 @@ describe('rejection', () => {
 });
 
 describe('suspension', () => {
-  test('records its reason and time, and ends matching', async () => {
+  test('records its reason and time', async () => {
     expect(
       await callDecision('suspendInspector', await server.seeder.addInspector()),
     ).toMatchObject({
       suspensionReason: REASON,
       suspendedAt: server.clock.now(),
-      matchKeys: [],
     });
+  });
+
+  test('ends matching', async () => {
+    const inspector = await server.seeder.addInspector();
+    expect(await callDecision('suspendInspector', inspector)).toMatchObject({ matchKeys: [] });
   });
 
   test('withdraws open offers', async () => {

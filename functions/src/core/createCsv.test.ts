@@ -8,8 +8,12 @@ test('the text starts with a byte order mark', () => {
   expect(createCsv([['a']])).toBe('\uFEFFa\r\n');
 });
 
-test('numbers have a decimal comma, and a negative one stays a number', () => {
-  expect(formatRow(2.5, -18.5)).toBe('2,5;-18,5');
+test('a number has a decimal comma', () => {
+  expect(formatRow(2.5, 18)).toBe('2,5;18');
+});
+
+test('a negative number is not escaped as a formula', () => {
+  expect(formatRow(-18.5)).toBe('-18,5');
 });
 
 test('a cell with a separator, quote or line break is quoted', () => {

@@ -3,7 +3,7 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { EncryptedIban } from '../accounts/ibanCipher';
 
 /** One line of a payout file. It copies the name and IBAN, so a later download is identical. */
-export interface PayoutRow {
+interface PayoutRow {
   exportId: string;
   inspectorId: string;
   fullName: string;

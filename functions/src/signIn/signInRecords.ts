@@ -6,7 +6,7 @@ import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/RefusalError';
 
-export interface StoredCode {
+interface StoredCode {
   hash: string;
   expiresAt: number;
   failedAttemptCount: number;
@@ -15,14 +15,14 @@ export interface StoredCode {
 }
 
 /** The sign-in state of one e-mail address. */
-export interface EmailRecord {
+interface EmailRecord {
   code: StoredCode | null;
   requestTimes: number[];
   failureTimes: number[];
   deleteAt: Timestamp;
 }
 
-export interface IpRecord {
+interface IpRecord {
   requestTimes: number[];
   deleteAt: Timestamp;
 }

@@ -48,14 +48,13 @@ test('a new version leaves the earlier one unchanged', async () => {
   expect(await server.readDocument('templateVersions', 'audit_1')).toEqual(firstVersion);
 });
 
-test('texts are trimmed and unused fields are dropped', async () => {
-  const question = {
-    ...NOTE,
-    label: ' note\n',
-    options: ['Unused'],
-    maxPhotos: 4,
-    visibleIf: null,
-  };
+test('texts are trimmed', async () => {
+  const { sections } = await publishTemplate(0, { ...NOTE, label: ' note\n' });
+  expect(sections[0].questions).toEqual([NOTE]);
+});
+
+test('fields that a question does not use are dropped', async () => {
+  const question = { ...NOTE, options: ['Unused'], maxPhotos: 4, visibleIf: null };
   const { sections } = await publishTemplate(0, question);
   expect(sections[0].questions).toEqual([NOTE]);
 });
