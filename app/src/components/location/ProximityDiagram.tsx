@@ -93,13 +93,13 @@ export function ProximityDiagram({
   height = 216,
 }: ProximityDiagramProps) {
   const { t } = useTranslation();
-  const { formatCount } = useFormatters();
+  const { formatMetres } = useFormatters();
   const colors = useColors();
   const styles = useStyles();
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * SPACING.lg);
   const layout = calculateProximityLayout({ site, position, width, height });
   const { center, radiusLabel, dot } = layout;
-  const radiusText = `${formatCount(site.radiusM)} m`;
+  const radiusText = formatMetres(site.radiusM);
   const dotColor = TONES[tone].foreground;
 
   return (

@@ -11,7 +11,7 @@ import { InfoRow, ListCard } from '../ui';
 /** What a job asks for: the form, the photos and how close to the site one must be. */
 export function FormSummaryCard({ form, radiusM }: Pick<JobTerms, 'form' | 'radiusM'>) {
   const { t } = useTranslation();
-  const { formatCount } = useFormatters();
+  const { formatMetres } = useFormatters();
   return (
     <ListCard>
       <InfoRow icon={ClipboardList} title={form.name} subtitle={formatFormSize(t, form)} />
@@ -23,7 +23,7 @@ export function FormSummaryCard({ form, radiusM }: Pick<JobTerms, 'form' | 'radi
       <InfoRow
         icon={LocateFixed}
         title={t('formSummary.submitOnSite')}
-        subtitle={t('formSummary.withinRadius', { distance: `${formatCount(radiusM)} m` })}
+        subtitle={t('formSummary.withinRadius', { distance: formatMetres(radiusM) })}
       />
     </ListCard>
   );

@@ -33,6 +33,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet
+      isBusy={confirm.isLoading}
       footer={
         <>
           {error ? <Banner tone="danger" message={error} /> : null}

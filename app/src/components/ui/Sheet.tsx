@@ -24,6 +24,8 @@ interface SheetProps extends PropsWithChildren {
   isScrollable?: boolean;
   /** Asks before closing, so that a stray tap does not discard typed text. */
   hasUnsavedInput?: boolean;
+  /** Keeps the sheet open, so that the result of its request is shown. */
+  isBusy?: boolean;
 }
 
 /** A bottom sheet that is open while it is mounted. Toasts appear under it: show errors inside. */
@@ -33,6 +35,7 @@ export function Sheet({
   footer,
   isScrollable = true,
   hasUnsavedInput = false,
+  isBusy = false,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -42,7 +45,13 @@ export function Sheet({
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })), [offset]);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = hasUnsavedInput ? () => setIsConfirmingClose(true) : onClose;
+
+  function requestClose() {
+    if (isBusy) return;
+    if (hasUnsavedInput) setIsConfirmingClose(true);
+    else onClose();
+  }
+
   const shownFooter = isConfirmingClose ? (
     <ActionRow
       note={t('common.discardChanges.title')}
@@ -81,7 +90,12 @@ export function Sheet({
             <Text role="heading" variant="cardTitle" fill>
               {title}
             </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              isDisabled={isBusy}
+              onPress={requestClose}
+            />
           </Row>
           {isScrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
