@@ -43,7 +43,6 @@ const BARREL_IMPORTS = [
   { name: 'date-fns/locale', message: 'Import date-fns/locale/<code>.' },
   { name: '@expo-google-fonts/dm-sans', message: 'Import one weight.' },
   { name: 'zod', message: 'Import zod/v3, which is a fifth of the size.' },
-  { name: '@hookform/resolvers/zod', message: 'Import @hookform/resolvers/standard-schema.' },
 ].map((path) => ({ ...path, allowTypeImports: true }));
 
 const FIREBASE_IMPORTS = {

@@ -1,6 +1,6 @@
 import { runWithShutdown } from './backend/childProcesses';
-import { printTestLogins, startDemoBackend } from './backend/startDemoBackend';
 import { startPreviewServer } from './backend/previewServers';
+import { printTestLogins, startDemoBackend } from './backend/startDemoBackend';
 import { PREVIEW_URL } from './environment';
 
 runWithShutdown(async () => {

@@ -1,6 +1,6 @@
 import { runCommand, runWithShutdown } from '../dev/backend/childProcesses';
-import { startBackend } from '../dev/backend/startBackend';
 import { servePreviewBuild } from '../dev/backend/previewServers';
+import { startBackend } from '../dev/backend/startBackend';
 
 // Runs the command in the arguments while the backend and the browser preview are up.
 runWithShutdown(async () => {

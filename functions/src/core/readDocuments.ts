@@ -13,7 +13,7 @@ export async function readDocuments<Data extends DocumentData>(
 ): Promise<Data[]> {
   if (ids.length === 0) return [];
   const snapshots = await transaction.getAll(...[...new Set(ids)].map((id) => collection.doc(id)));
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+  return snapshots.map((snapshot) => snapshot.data()).filter((data) => data !== undefined);
 }
 
 export async function readInTransaction<Data extends DocumentData>(
