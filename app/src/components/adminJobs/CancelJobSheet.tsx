@@ -2,7 +2,7 @@ import type { Assignment } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useJobCallable } from '../../hooks/useJobMutations';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { showToast } from '../ui';
 import { EndAssignmentSheet } from './EndAssignmentSheet';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { ReasonSheet } from '../shared/ReasonSheet';
+import { ReasonSheet } from '../common/ReasonSheet';
 import { Banner } from '../ui';
 
 interface EndAssignmentSheetProps extends Omit<ComponentProps<typeof ReasonSheet>, 'fieldLabel'> {

@@ -9,9 +9,9 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useHasDocuments } from '../../hooks/useJobs';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { QueryFallback } from '../common/QueryFallback';
 import { CompanySheet } from '../companies/CompanySheet';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { QueryFallback } from '../shared/QueryFallback';
 import { Button, Card, Column, IconTile, ProgressBar, Row, Text } from '../ui';
 
 const STEPS = ['company', 'template', 'job'] as const;

@@ -7,7 +7,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInspectorNames } from '../../hooks/useInspectorNames';
 import { useJobAssignment } from '../../hooks/useJobs';
-import { JobHeading } from '../shared/JobHeading';
+import { JobHeading } from '../common/JobHeading';
 import { Button, Card, Divider, Pressable, Row, Text } from '../ui';
 import { JobStageBadge } from './JobStageBadge';
 import { useNextJobAction } from './useNextJobAction';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatCoordinates } from '../../i18n/numberFormatters';
-import { FormSummaryCard } from '../shared/FormSummaryCard';
-import { SiteMap } from '../shared/SiteMap';
+import { FormSummaryCard } from '../common/FormSummaryCard';
+import { SiteMap } from '../common/SiteMap';
 import { Card, InfoRow, ListCard, SectionHeader, Text } from '../ui';
 
 /** What the administrator entered: the site, the window, the brief and the form. */

@@ -10,7 +10,7 @@ import { useOfflineReason } from '../../hooks/useConnection';
 import { useRefreshJobs } from '../../hooks/useJobMutations';
 import { useJobAssignment } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
-import { JobHeading } from '../shared/JobHeading';
+import { JobHeading } from '../common/JobHeading';
 import {
   ActionRow,
   Banner,

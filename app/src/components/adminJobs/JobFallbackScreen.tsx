@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   DocumentFallbackScreen,
   type DocumentFallbackScreenProps,
-} from '../shared/DocumentFallbackScreen';
+} from '../common/DocumentFallbackScreen';
 import { DetailSkeleton } from '../ui';
 
 /** The screen of a job that is loading, cannot be loaded or does not exist. */

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import type { JobFilter } from '../../services/queries/jobs';
-import { NoMatchesMessage } from '../shared/NoMatchesMessage';
+import { NoMatchesMessage } from '../common/NoMatchesMessage';
 import { StateMessage } from '../ui';
 
 interface JobListEmptyStateProps {

@@ -12,7 +12,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { useExpiredOfferCount } from '../../hooks/useJobOffers';
-import { AssignmentStatusBadge } from '../shared/AssignmentStatusBadge';
+import { AssignmentStatusBadge } from '../common/AssignmentStatusBadge';
 import { Badge, type BadgeProps } from '../ui';
 
 const STAGE_STYLES: Record<JobStage, Omit<BadgeProps, 'label'>> = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInspectorNames } from '../../hooks/useInspectorNames';
 import { useJobOffers } from '../../hooks/useJobOffers';
-import { PagedList } from '../shared/PagedList';
+import { PagedList } from '../common/PagedList';
 import { Avatar, Banner, Column, Row, Sheet, Text } from '../ui';
 
 /** Each row reads its own name, so that only the visible rows cost a read. */

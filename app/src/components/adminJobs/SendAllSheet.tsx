@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useBulkSend } from '../../hooks/useJobMutations';
 import { fetchSendableJobIds } from '../../services/queries/jobs';
-import { SubmitFooter } from '../shared/SubmitFooter';
+import { SubmitFooter } from '../common/SubmitFooter';
 import { Button, Sheet, Text } from '../ui';
 import { SendProgress } from './SendProgress';
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OfferSend } from '../../services/jobs/OfferSend';
-import { BatchProgress } from '../shared/BatchProgress';
+import { BatchProgress } from '../common/BatchProgress';
 import { StatRow } from '../ui';
 
 export function SendProgress({ offerSend }: { offerSend: OfferSend }) {

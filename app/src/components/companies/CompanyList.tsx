@@ -8,9 +8,9 @@ import { CATEGORY_ICONS } from '../../constants/categoryIcons';
 import { SPACING } from '../../constants/theme';
 import { useCompanies } from '../../hooks/useCompanies';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { NoMatchesMessage } from '../shared/NoMatchesMessage';
-import { PagedList } from '../shared/PagedList';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { NoMatchesMessage } from '../common/NoMatchesMessage';
+import { PagedList } from '../common/PagedList';
 import { ChoiceRow, Column, InfoRow, ListCardItem, SearchField, StateMessage } from '../ui';
 
 interface CompanyListProps {

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '../../constants/categoryIcons';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSaveCompany } from '../../hooks/useCompanies';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { Chip, Field, FormTextField, Row } from '../ui';
 
 interface CompanySheetProps {

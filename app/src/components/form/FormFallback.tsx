@@ -8,7 +8,7 @@ import { useUserServices } from '../../contexts/ServicesContext';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { useWork } from '../../hooks/useFieldwork';
 import { useResetDamagedDraft } from '../../hooks/useOpenDraft';
-import { QueryFallback } from '../shared/QueryFallback';
+import { QueryFallback } from '../common/QueryFallback';
 import { ConfirmSheet, StateMessage } from '../ui';
 import { FormSkeleton } from './FormSkeleton';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFieldworkState } from '../../hooks/useFieldwork';
 import { useDisplayedSaveState } from '../../hooks/useOpenDraft';
+import { ConnectionBanner } from '../common/ConnectionBanner';
 import { RefusalNotice } from '../myJobs/RefusalNotice';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { ReturnNotice, type ReturnNoticeProps } from './ReturnNotice';
 
 /** The banners above the questions: the connection, a refused submission and a return. */

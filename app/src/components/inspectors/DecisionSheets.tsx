@@ -3,8 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInspectorDecision, useUnfinishedAssignments } from '../../hooks/useInspectors';
-import { ReasonSheet } from '../shared/ReasonSheet';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { ReasonSheet } from '../common/ReasonSheet';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { Banner } from '../ui';
 
 const CALLABLE_NAMES = { reject: 'rejectApplication', suspend: 'suspendInspector' } as const;

@@ -2,8 +2,8 @@ import type { Inspector } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { InspectorHeading } from '../shared/InspectorHeading';
-import { WorkAreaCard } from '../shared/WorkAreaCard';
+import { InspectorHeading } from '../common/InspectorHeading';
+import { WorkAreaCard } from '../common/WorkAreaCard';
 import { Banner, SectionHeader } from '../ui';
 import { ContactCard } from './ContactCard';
 import { ExpertiseCard } from './ExpertiseCard';

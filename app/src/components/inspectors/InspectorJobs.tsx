@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFinishedAssignmentCounts, useUnfinishedAssignments } from '../../hooks/useInspectors';
-import { AssignmentRow } from '../shared/AssignmentRow';
+import { AssignmentRow } from '../common/AssignmentRow';
 import {
   Banner,
   Card,

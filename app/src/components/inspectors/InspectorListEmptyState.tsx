@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
-import { NoMatchesMessage } from '../shared/NoMatchesMessage';
+import { NoMatchesMessage } from '../common/NoMatchesMessage';
 import { StateMessage } from '../ui';
 
 interface InspectorListEmptyStateProps {

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { InspectorStatusBadge } from '../shared/InspectorStatusBadge';
+import { InspectorStatusBadge } from '../common/InspectorStatusBadge';
 import { Avatar, Column, Icon, Pressable, Row, SelectionMark, Text } from '../ui';
 
 interface InspectorRowProps {

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { JobFormValues } from '../../services/jobs/jobFormValues';
-import { ExpertiseChips } from '../shared/ExpertiseChips';
+import { ExpertiseChips } from '../common/ExpertiseChips';
 import { Button, Column, SelectField, Sheet, SwitchRow } from '../ui';
 
 export function ExpertiseField() {

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useJobForm } from '../../hooks/useJobForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { type JobFieldName, toFormValues, toJobInput } from '../../services/jobs/jobFormValues';
-import { SubmitFooter } from '../shared/SubmitFooter';
-import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+import { SubmitFooter } from '../common/SubmitFooter';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { Screen, ScreenHeader } from '../ui';
 
 interface JobEditFormProps extends PropsWithChildren {

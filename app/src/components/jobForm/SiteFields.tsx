@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { JobFormValues } from '../../services/jobs/jobFormValues';
-import { CoordinatesField } from '../shared/CoordinatesField';
+import { CoordinatesField } from '../common/CoordinatesField';
 import { FormTextField } from '../ui';
 import { RadiusField } from './RadiusField';
 

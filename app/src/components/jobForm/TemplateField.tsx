@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useTemplateEntries } from '../../hooks/useJobs';
 import { formatFormSize } from '../../i18n/formSummaryTexts';
 import { type JobFormValues, selectLatestVersion } from '../../services/jobs/jobFormValues';
-import { QueryFallback } from '../shared/QueryFallback';
-import { TemplatePickerSheet } from '../shared/TemplatePickerSheet';
+import { QueryFallback } from '../common/QueryFallback';
+import { TemplatePickerSheet } from '../common/TemplatePickerSheet';
 import { SelectField, Sheet, SheetSequence, StateMessage } from '../ui';
 
 export function TemplateField() {

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import type { JobFormValues, WindowValue } from '../../services/jobs/jobFormValues';
-import { DateTimeField } from '../shared/DateTimeField';
+import { DateTimeField } from '../common/DateTimeField';
 import { Column, Field, Row, SwitchRow } from '../ui';
 
 /** With less room than this for each picker, the two are stacked. */

@@ -13,9 +13,9 @@ import { useBulkSend } from '../../hooks/useJobMutations';
 import type { JobImport } from '../../services/jobs/JobImport';
 import type { ScreenProps } from '../../types/navigation';
 import { SendProgress } from '../adminJobs/SendProgress';
-import { BatchProgress } from '../shared/BatchProgress';
-import { SubmitFooter } from '../shared/SubmitFooter';
-import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+import { BatchProgress } from '../common/BatchProgress';
+import { SubmitFooter } from '../common/SubmitFooter';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { Button, Card, ConfirmSheet, Screen, ScreenHeader, StateMessage, Text } from '../ui';
 
 const PHASE_STYLES = {

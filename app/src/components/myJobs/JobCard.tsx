@@ -8,7 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getActiveDelivery } from '../../services/myJobs/deliveries';
 import { isFormDue, type JobEntry, needsAction } from '../../services/myJobs/jobGroups';
-import { JobHeading } from '../shared/JobHeading';
+import { JobHeading } from '../common/JobHeading';
 import { ActionRow, Button, Card, Pressable, Row } from '../ui';
 import { JobNotices } from './JobNotices';
 import { JobProgress } from './JobProgress';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentPosition } from '../../hooks/usePosition';
 import { formatCoordinates } from '../../i18n/numberFormatters';
-import { FormSummaryCard } from '../shared/FormSummaryCard';
+import { FormSummaryCard } from '../common/FormSummaryCard';
 import { Column, InfoRow, ListCard, SectionHeader, Text } from '../ui';
 
 /** Where and when the visit is, and what it asks for. */

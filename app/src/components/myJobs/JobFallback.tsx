@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '../shared/QueryFallback';
+import { QueryFallback } from '../common/QueryFallback';
 import { Screen, StateMessage } from '../ui';
 
 interface JobFallbackProps {

@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 
 import { getJobGroup, type JobEntry } from '../../services/myJobs/jobGroups';
-import { AssignmentStatusBadge } from '../shared/AssignmentStatusBadge';
+import { AssignmentStatusBadge } from '../common/AssignmentStatusBadge';
 import { Badge } from '../ui';
 
 /** The assignment's status, unless its form has yet to reach the server. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useReleaseJob } from '../../hooks/useAssignments';
 import type { Work } from '../../types/fieldwork';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { ChoiceRow, Column } from '../ui';
 
 interface ReleaseSheetProps {

@@ -8,7 +8,7 @@ import Animated from 'react-native-reanimated';
 
 import { useServerFormatters } from '../../hooks/useServerClock';
 import { useTransitionStyle } from '../../hooks/useTransitionStyle';
-import { JobHeading } from '../shared/JobHeading';
+import { JobHeading } from '../common/JobHeading';
 import { Card, Column, DetailLine, Row, Text } from '../ui';
 import { OfferCountdown } from './OfferCountdown';
 import { TagBadge } from './TagBadge';

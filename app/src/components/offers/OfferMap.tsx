@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../constants/theme';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { SiteMap } from '../shared/SiteMap';
+import { SiteMap } from '../common/SiteMap';
 import { OfferCard } from './OfferCard';
 import { OfferMapPager } from './OfferMapPager';
 

@@ -5,9 +5,9 @@ import { useInspector } from '../../hooks/useAccount';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useDistanceOrigin } from '../../hooks/useOffers';
 import { useServerFormatters } from '../../hooks/useServerClock';
-import { FormSummaryCard } from '../shared/FormSummaryCard';
-import { JobHeading } from '../shared/JobHeading';
-import { SiteMap } from '../shared/SiteMap';
+import { FormSummaryCard } from '../common/FormSummaryCard';
+import { JobHeading } from '../common/JobHeading';
+import { SiteMap } from '../common/SiteMap';
 import { Card, Column, Row, StatRow, Text } from '../ui';
 import { TagBadge } from './TagBadge';
 

@@ -8,8 +8,8 @@ import {
   usePayoutBatches,
   useSharePayoutExport,
 } from '../../hooks/usePayouts';
-import { BatchProgress } from '../shared/BatchProgress';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { BatchProgress } from '../common/BatchProgress';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { Banner, showToast } from '../ui';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
 import { SelectionSummary } from './SelectionSummary';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePayoutExports } from '../../hooks/usePayouts';
 import type { EarningSelection } from '../../store/earningSelection';
-import { QueryFallback } from '../shared/QueryFallback';
+import { QueryFallback } from '../common/QueryFallback';
 import { Banner, ScreenScrollView } from '../ui';
 import { ExportCard } from './ExportCard';
 import { PayoutEmptyState } from './PayoutEmptyState';

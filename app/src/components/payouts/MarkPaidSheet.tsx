@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { usePayoutBatches } from '../../hooks/usePayouts';
 import { ApiError } from '../../services/api/ApiError';
-import { BatchProgress } from '../shared/BatchProgress';
-import { DateTimeField } from '../shared/DateTimeField';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { BatchProgress } from '../common/BatchProgress';
+import { DateTimeField } from '../common/DateTimeField';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
 import { SelectionSummary } from './SelectionSummary';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUndoPayoutExport } from '../../hooks/usePayouts';
-import { ReasonSheet } from '../shared/ReasonSheet';
+import { ReasonSheet } from '../common/ReasonSheet';
 import { showToast } from '../ui';
 
 interface UndoExportSheetProps {

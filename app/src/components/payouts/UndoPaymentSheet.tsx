@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePayoutBatches } from '../../hooks/usePayouts';
-import { BatchProgress } from '../shared/BatchProgress';
-import { ReasonSheet } from '../shared/ReasonSheet';
+import { BatchProgress } from '../common/BatchProgress';
+import { ReasonSheet } from '../common/ReasonSheet';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
 import { SelectionSummary } from './SelectionSummary';
 

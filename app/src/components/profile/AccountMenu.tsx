@@ -3,8 +3,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LanguageRow } from '../shared/LanguageRow';
-import { SignOutRow } from '../shared/SignOutRow';
+import { LanguageRow } from '../common/LanguageRow';
+import { SignOutRow } from '../common/SignOutRow';
 import { Button, ListCard, MenuRow } from '../ui';
 
 /** The entries that an inspector has in every status. `children` are rows above them. */

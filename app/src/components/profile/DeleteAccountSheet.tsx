@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUserServices } from '../../contexts/ServicesContext';
 import { useDeleteAccount } from '../../hooks/useAccountDeletion';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { showToast } from '../ui';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {

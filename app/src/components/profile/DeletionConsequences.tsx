@@ -5,7 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { AssignmentRow } from '../shared/AssignmentRow';
+import { AssignmentRow } from '../common/AssignmentRow';
 import { InfoRow, ListCard, PageIntro, SectionHeader } from '../ui';
 
 export function DeletionConsequences({

@@ -10,8 +10,8 @@ import {
   type ApplicationValues,
   toApplicationValues,
 } from '../../services/registration/applicationValues';
-import { SubmitFooter } from '../shared/SubmitFooter';
-import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+import { SubmitFooter } from '../common/SubmitFooter';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { Screen, ScreenHeader, showToast } from '../ui';
 
 interface ProfileFormProps<Name extends 'updateProfile' | 'changeIban'> extends PropsWithChildren {

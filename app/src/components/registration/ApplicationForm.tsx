@@ -11,9 +11,9 @@ import {
   toApplicationInput,
 } from '../../services/registration/applicationValues';
 import type { RegistrationDraft } from '../../services/registration/RegistrationDraftStorage';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { SubmitFooter } from '../shared/SubmitFooter';
-import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { SubmitFooter } from '../common/SubmitFooter';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { ActionRow, type ButtonProps, PageIntro, Screen, StepHeader } from '../ui';
 import { APPLICATION_STEPS } from './applicationSteps';
 import { PrivacyNoticeLink } from './PrivacyNoticeLink';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApplicationValues } from '../../services/registration/applicationValues';
 import { toggleItem } from '../../services/toggleItem';
-import { ExpertiseChips } from '../shared/ExpertiseChips';
+import { ExpertiseChips } from '../common/ExpertiseChips';
 import { ChoiceRow, Column, Field } from '../ui';
 
 function TypesField() {

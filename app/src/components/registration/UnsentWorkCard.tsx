@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUserServices } from '../../contexts/ServicesContext';
 import { useUnsentWork } from '../../hooks/useUnsentWork';
-import { UnsentWorkList } from '../shared/UnsentWorkList';
+import { UnsentWorkList } from '../common/UnsentWorkList';
 import { Button, Card, Column, Text } from '../ui';
 
 /** What a suspended inspector's phone still holds. Renders nothing once all of it is sent. */

@@ -8,8 +8,8 @@ import { PROVINCE_CENTERS } from '../../constants/provinceCenters';
 import { useRequestPosition } from '../../hooks/usePosition';
 import { formatCoordinates } from '../../i18n/numberFormatters';
 import type { ApplicationValues } from '../../services/registration/applicationValues';
+import { CoordinatesField } from '../common/CoordinatesField';
 import { PositionErrorBanner } from '../location/PositionErrorBanner';
-import { CoordinatesField } from '../shared/CoordinatesField';
 import { Button, Card, Slider } from '../ui';
 
 const RADIUS_STEP_KM = 5;

@@ -6,7 +6,7 @@ import {
   getPeriodRange,
   REPORT_PERIODS,
 } from '../../services/reports/reportPeriods';
-import { DateTimeField } from '../shared/DateTimeField';
+import { DateTimeField } from '../common/DateTimeField';
 import { Chip, Row } from '../ui';
 
 /** With less room than this for each date, the two fields stack. */

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BatchProgress } from '../shared/BatchProgress';
+import { BatchProgress } from '../common/BatchProgress';
 import { Button, Column } from '../ui';
 
 interface ReportProgressProps extends ComponentProps<typeof BatchProgress> {

@@ -2,7 +2,7 @@ import type { TemplateEntry } from '@orada/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TemplatePickerSheet } from '../shared/TemplatePickerSheet';
+import { TemplatePickerSheet } from '../common/TemplatePickerSheet';
 import { PickerSheet, SelectField } from '../ui';
 
 export interface TemplateSelection {

@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '../../hooks/useConnection';
-import { SubmitFooter } from '../shared/SubmitFooter';
+import { SubmitFooter } from '../common/SubmitFooter';
 
 interface DecisionFooterProps {
   photoCount: number;

@@ -2,7 +2,7 @@ import type { Assignment } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { ReasonSheet } from '../shared/ReasonSheet';
+import { ReasonSheet } from '../common/ReasonSheet';
 import { useDecision } from './useDecision';
 
 interface RejectSheetProps {

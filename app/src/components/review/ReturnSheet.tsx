@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { ReasonSheet } from '../shared/ReasonSheet';
+import { ReasonSheet } from '../common/ReasonSheet';
 import { Banner, Chip, ChoiceRow, Field, PickerSheet, Row } from '../ui';
 import { useDecision } from './useDecision';
 

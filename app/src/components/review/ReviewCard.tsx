@@ -5,8 +5,8 @@ import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { AssignmentStatusBadge } from '../shared/AssignmentStatusBadge';
-import { JobHeading } from '../shared/JobHeading';
+import { AssignmentStatusBadge } from '../common/AssignmentStatusBadge';
+import { JobHeading } from '../common/JobHeading';
 import { Badge, Card, Divider, Row, Text } from '../ui';
 
 /** A submission that has waited this long is highlighted. */

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 
 import type { ReviewQuery } from '../../hooks/useReviews';
-import { DocumentFallbackScreen } from '../shared/DocumentFallbackScreen';
+import { DocumentFallbackScreen } from '../common/DocumentFallbackScreen';
 import { Skeleton, SkeletonBlock, SkeletonCard } from '../ui';
 
 function ReviewSkeleton() {

@@ -9,8 +9,8 @@ import { useState } from 'react';
 
 import type { Review, ReviewQuery } from '../../hooks/useReviews';
 import { toggleItem } from '../../services/toggleItem';
+import { ConnectionBanner } from '../common/ConnectionBanner';
 import { PdfReportFooter } from '../reports/PdfReportFooter';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { Screen } from '../ui';
 import { AttemptHistory } from './AttemptHistory';
 import { DecisionFooter } from './DecisionFooter';

@@ -7,7 +7,7 @@ import type { OpenTemplate } from '../../hooks/useOpenTemplate';
 import { usePublishTemplate } from '../../hooks/useTemplates';
 import { formatFormSize } from '../../i18n/formSummaryTexts';
 import { toTemplateContent } from '../../services/templates/draftContent';
-import { ServerActionSheet } from '../shared/ServerActionSheet';
+import { ServerActionSheet } from '../common/ServerActionSheet';
 import { Banner, InfoRow, showToast } from '../ui';
 
 interface PublishSheetProps {

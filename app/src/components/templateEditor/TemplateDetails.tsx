@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { SPACING } from '../../constants/theme';
 import type { OpenTemplate } from '../../hooks/useOpenTemplate';
 import type { Editor } from '../../hooks/useTemplateEditor';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { ConnectionBanner } from '../common/ConnectionBanner';
 import { TemplateBadges } from '../templates/TemplateBadges';
 import { Banner, Card, Column, Row, TextField } from '../ui';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { type OpenTemplate, useOpenTemplate } from '../../hooks/useOpenTemplate';
 import { useTemplateDrafts } from '../../hooks/useTemplates';
 import type { TemplateDrafts } from '../../services/templates/TemplateDrafts';
-import { DocumentFallbackScreen } from '../shared/DocumentFallbackScreen';
-import { StorageErrorMessage } from '../shared/StorageErrorMessage';
+import { DocumentFallbackScreen } from '../common/DocumentFallbackScreen';
+import { StorageErrorMessage } from '../common/StorageErrorMessage';
 import { ListSkeleton, Screen, ScreenHeader } from '../ui';
 
 /** Shows a whole screen until the drafts have been read from this phone. */

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '../../components/shared/QueryFallback';
+import { QueryFallback } from '../../components/common/QueryFallback';
 import { Button, Column, LogoPin, Screen, Spinner } from '../../components/ui';
 import { useServices, useUserServices } from '../../contexts/ServicesContext';
 

@@ -4,11 +4,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { PagedList } from '../../components/common/PagedList';
 import { EarningRow } from '../../components/earnings/EarningRow';
 import { EarningTotalsCard } from '../../components/earnings/EarningTotalsCard';
 import { listEarningRows } from '../../components/earnings/listEarningRows';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
-import { PagedList } from '../../components/shared/PagedList';
 import {
   Column,
   FilterChips,

@@ -1,4 +1,4 @@
-import { StorageErrorMessage } from '../../components/shared/StorageErrorMessage';
+import { StorageErrorMessage } from '../../components/common/StorageErrorMessage';
 import { Screen } from '../../components/ui';
 import { useServices } from '../../contexts/ServicesContext';
 

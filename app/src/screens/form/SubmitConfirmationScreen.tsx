@@ -6,8 +6,8 @@ import type { ComponentProps } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { useSendAction } from '../../components/myJobs/useSendAction';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
 import { DeliverySteps } from '../../components/submitCheck/DeliverySteps';
 import {
   ActionRow,

@@ -1,6 +1,9 @@
 import { MINUTE_MS } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { JobHeading } from '../../components/common/JobHeading';
+import { SiteMap } from '../../components/common/SiteMap';
 import { JobFacts } from '../../components/myJobs/JobFacts';
 import { JobFallback } from '../../components/myJobs/JobFallback';
 import { JobNotices } from '../../components/myJobs/JobNotices';
@@ -10,9 +13,6 @@ import { OfflineReadinessBadge } from '../../components/myJobs/OfflineReadinessB
 import { RemoveJobButton } from '../../components/myJobs/RemoveJobButton';
 import { useFormAction } from '../../components/myJobs/useFormAction';
 import { useSendAction } from '../../components/myJobs/useSendAction';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
-import { JobHeading } from '../../components/shared/JobHeading';
-import { SiteMap } from '../../components/shared/SiteMap';
 import { ActionRow, DetailSkeleton, Row, Screen, ScreenHeader } from '../../components/ui';
 import { useJobEntry } from '../../hooks/useAssignments';
 import { useNow } from '../../hooks/useNow';

@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@orada/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { PagedList } from '../../components/common/PagedList';
+import { QueryFallback } from '../../components/common/QueryFallback';
 import { JobCard } from '../../components/myJobs/JobCard';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
-import { PagedList } from '../../components/shared/PagedList';
-import { QueryFallback } from '../../components/shared/QueryFallback';
 import { ListSkeleton, PageHeader, Screen, SectionHeader, StateMessage } from '../../components/ui';
 import { useMyJobs } from '../../hooks/useAssignments';
 import { useNow } from '../../hooks/useNow';

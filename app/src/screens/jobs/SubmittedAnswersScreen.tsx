@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobHeading } from '../../components/common/JobHeading';
 import { AnswerList } from '../../components/form/AnswerList';
 import { JobFallback } from '../../components/myJobs/JobFallback';
 import { JobStatusBadge } from '../../components/myJobs/JobStatusBadge';
-import { JobHeading } from '../../components/shared/JobHeading';
 import { Button, Card, Row, Screen, ScreenHeader } from '../../components/ui';
 import { useJobEntry, useSubmittedForm } from '../../hooks/useAssignments';
 import { usePhotoUriLoader } from '../../hooks/usePhotoUri';

@@ -1,8 +1,8 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 
+import { DocumentFallbackScreen } from '../../components/common/DocumentFallbackScreen';
 import { OfferReview } from '../../components/offers/OfferReview';
-import { DocumentFallbackScreen } from '../../components/shared/DocumentFallbackScreen';
 import { DetailSkeleton } from '../../components/ui';
 import { useOffer } from '../../hooks/useOffers';
 import type { ScreenProps } from '../../types/navigation';

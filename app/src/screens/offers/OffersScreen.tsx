@@ -1,14 +1,14 @@
 import { filterOffers, type OfferFilter } from '@orada/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { QueryFallback } from '../../components/common/QueryFallback';
 import { DeclineReasonPrompt } from '../../components/offers/DeclineReasonPrompt';
 import { LocationSuggestion } from '../../components/offers/LocationSuggestion';
 import { OfferList } from '../../components/offers/OfferList';
 import { OfferMap } from '../../components/offers/OfferMap';
 import { OffersEmptyState } from '../../components/offers/OffersEmptyState';
 import { OffersHeader } from '../../components/offers/OffersHeader';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
-import { QueryFallback } from '../../components/shared/QueryFallback';
 import { ListSkeleton, Screen } from '../../components/ui';
 import { useOffers } from '../../hooks/useOffers';
 import type { TabScreenProps } from '../../types/navigation';

@@ -2,9 +2,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryFallback } from '../../components/common/QueryFallback';
 import { DeleteAccountSheet } from '../../components/profile/DeleteAccountSheet';
 import { DeletionConsequences } from '../../components/profile/DeletionConsequences';
-import { QueryFallback } from '../../components/shared/QueryFallback';
 import { ActionRow, Screen, ScreenHeader, StateMessage } from '../../components/ui';
 import { useDeletionSummary } from '../../hooks/useAccountDeletion';
 import { useOfflineReason } from '../../hooks/useConnection';

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitFooter } from '../../components/shared/SubmitFooter';
+import { SubmitFooter } from '../../components/common/SubmitFooter';
 import { Column, Screen, showToast, Spinner, StateMessage } from '../../components/ui';
 import { useServices, useUserServices } from '../../contexts/ServicesContext';
 import { useDeleteAccount, useIsDeletingAccount } from '../../hooks/useAccountDeletion';

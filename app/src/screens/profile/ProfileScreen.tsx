@@ -5,12 +5,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { InspectorHeading } from '../../components/common/InspectorHeading';
+import { WorkAreaCard } from '../../components/common/WorkAreaCard';
 import { NotificationsRow } from '../../components/notifications/NotificationsRow';
 import { AccountMenu } from '../../components/profile/AccountMenu';
 import { useUpdateHomeLocation } from '../../components/profile/useUpdateHomeLocation';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
-import { InspectorHeading } from '../../components/shared/InspectorHeading';
-import { WorkAreaCard } from '../../components/shared/WorkAreaCard';
 import { ListCard, MenuRow, PageHeader, Screen } from '../../components/ui';
 import { useInspector } from '../../hooks/useAccount';
 import { useConnectionStatus } from '../../hooks/useConnection';

@@ -3,11 +3,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { AccountMenu } from '../../components/profile/AccountMenu';
 import { ApplicationProgress } from '../../components/registration/ApplicationProgress';
 import { DecisionNotice } from '../../components/registration/DecisionNotice';
 import { UnsentWorkCard } from '../../components/registration/UnsentWorkCard';
-import { ConnectionBanner } from '../../components/shared/ConnectionBanner';
 import { Button, MenuRow, Screen } from '../../components/ui';
 import { useInspector } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../types/navigation';

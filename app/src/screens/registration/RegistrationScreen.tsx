@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignOutSheet } from '../../components/common/SignOutSheet';
+import { StorageErrorMessage } from '../../components/common/StorageErrorMessage';
 import { ApplicationForm } from '../../components/registration/ApplicationForm';
-import { SignOutSheet } from '../../components/shared/SignOutSheet';
-import { StorageErrorMessage } from '../../components/shared/StorageErrorMessage';
 import { Banner, Screen, ScreenHeader, Skeleton, SkeletonBlock } from '../../components/ui';
 import { SIZES } from '../../constants/theme';
 import { useRegistrationDraft } from '../../hooks/useRegistrationDraft';

@@ -2,6 +2,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
+import { DocumentFallbackScreen } from '../../../components/common/DocumentFallbackScreen';
 import {
   type ConfirmedDecision,
   DecisionActions,
@@ -13,8 +15,6 @@ import {
 } from '../../../components/inspectors/DecisionSheets';
 import { InspectorDetails } from '../../../components/inspectors/InspectorDetails';
 import { useApproveApplications } from '../../../components/inspectors/useApproveApplications';
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { DocumentFallbackScreen } from '../../../components/shared/DocumentFallbackScreen';
 import { ListSkeleton, Screen, ScreenHeader, showToast } from '../../../components/ui';
 import { useUserById } from '../../../hooks/useInspectors';
 import type { ScreenProps } from '../../../types/navigation';

@@ -4,13 +4,13 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
+import { PagedList } from '../../../components/common/PagedList';
 import { ApprovalFooter } from '../../../components/inspectors/ApprovalFooter';
 import { InspectorListEmptyState } from '../../../components/inspectors/InspectorListEmptyState';
 import { InspectorRow } from '../../../components/inspectors/InspectorRow';
 import { SelectAllRow } from '../../../components/inspectors/SelectAllRow';
 import { useApproveApplications } from '../../../components/inspectors/useApproveApplications';
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { PagedList } from '../../../components/shared/PagedList';
 import {
   Column,
   FilterChips,

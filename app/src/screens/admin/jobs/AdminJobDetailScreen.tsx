@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { JobDetail } from '../../../components/adminJobs/JobDetail';
 import { JobFallbackScreen } from '../../../components/adminJobs/JobFallbackScreen';
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
 import { useJob, useListedJob } from '../../../hooks/useJobs';
 import type { ScreenProps } from '../../../types/navigation';
 

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
+import { UnsavedChangesGuard } from '../../../components/common/UnsavedChangesGuard';
 import { DetailFields } from '../../../components/jobForm/DetailFields';
 import { RadiusField } from '../../../components/jobForm/RadiusField';
 import { TERMS_FIELD_NAMES, TermsFields } from '../../../components/jobForm/TermsFields';
@@ -10,8 +12,6 @@ import { ImportConfirmSheet } from '../../../components/jobImport/ImportConfirmS
 import { ImportPreviewList } from '../../../components/jobImport/ImportPreviewList';
 import { ImportProgress } from '../../../components/jobImport/ImportProgress';
 import { ImportSourceFields } from '../../../components/jobImport/ImportSourceFields';
-import { SubmitFooter } from '../../../components/shared/SubmitFooter';
-import { UnsavedChangesGuard } from '../../../components/shared/UnsavedChangesGuard';
 import { ActionRow, PageIntro, Screen, StepHeader } from '../../../components/ui';
 import { useBranchList } from '../../../hooks/useBranchList';
 import { useJobForm } from '../../../hooks/useJobForm';

@@ -12,8 +12,8 @@ import { JobListEmptyState } from '../../../components/adminJobs/JobListEmptySta
 import { SendAllBanner } from '../../../components/adminJobs/SendAllBanner';
 import { SendAllSheet } from '../../../components/adminJobs/SendAllSheet';
 import { UnassignSheet } from '../../../components/adminJobs/UnassignSheet';
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { PagedList } from '../../../components/shared/PagedList';
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
+import { PagedList } from '../../../components/common/PagedList';
 import {
   Button,
   FilterChips,

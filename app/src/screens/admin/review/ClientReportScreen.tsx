@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryFallback } from '../../../components/common/QueryFallback';
 import { CsvReportFooter } from '../../../components/reports/CsvReportFooter';
 import { DateRangeFields } from '../../../components/reports/DateRangeFields';
 import { ReportCompanyField } from '../../../components/reports/ReportCompanyField';
@@ -11,7 +12,6 @@ import {
   type TemplateSelection,
   TemplateVersionFields,
 } from '../../../components/reports/TemplateVersionFields';
-import { QueryFallback } from '../../../components/shared/QueryFallback';
 import {
   DetailLine,
   Divider,

@@ -7,9 +7,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
+import { PagedList } from '../../../components/common/PagedList';
 import { ReviewCard } from '../../../components/review/ReviewCard';
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { PagedList } from '../../../components/shared/PagedList';
 import {
   Button,
   FilterChips,

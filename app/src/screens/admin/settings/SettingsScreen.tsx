@@ -5,9 +5,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import appPackage from '../../../../package.json';
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { LanguageRow } from '../../../components/shared/LanguageRow';
-import { SignOutRow } from '../../../components/shared/SignOutRow';
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
+import { LanguageRow } from '../../../components/common/LanguageRow';
+import { SignOutRow } from '../../../components/common/SignOutRow';
 import { InfoRow, ListCard, PageHeader, Screen, SectionHeader, Text } from '../../../components/ui';
 import { useUserServices } from '../../../contexts/ServicesContext';
 import type { TabScreenProps } from '../../../types/navigation';

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConnectionBanner } from '../../../components/shared/ConnectionBanner';
-import { NoMatchesMessage } from '../../../components/shared/NoMatchesMessage';
-import { QueryFallback } from '../../../components/shared/QueryFallback';
+import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
+import { NoMatchesMessage } from '../../../components/common/NoMatchesMessage';
+import { QueryFallback } from '../../../components/common/QueryFallback';
 import { StarterList } from '../../../components/templates/StarterList';
 import { TemplateCard } from '../../../components/templates/TemplateCard';
 import { DraftsLoader } from '../../../components/templates/TemplateLoaders';
