@@ -68,8 +68,7 @@ export function ReviewScreen({ navigation }: TabScreenProps<'Review'>) {
   return (
     <Screen isScrollable={false} header={header}>
       <PagedList
-        // A list that empties under another screen keeps a row height of 0 and draws no new row.
-        key={`${filter}/${assignments.length === 0}`}
+        key={filter}
         query={query}
         data={assignments}
         keyExtractor={({ id }) => id}
