@@ -46,3 +46,19 @@ test('names the question that could not be filled', async () => {
 
   await expect(readTemplateFile(path)).rejects.toThrow('question state: no_options');
 });
+
+test('warns of a question that depends on itself, and loads the file', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const visibleIf = { questionId: 'wired', equals: true };
+  const questions = [
+    buildQuestion({ id: 'lit', type: 'yes_no' }),
+    buildQuestion({ id: 'wired', type: 'yes_no', visibleIf }),
+  ];
+  const path = writeTemplateFile(
+    JSON.stringify({ name: 'Audit', sections: [{ title: 'Roof', questions }] }),
+  );
+
+  await readTemplateFile(path);
+
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('question wired'));
+});

@@ -20,12 +20,17 @@ function describeError(error: unknown): string {
   return joinIssues(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`));
 }
 
-/** Reads a JSON file with the `name` and `sections` of a template that could be published. */
+/**
+ * Reads a JSON file with the `name` and `sections` of a template that can be filled.
+ * A condition that can never hold only hides its question, so it is a warning here.
+ */
 export async function readTemplateFile(templatePath: string): Promise<TemplateContent> {
   try {
     const content = templateContentSchema.parse(JSON.parse(await readFile(templatePath, 'utf8')));
     const issues = validateTemplate(content);
-    if (issues.length > 0) throw new Error(joinIssues(issues.map(describeTemplateIssue)));
+    const errors = issues.filter((issue) => issue.field !== 'visibleIf');
+    if (errors.length > 0) throw new Error(joinIssues(errors.map(describeTemplateIssue)));
+    for (const issue of issues) console.warn(`Always hidden: ${describeTemplateIssue(issue)}`);
     return normalizeTemplate(content);
   } catch (error) {
     throw new Error(`cannot load template file ${templatePath}: ${describeError(error)}`);
