@@ -5,7 +5,8 @@ const { FIREBASE_AUTH_EMULATOR_HOST, FIRESTORE_EMULATOR_HOST } = EMULATOR_VARIAB
 async function sendDeleteRequest(url: string): Promise<void> {
   const response = await fetch(url, {
     method: 'DELETE',
-    headers: { Authorization: 'Bearer owner' },
+    // The emulator closes an idle connection, which would fail the next request that reuses it.
+    headers: { Authorization: 'Bearer owner', Connection: 'close' },
   });
   if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`);
 }
