@@ -2,9 +2,9 @@ import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { createStyleHook } from '../../contexts/ThemeContext';
 import { useOfflineReason } from '../../hooks/useConnection';
 import type { EarningSelection } from '../../store/earningSelection';
 import { ActionRow, type ButtonProps, Card, Column, IconButton, Row } from '../ui';
@@ -25,6 +25,7 @@ interface SelectionBarProps {
 /** The total of the selected earnings, and what can be done with them under `filter`. */
 export function SelectionBar({ filter, selection, onExported }: SelectionBarProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const offlineReason = useOfflineReason();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const sheetProps = {
@@ -66,14 +67,16 @@ export function SelectionBar({ filter, selection, onExported }: SelectionBarProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   bar: {
     gap: SPACING.xs,
     margin: SPACING.md,
     marginTop: 0,
     paddingTop: SPACING.sm,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     boxShadow: SHADOWS.floating,
   },
   summary: { marginLeft: -SPACING.md },
-});
+}));

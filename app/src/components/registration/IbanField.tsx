@@ -1,10 +1,13 @@
 import { formatIban, formatMaskedIban, parseIban } from '@orada/domain';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ApplicationValues } from '../../services/registration/applicationValues';
 import { FormTextField } from '../ui';
+
+/** The screen width that a grouped IBAN needs at the default text size. */
+const MIN_SINGLE_LINE_WIDTH = 350;
 
 interface IbanFieldProps {
   label: string;
@@ -15,7 +18,7 @@ interface IbanFieldProps {
 export function IbanField({ label, keptIbanLast4 }: IbanFieldProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<ApplicationValues>();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
 
   function validateIban(text: string) {
     const result = parseIban(text);
@@ -41,7 +44,7 @@ export function IbanField({ label, keptIbanLast4 }: IbanFieldProps) {
       autoCorrect={false}
       inputMode="numeric"
       // Every digit stays in view, so that the user can check it.
-      multiline={isLargeText}
+      multiline={width / fontScale < MIN_SINGLE_LINE_WIDTH}
     />
   );
 }

@@ -53,7 +53,7 @@ export const payouts: typeof en.payouts = {
     done: 'Aktarım geri alındı.',
   },
   markPaid: {
-    action: 'Ödendi işaretle',
+    action: 'Ödendi yap',
     title: 'Ödendi olarak işaretle',
     message: 'Banka ödemeyi yaptıktan sonra işaretleyin. Denetçilere bildirim gider.',
     dateLabel: 'Ödeme tarihi',
