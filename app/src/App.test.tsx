@@ -6,11 +6,12 @@ import { renderApp } from '../../tests/support/phone/renderApp';
 describe('a screen that throws while it renders', () => {
   const error = new Error('map failed to render');
   let app;
+  let logError;
   let reportError;
 
   beforeEach(async () => {
     // React logs the error that a boundary catches.
-    jest.spyOn(console, 'error').mockImplementation(() => {});
+    logError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const adapters = createFakeAdapters();
     adapters.MapView = () => {
       throw error;
@@ -19,6 +20,8 @@ describe('a screen that throws while it renders', () => {
     app = await renderApp({ adapters });
     await act(async () => app.navigationRef.navigate('EditWorkArea'));
   });
+
+  afterEach(() => logError.mockRestore());
 
   test('is reported', () => {
     expect(reportError).toHaveBeenCalledWith(error);
