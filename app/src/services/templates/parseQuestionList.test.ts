@@ -39,6 +39,8 @@ test.each([
   '1.5 metre boşluk var mı?',
   '5-10 dakika beklediniz mi?',
   '5 - 10 dakika beklediniz mi?',
+  '1.000 TL üzeri fiş var mı?',
+  '2.5 °C altında mı?',
   '-18 °C altında mı?',
   '09:00’da açık mıydı?',
   '24-hour service?',
@@ -66,4 +68,9 @@ test('a numbered list loses its numbers before lower-case text too', () => {
 
 test('a number without a question is dropped', () => {
   expect(parseQuestionList('1. First?\n2.')).toEqual(['First?']);
+});
+
+test('a list of floors keeps its ordinals', () => {
+  const labels = ['1. kat temiz mi?', '2. kat temiz mi?'];
+  expect(parseQuestionList(labels.join('\n'))).toEqual(labels);
 });

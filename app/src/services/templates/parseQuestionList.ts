@@ -9,8 +9,8 @@ const NUMBERING_PATTERNS = [
   /^\(?(?:\d+|[a-zçğıöşü]|[ivx]+)\)/i,
   // 1.  1-  1:  1.2.  1-)
   /^\d+(?:\.\d+)* ?[-–.:]\)?(?!\d)/,
-  // 1.2
-  /^\d+(?:\.\d+)+\s/,
+  // 1.2, but not the quantity 1.000
+  /^\d+(?:\.\d{1,2})+\s/,
   // a.  IV.
   /^(?:[a-zçğıöşü]|[ivx]+)\.\s/i,
   // Soru 1:  Q1.
@@ -19,7 +19,11 @@ const NUMBERING_PATTERNS = [
   /^\d+\t/,
 ];
 
+/** A number before a floor or a unit is part of the question, even if every line has one. */
+const FLOOR_OR_QUANTITY_PATTERN = /^\d[\d.]* ?(?:kat|bodrum|°|TL\b)/;
+
 function removeNumbering(line: string): string {
+  if (FLOOR_OR_QUANTITY_PATTERN.test(line)) return line;
   const pattern = NUMBERING_PATTERNS.find((candidate) => candidate.test(line));
   return pattern ? line.replace(pattern, '').trim() : line;
 }
