@@ -84,7 +84,7 @@ export async function startService(options: ServiceOptions): Promise<void> {
   });
 
   const deadline = Date.now() + START_TIMEOUT_MS;
-  while (child.exitCode === null && Date.now() < deadline) {
+  while (child.exitCode === null && child.signalCode === null && Date.now() < deadline) {
     try {
       await checkReady();
       return;
