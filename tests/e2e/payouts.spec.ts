@@ -87,6 +87,17 @@ test.describe('with more earnings than one batch', () => {
     await expect(payoutsPage.getRow('Işıl Çağrı')).toContainText('₺91,250.50');
   });
 
+  test('a payment shows its progress after each batch', async () => {
+    await phone.page.route('**/markEarningsPaid', async (route) => {
+      const isFirstBatch = route.request().postDataJSON().data.batchId.endsWith('_0');
+      if (isFirstBatch) await route.continue();
+    });
+    await payoutsPage.selectAll();
+    await payoutsPage.openSheet('markPaid');
+    await payoutsPage.confirmPayment();
+    await expect(phone.getText('150 of 152')).toBeVisible();
+  });
+
   test('a payment whose response is lost can be repeated to the end', async ({ collections }) => {
     phone.console.allowMessages(/markEarningsPaid/);
     await phone.page.route(
