@@ -3,6 +3,7 @@ import {
   type Assignment,
   type AssignmentStatus,
   type Company,
+  createTemplateEntry,
   type Earning,
   EDITABLE_STATUSES,
   type FormTemplate,
@@ -13,7 +14,6 @@ import {
   MINUTE_MS,
   type Offer,
   type Submission,
-  summarizeTemplate,
   UNSUBMITTED_STATUSES,
 } from '@orada/domain';
 import type { Auth } from 'firebase-admin/auth';
@@ -85,12 +85,7 @@ export class Seeder {
     const template = buildTemplate(overrides);
     const { templates, templateVersions } = this.collections;
     await templateVersions.doc(getTemplateVersionId(template.id, template.version)).set(template);
-    await templates.doc(template.id).set({
-      id: template.id,
-      latestVersion: template.version,
-      form: summarizeTemplate(template),
-      updatedAt: template.publishedAt,
-    });
+    await templates.doc(template.id).set(createTemplateEntry(template));
     return template;
   }
 
