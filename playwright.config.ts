@@ -11,7 +11,6 @@ export default defineConfig<PhoneOptions>({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   testMatch: '*.spec.ts',
-  // The emulator takes several seconds to start each function.
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '@orada/domain';
+
 import firebaseConfig from '../firebase.dev.json';
 import settings from './settings.json';
 
@@ -16,6 +18,7 @@ export const DEV_PORTS = {
 };
 
 export const PREVIEW_URL = `http://localhost:${DEV_PORTS.preview}`;
+export const FUNCTIONS_URL = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
 export const CONTROL_URL = `http://${DEV_HOST}:${DEV_PORTS.control}`;
 
 /** Variables that point firebase-admin at the emulators. */

@@ -1,27 +1,24 @@
 import { writeFileSync } from 'node:fs';
 
-import { FUNCTIONS_REGION } from '@orada/domain';
+import { CALLABLE_CONTRACTS } from '@orada/domain';
 
 import firebaseConfig from '../../firebase.dev.json';
 import { bundleFunctions } from '../../scripts/bundleFunctions';
-import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID, DEV_SECRETS } from '../environment';
+import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID, DEV_SECRETS, FUNCTIONS_URL } from '../environment';
 import { assertPortsFree, startService } from './childProcesses';
 
 type EmulatorName = 'auth' | 'firestore' | 'functions';
 
 /** The Functions emulator starts even if the code fails to load, so a callable must answer. */
 const READINESS_PROBES = {
-  auth: { path: '/', expectedStatus: 200 },
-  firestore: { path: '/', expectedStatus: 200 },
-  functions: {
-    path: `/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/requestSignInCode`,
-    expectedStatus: 400,
-  },
+  auth: { url: `http://${DEV_HOST}:${DEV_PORTS.auth}`, expectedStatus: 200 },
+  firestore: { url: `http://${DEV_HOST}:${DEV_PORTS.firestore}`, expectedStatus: 200 },
+  functions: { url: `${FUNCTIONS_URL}/requestSignInCode`, expectedStatus: 400 },
 };
 
 async function checkEmulator(name: EmulatorName): Promise<void> {
-  const { path, expectedStatus } = READINESS_PROBES[name];
-  const { status } = await fetch(`http://${DEV_HOST}:${DEV_PORTS[name]}${path}`);
+  const { url, expectedStatus } = READINESS_PROBES[name];
+  const { status } = await fetch(url);
   if (status !== expectedStatus) {
     throw new Error(`${name} emulator must answer ${expectedStatus}, received ${status}`);
   }
@@ -56,4 +53,11 @@ export async function startEmulators(names: EmulatorName[], host = DEV_HOST): Pr
     logPath: 'emulators.log',
     checkReady: () => Promise.all(names.map(checkEmulator)),
   });
+}
+
+/** The emulator starts one process per function on its first request, which takes seconds. */
+export async function startFunctionWorkers(): Promise<void> {
+  await Promise.all(
+    Object.keys(CALLABLE_CONTRACTS).map((name) => fetch(`${FUNCTIONS_URL}/${name}`)),
+  );
 }

@@ -1,4 +1,3 @@
-import { FUNCTIONS_REGION } from '@orada/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -8,12 +7,11 @@ import { createSmtpMailer } from '../../functions/src/mail/createSmtpMailer';
 import { FirestoreMediaStore } from '../../functions/src/media/FirestoreMediaStore';
 import { FirestorePushGateway } from '../../functions/src/notifications/FirestorePushGateway';
 import { createDevMediaStore, readMediaStoreMode } from '../backend/mediaStoreMode';
-import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../environment';
+import { FUNCTIONS_URL } from '../environment';
 import { FakePushGateway } from '../fakes/FakePushGateway';
 
 const app = initializeApp();
 const firestore = getFirestore(app);
-const functionsUrl = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
 const productionPushGateway = new FirestorePushGateway(firestore, Date);
 const fakePushGateway = new FakePushGateway(productionPushGateway);
 
@@ -29,7 +27,7 @@ export = createFunctions({
   createMediaStore(getSecret) {
     const mode = readMediaStoreMode();
     return mode === 'production'
-      ? new FirestoreMediaStore({ firestore, clock: Date, getSecret, functionsUrl })
+      ? new FirestoreMediaStore({ firestore, clock: Date, getSecret, functionsUrl: FUNCTIONS_URL })
       : createDevMediaStore(mode);
   },
 });
