@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { OpenTemplate } from '../../hooks/useOpenTemplate';
 import { useTemplateEditor } from '../../hooks/useTemplateEditor';
@@ -31,15 +30,10 @@ export function TemplateEditor({ openTemplate }: { openTemplate: OpenTemplate })
     [navigation, removeRedundantDraft],
   );
 
-  function openSheet(name: SheetName) {
-    Keyboard.dismiss();
-    setSheetName(name);
-  }
-
   function startPublishing() {
     const hasIssues = editor.issues.length > 0;
     if (hasIssues) editor.showAllIssues();
-    openSheet(hasIssues ? 'issues' : 'publish');
+    setSheetName(hasIssues ? 'issues' : 'publish');
   }
 
   return (
@@ -53,7 +47,7 @@ export function TemplateEditor({ openTemplate }: { openTemplate: OpenTemplate })
             <IconButton
               icon={Ellipsis}
               label={t('common.moreActions')}
-              onPress={() => openSheet('menu')}
+              onPress={() => setSheetName('menu')}
             />
           }
         />
@@ -72,7 +66,7 @@ export function TemplateEditor({ openTemplate }: { openTemplate: OpenTemplate })
           <TemplateDetails
             openTemplate={openTemplate}
             editor={editor}
-            onDiscard={() => openSheet('discard')}
+            onDiscard={() => setSheetName('discard')}
           />
         }
       />
@@ -81,7 +75,7 @@ export function TemplateEditor({ openTemplate }: { openTemplate: OpenTemplate })
           {sheetName === 'menu' && (
             <EditorMenuSheet
               openTemplate={openTemplate}
-              onDiscard={() => openSheet('discard')}
+              onDiscard={() => setSheetName('discard')}
               onClose={closeSheet}
             />
           )}

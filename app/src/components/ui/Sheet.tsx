@@ -1,14 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
-import { ActionRow } from './ActionRow';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { SheetModal } from './SheetModal';
@@ -22,8 +21,6 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False for content that scrolls by itself. The sheet is then full height, with no margin. */
   isScrollable?: boolean;
-  /** Asks before closing, so that a stray tap does not discard typed text. */
-  hasUnsavedInput?: boolean;
   /** Keeps the sheet open, so that the result of its request is shown. */
   isBusy?: boolean;
 }
@@ -34,7 +31,6 @@ export function Sheet({
   onClose,
   footer,
   isScrollable = true,
-  hasUnsavedInput = false,
   isBusy = false,
   children,
 }: SheetProps) {
@@ -44,26 +40,12 @@ export function Sheet({
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })), [offset]);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  // A field under the sheet that keeps its focus reopens the keyboard when the sheet closes.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function requestClose() {
-    if (isBusy) return;
-    if (hasUnsavedInput) setIsConfirmingClose(true);
-    else onClose();
+    if (!isBusy) onClose();
   }
-
-  const shownFooter = isConfirmingClose ? (
-    <ActionRow
-      note={t('common.discardChanges.title')}
-      secondary={{
-        label: t('common.discardChanges.dismiss'),
-        onPress: () => setIsConfirmingClose(false),
-      }}
-      primary={{ label: t('common.discardChanges.confirm'), variant: 'danger', onPress: onClose }}
-    />
-  ) : (
-    footer
-  );
 
   return (
     <SheetModal title={title} onRequestClose={requestClose}>
@@ -73,10 +55,11 @@ export function Sheet({
         style={styles.scrim}
       >
         <Pressable
+          testID="sheet-backdrop"
           aria-hidden
           tabIndex={-1}
           onPress={requestClose}
-          style={[isScrollable && styles.outside, { minHeight: insets.top + SPACING.xl }]}
+          style={[isScrollable && styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
         />
         <Animated.View
           style={[
@@ -104,7 +87,7 @@ export function Sheet({
           ) : (
             <View style={styles.fullHeight}>{children}</View>
           )}
-          {shownFooter ? <View style={styles.content}>{shownFooter}</View> : null}
+          {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </SheetModal>
@@ -113,7 +96,7 @@ export function Sheet({
 
 const useStyles = createStyleHook((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  outside: { flexGrow: 1 },
+  backdrop: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
