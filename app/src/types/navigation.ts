@@ -60,7 +60,7 @@ export type AdminRoutes = {
   JobCreate: { sourceJobId: string } | undefined;
   JobEdit: { jobId: string };
   AdminJobDetail: { jobId: string };
-  JobImport: undefined;
+  JobImport: { sourceJobId: string } | undefined;
   SubmissionReview: { assignmentId: string };
   ClientReport: undefined;
   InspectorDetail: { inspectorId: string };

@@ -17,8 +17,8 @@ export function BatchProgress({ label, doneCount, totalCount }: BatchProgressPro
       <Row wrap justify="space-between">
         <Text weight="bold">{label}</Text>
         <Text variant="caption" color="textMuted">
-          {t('adminJobs.bulkSend.progress', {
-            done: formatCount(doneCount),
+          {t('common.fraction', {
+            number: formatCount(doneCount),
             total: formatCount(totalCount),
           })}
         </Text>

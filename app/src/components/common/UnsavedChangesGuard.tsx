@@ -11,13 +11,19 @@ interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
   /** While set, going back calls it instead of leaving the screen. */
   onStepBack?: () => void;
+  /** Called before leaving, once the user has chosen to discard. */
+  onDiscard?: () => void;
 }
 
 /**
  * Asks before the user goes back from a screen with unsaved input.
  * After saving, leave with `popTo` or `replace`, which it lets through.
  */
-export function UnsavedChangesGuard({ hasUnsavedChanges, onStepBack }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({
+  hasUnsavedChanges,
+  onStepBack,
+  onDiscard,
+}: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -38,6 +44,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges, onStepBack }: UnsavedCh
         variant: 'danger',
         onPress: () => {
           setBlockedAction(null);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         },
       }}

@@ -13,18 +13,15 @@ interface WorkAreaCardProps {
 
 export function WorkAreaCard({ inspector, action }: WorkAreaCardProps) {
   const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const { formatAge, formatDistance } = useFormatters();
   const { homeLat, homeLng, radiusKm, city, locationUpdatedAt } = inspector;
+  const radiusM = radiusKm * 1000;
   return (
     <Card>
-      <SiteMap
-        center={{ lat: homeLat, lng: homeLng }}
-        radiusM={radiusKm * 1000}
-        style={styles.map}
-      />
+      <SiteMap center={{ lat: homeLat, lng: homeLng }} radiusM={radiusM} style={styles.map} />
       <Row wrap justify="space-between" lineGap="none">
         <Column style={styles.texts}>
-          <Text weight="bold">{`${city} · ${radiusKm}\u00a0km`}</Text>
+          <Text weight="bold">{`${city} · ${formatDistance(radiusM)}`}</Text>
           <Text variant="caption" color="textMuted">
             {t('profile.locationAge', { age: formatAge(locationUpdatedAt) })}
           </Text>

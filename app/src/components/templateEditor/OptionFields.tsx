@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import type { DraftOption } from '../../services/templates/draftContent';
 import { insertOption, removeOption, renameOption } from '../../services/templates/questionFields';
+import { showUndoToast } from '../common/showUndoToast';
 import { Button, Column, Field, IconButton, TextField } from '../ui';
 import type { QuestionFieldProps } from './QuestionFieldProps';
-import { showUndoToast } from './showUndoToast';
 
 export function OptionFields({ editor, question, onEdit }: QuestionFieldProps) {
   const { t } = useTranslation();

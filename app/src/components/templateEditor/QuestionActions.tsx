@@ -14,8 +14,8 @@ import {
   removeQuestion,
   setQuestionPosition,
 } from '../../services/templates/questionEdits';
+import { showUndoToast } from '../common/showUndoToast';
 import { Button, Divider, IconButton, PickerSheet, Row } from '../ui';
-import { showUndoToast } from './showUndoToast';
 
 interface QuestionActionsProps {
   editor: Editor;

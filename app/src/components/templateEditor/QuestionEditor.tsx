@@ -12,6 +12,7 @@ import {
   setAnswerType,
   setRequired,
 } from '../../services/templates/questionFields';
+import { showUndoToast } from '../common/showUndoToast';
 import { Column, ListCardItem, SwitchRow, TextField } from '../ui';
 import { AnswerTypeField } from './AnswerTypeField';
 import { ConditionField } from './ConditionField';
@@ -19,7 +20,6 @@ import { OptionFields } from './OptionFields';
 import { PhotoCountFields } from './PhotoCountFields';
 import { QuestionActions } from './QuestionActions';
 import { QuestionPositionBar } from './QuestionPositionBar';
-import { showUndoToast } from './showUndoToast';
 
 interface QuestionEditorProps {
   editor: Editor;
@@ -56,6 +56,7 @@ export function QuestionEditor({ editor, locatedQuestion }: QuestionEditorProps)
             label={t('templates.question.label')}
             isLabelHidden
             placeholder={t('templates.question.labelPlaceholder')}
+            hint={question.type === 'photo' ? t('templates.question.photoLabelHint') : undefined}
             value={question.label}
             error={editor.getError(question.id, 'label')}
             autoFocus={editor.isNewItem(question.id) && question.label === ''}

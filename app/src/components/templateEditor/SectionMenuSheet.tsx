@@ -13,8 +13,8 @@ import {
   moveSection,
   removeSection,
 } from '../../services/templates/sectionEdits';
+import { showUndoToast } from '../common/showUndoToast';
 import { Column, MenuRow, Sheet } from '../ui';
-import { showUndoToast } from './showUndoToast';
 
 interface SectionMenuSheetProps {
   editor: Editor;

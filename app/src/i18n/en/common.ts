@@ -7,6 +7,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  fraction: '{{number}} of {{total}}',
   goBack: 'Go back',
   loading: 'Loading',
   moreActions: 'More actions',

@@ -59,6 +59,7 @@ export const templates = {
     number: 'Question {{number}}',
     label: 'Question text',
     labelPlaceholder: 'What should the inspector check?',
+    photoLabelHint: 'Offers can show this text, so leave out the client’s name.',
     type: 'Answer type',
     required: 'Required',
     add: 'Add question',

@@ -9,6 +9,7 @@ export const common: typeof en.common = {
   delete: 'Sil',
   done: 'Tamam',
   edit: 'Düzenle',
+  fraction: '{{number}}/{{total}}',
   goBack: 'Geri dön',
   loading: 'Yükleniyor',
   moreActions: 'Diğer işlemler',

@@ -60,6 +60,7 @@ export const templates: typeof en.templates = {
     number: 'Soru {{number}}',
     label: 'Soru metni',
     labelPlaceholder: 'Denetçi neyi kontrol etsin?',
+    photoLabelHint: 'Bu metin tekliflerde görünebilir; müşterinin adını yazmayın.',
     type: 'Yanıt türü',
     required: 'Zorunlu',
     add: 'Soru ekle',
