@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, use, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, use, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { ScreenScrollView } from './Screen';
@@ -14,6 +14,18 @@ export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'>
 
 function CardSeparator() {
   return <View style={styles.separator} />;
+}
+
+/** Drops a layout event that arrives after its row was removed, on which FlashList would throw. */
+function ListCell({ onLayout, ...props }: ViewProps) {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+  return <View onLayout={(event) => onLayoutRef.current?.(event)} {...props} />;
 }
 
 /**
@@ -42,6 +54,7 @@ export function List<Item>({ onRefresh, contentContainerStyle, ...props }: ListP
       key={remountKey}
       renderScrollComponent={ScreenScrollView}
       refreshControl={refreshControl}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={CardSeparator}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[styles.content, contentContainerStyle]}
