@@ -13,12 +13,13 @@ import { TemplatePreviewScreen } from '../screens/admin/templates/TemplatePrevie
 import { TemplatesScreen } from '../screens/admin/templates/TemplatesScreen';
 import type { AdminRoutes } from '../types/navigation';
 import { AdminTabs } from './AdminTabs';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
 const Stack = createNativeStackNavigator<AdminRoutes>();
 
 export function AdminNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="AdminTabs" component={AdminTabs} />
       <Stack.Screen name="JobCreate" component={JobCreateScreen} />
       <Stack.Screen name="JobEdit" component={JobEditScreen} />

@@ -14,12 +14,13 @@ import { EditWorkAreaScreen } from '../screens/profile/EditWorkAreaScreen';
 import { PrivacyNoticeScreen } from '../screens/profile/PrivacyNoticeScreen';
 import type { InspectorRoutes } from '../types/navigation';
 import { InspectorTabs } from './InspectorTabs';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
 const Stack = createNativeStackNavigator<InspectorRoutes>();
 
 export function InspectorNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="InspectorTabs" component={InspectorTabs} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="JobDetail" component={JobDetailScreen} />

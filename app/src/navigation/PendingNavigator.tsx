@@ -6,12 +6,13 @@ import { PrivacyNoticeScreen } from '../screens/profile/PrivacyNoticeScreen';
 import { EditApplicationScreen } from '../screens/registration/EditApplicationScreen';
 import { PendingScreen } from '../screens/registration/PendingScreen';
 import type { PendingRoutes } from '../types/navigation';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
 const Stack = createNativeStackNavigator<PendingRoutes>();
 
 export function PendingNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Pending" component={PendingScreen} />
       <Stack.Screen name="EditApplication" component={EditApplicationScreen} />
       <Stack.Screen name="EditIban" component={EditIbanScreen} />

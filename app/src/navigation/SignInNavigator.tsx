@@ -5,6 +5,7 @@ import { CodeScreen } from '../screens/auth/CodeScreen';
 import { EmailScreen } from '../screens/auth/EmailScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { SignInRoutes } from '../types/navigation';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
 const Stack = createNativeStackNavigator<SignInRoutes>();
 
@@ -15,7 +16,7 @@ export function SignInNavigator({ knownEmail }: { knownEmail?: string }) {
   return (
     <Stack.Navigator
       initialRouteName={codeRequest ? 'Code' : firstRouteName}
-      screenOptions={{ headerShown: false }}
+      screenOptions={STACK_SCREEN_OPTIONS}
     >
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Email" component={EmailScreen} initialParams={{ email: knownEmail }} />
