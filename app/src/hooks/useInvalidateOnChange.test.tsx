@@ -1,16 +1,16 @@
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { useInvalidateOnChange } from './useInvalidateOnChange';
 
 const QUERY_KEY = ['total'];
 
-function renderQuery(firstResult: Promise<string>) {
+function renderQuery(firstResult: Promise<string>, options = {}) {
   const queryClient = new QueryClient();
   const queryFn = jest.fn().mockReturnValueOnce(firstResult).mockResolvedValue('current');
-  return renderHook(
+  const hook = renderHook(
     ({ revision }: { revision?: number }) => {
-      useInvalidateOnChange(QUERY_KEY, revision);
+      useInvalidateOnChange(QUERY_KEY, revision, options);
       return useQuery({ queryKey: QUERY_KEY, queryFn }).data;
     },
     {
@@ -20,6 +20,7 @@ function renderQuery(firstResult: Promise<string>) {
       ),
     },
   );
+  return { ...hook, queryFn };
 }
 
 it('refetches a result that arrived before the first revision', async () => {
@@ -37,4 +38,27 @@ it('restarts a first fetch that is still in flight', async () => {
   rerender({ revision: 1 });
 
   await waitFor(() => expect(result.current).toBe('current'));
+});
+
+describe('with skipsFirstRevision', () => {
+  async function renderWithFirstRevision() {
+    const hook = renderQuery(Promise.resolve('first'), { skipsFirstRevision: true });
+    await waitFor(() => expect(hook.result.current).toBe('first'));
+    await act(async () => hook.rerender({ revision: 1 }));
+    return hook;
+  }
+
+  it('does not refetch on the first revision', async () => {
+    const { queryFn } = await renderWithFirstRevision();
+
+    expect(queryFn).toHaveBeenCalledTimes(1);
+  });
+
+  it('refetches on the second revision', async () => {
+    const { result, rerender } = await renderWithFirstRevision();
+
+    rerender({ revision: 2 });
+
+    await waitFor(() => expect(result.current).toBe('current'));
+  });
 });

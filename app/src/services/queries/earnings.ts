@@ -9,7 +9,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { getCollection, READ_TIMEOUT_MS } from '../firestore/documents';
+import { fetchDocuments, getCollection, READ_TIMEOUT_MS } from '../firestore/documents';
 import { watchDocuments } from '../firestore/listeners';
 import { fetchPage, type PageCursor } from '../firestore/pages';
 import { withTimeout } from '../withTimeout';
@@ -55,8 +55,16 @@ export async function fetchEarningTotals(
   return { pending, approved, paid };
 }
 
+function queryLatestChangedEarning(firestore: Firestore, inspectorId: string) {
+  const earningsQuery = queryEarnings(firestore, inspectorId, 'all');
+  return query(earningsQuery, orderBy('updatedAt', 'desc'), limit(1));
+}
+
+export function fetchLatestChangedEarning(firestore: Firestore, inspectorId: string) {
+  return fetchDocuments(queryLatestChangedEarning(firestore, inspectorId));
+}
+
 /** Signals a change to any of the inspector's earnings, at the cost of one read. */
 export function watchLatestChangedEarning(firestore: Firestore, inspectorId: string) {
-  const earningsQuery = queryEarnings(firestore, inspectorId, 'all');
-  return watchDocuments(query(earningsQuery, orderBy('updatedAt', 'desc'), limit(1)));
+  return watchDocuments(queryLatestChangedEarning(firestore, inspectorId));
 }
