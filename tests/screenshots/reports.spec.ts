@@ -50,7 +50,8 @@ test('a PDF that cannot be created', async ({ seeder, collections, openPhone, ca
 
 test('the CSV of a company', async ({ seeder, openPhone, capture, t }) => {
   const plan = planJob('supermarket', 'moda', createWindow(-1));
-  await seedVisit(seeder, await seeder.addInspector(), { plan, status: 'approved' });
+  const inspector = await seeder.addInspector();
+  await seedVisit(seeder, inspector, { plan, status: 'approved' });
   await seeder.addTemplate({ ...plan.form.template, version: 2 });
   const phone = await openPhone(await seeder.addAdmin());
   const reportPage = new ClientReportPage(phone);
@@ -68,9 +69,22 @@ test('the CSV of a company', async ({ seeder, openPhone, capture, t }) => {
   await expect(reportPage.exportButton).toBeEnabled();
   await capture('reports-csv-ready');
 
+  await seeder.addAssignment(inspector.id, {
+    status: 'submitted',
+    job: plan.job,
+    assignment: { updatedAt: Date.now() },
+  });
+  await expect(phone.getText(t('reports.csv.unreviewed', { count: 1, total: 1 }))).toBeVisible();
+  await capture('reports-csv-unreviewed');
+
   await phone.setNetwork('stalled');
   await reportPage.exportButton.click();
   await capture('reports-csv-progress');
+
+  await phone.setNetwork('offline');
+  await phone.setNetwork('online');
+  await expect(phone.getText(t('errors.unreachable'))).toBeVisible();
+  await capture('reports-csv-failed');
 });
 
 test('nothing to report', async ({ seeder, openPhone, capture, t }) => {

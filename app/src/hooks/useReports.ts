@@ -3,7 +3,7 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
-import { fetchReportRowCount } from '../services/queries/reviews';
+import { fetchReportCounts } from '../services/queries/reports';
 import { createReportFileName } from '../services/reports/createReportFileName';
 import { embedPhotos } from '../services/reports/embedPhotos';
 import { fetchClientCsv } from '../services/reports/fetchClientCsv';
@@ -68,10 +68,10 @@ export function useShareCsvReport() {
   });
 }
 
-export function useReportRowCount(filter: ClientReportFilter | undefined) {
+export function useReportCounts(filter: ClientReportFilter | undefined) {
   const { firestore } = useServices().firebase;
   return useQuery({
-    queryKey: [...REVIEW_QUERY_KEY, 'reportRowCount', filter],
-    queryFn: filter ? () => fetchReportRowCount(firestore, filter) : skipToken,
+    queryKey: [...REVIEW_QUERY_KEY, 'reportCounts', filter],
+    queryFn: filter ? () => fetchReportCounts(firestore, filter) : skipToken,
   });
 }

@@ -5,31 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { useOfflineReason } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
-import {
-  type CsvReportRequest,
-  useReportRowCount,
-  useShareCsvReport,
-} from '../../hooks/useReports';
+import { type CsvReportRequest, useReportCounts, useShareCsvReport } from '../../hooks/useReports';
 import { ActionRow, Banner } from '../ui';
 import { ReportProgress } from './ReportProgress';
 
-function RowCountBanner({ query }: { query: ReturnType<typeof useReportRowCount> }) {
+function RowCountBanner({ query }: { query: ReturnType<typeof useReportCounts> }) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const { data: count, isError, refetch } = query;
-  if (count === 0) return <Banner tone="warning" message={t('reports.csv.noMatches')} />;
-  if (count !== undefined) {
-    const message = t('reports.csv.matches', { count, total: formatCount(count) });
-    return <Banner tone="success" icon={Table} message={message} />;
+  if (query.isLoadingError) {
+    return (
+      <Banner
+        tone="danger"
+        message={t('reports.csv.countFailed')}
+        actions={[{ label: t('common.retry'), onPress: () => void query.refetch() }]}
+      />
+    );
   }
-  if (!isError) return null;
-  return (
-    <Banner
-      tone="danger"
-      message={t('reports.csv.countFailed')}
-      actions={[{ label: t('common.retry'), onPress: () => void refetch() }]}
-    />
-  );
+  if (!query.data) return null;
+
+  const { rowCount, unreviewedCount } = query.data;
+  const rowText = t('reports.csv.matches', { count: rowCount, total: formatCount(rowCount) });
+  if (unreviewedCount > 0) {
+    const total = formatCount(unreviewedCount);
+    const message = t('reports.csv.unreviewed', { count: unreviewedCount, total });
+    return <Banner tone="warning" title={rowCount > 0 ? rowText : undefined} message={message} />;
+  }
+  if (rowCount === 0) return <Banner tone="warning" message={t('reports.csv.noMatches')} />;
+  return <Banner tone="success" icon={Table} message={rowText} />;
 }
 
 /** `request` is null until a company and a form are chosen. */
@@ -37,9 +39,9 @@ export function CsvReportFooter({ request }: { request: CsvReportRequest | null 
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const offlineReason = useOfflineReason();
-  const countQuery = useReportRowCount(request?.filter);
+  const countQuery = useReportCounts(request?.filter);
   const { mutation, doneCount, cancelTask } = useShareCsvReport();
-  const rowCount = countQuery.data ?? 0;
+  const rowCount = countQuery.data?.rowCount ?? 0;
 
   if (mutation.isPending) {
     return (

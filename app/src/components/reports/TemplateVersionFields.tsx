@@ -27,6 +27,7 @@ function VersionField({ value: { entry, version }, onChange }: VersionFieldProps
     <>
       <SelectField
         label={t('reports.csv.version')}
+        hint={t('reports.csv.versionHint')}
         value={t('reports.version', { version })}
         onPress={() => setIsPickerOpen(true)}
       />

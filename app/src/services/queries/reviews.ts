@@ -1,9 +1,6 @@
 import {
   type Assignment,
-  type ClientReportFilter,
   type FormTemplate,
-  getDayEnd,
-  getDayStart,
   getTemplateVersionId,
   type Photo,
   REVIEW_AUDIT_ACTIONS,
@@ -22,7 +19,7 @@ const CHECKSUMS_PER_QUERY = 30;
 export const REVIEW_FILTERS = ['submitted', 'returned', 'approved', 'rejected'] as const;
 export type ReviewFilter = (typeof REVIEW_FILTERS)[number];
 
-export interface Attempt {
+export interface ReviewAttempt {
   submission: Submission;
   /** The note with which an earlier attempt was returned. */
   returnNote: string | null;
@@ -32,7 +29,7 @@ interface ReviewContent {
   /** The version that the job uses. */
   template: FormTemplate;
   /** Oldest first. */
-  attempts: Attempt[];
+  attempts: ReviewAttempt[];
   /** Photos of other assignments that have the checksum of a photo in `attempts`. */
   duplicatePhotos: Photo[];
 }
@@ -88,7 +85,10 @@ function fetchReturnEntries(firestore: Firestore, assignmentId: string) {
   );
 }
 
-async function fetchAttempts(firestore: Firestore, assignment: Assignment): Promise<Attempt[]> {
+async function fetchAttempts(
+  firestore: Firestore,
+  assignment: Assignment,
+): Promise<ReviewAttempt[]> {
   const collection = getCollection(firestore, 'submissions');
   const [submissions, returnEntries] = await Promise.all([
     fetchDocuments(query(collection, where('assignmentId', '==', assignment.id))),
@@ -105,7 +105,7 @@ async function fetchAttempts(firestore: Firestore, assignment: Assignment): Prom
 async function fetchDuplicatePhotos(
   firestore: Firestore,
   assignmentId: string,
-  attempts: Attempt[],
+  attempts: ReviewAttempt[],
 ): Promise<Photo[]> {
   const listedPhotos = attempts.flatMap(({ submission }) => submission.photos);
   const checksums = [...new Set(listedPhotos.map(({ sha256 }) => sha256))];
@@ -134,17 +134,4 @@ export async function fetchReviewContent(
   if (!template || attempts.length === 0) return null;
   const duplicatePhotos = await fetchDuplicatePhotos(firestore, assignment.id, attempts);
   return { template, attempts, duplicatePhotos };
-}
-
-export function fetchReportRowCount(firestore: Firestore, filter: ClientReportFilter) {
-  return fetchCount(
-    query(
-      queryAssignments(firestore, 'approved'),
-      where('job.companyId', '==', filter.companyId),
-      where('job.templateId', '==', filter.templateId),
-      where('job.templateVersion', '==', filter.templateVersion),
-      where('submittedAt', '>=', getDayStart(filter.fromDate)),
-      where('submittedAt', '<=', getDayEnd(filter.toDate)),
-    ),
-  );
 }
