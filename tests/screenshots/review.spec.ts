@@ -60,6 +60,7 @@ test('deciding a submission', async ({ seeder, capture, t }) => {
   await reviewPage.draftDecision('return', NOTE);
   await capture('review-return');
   await phone.getButton(t('common.cancel')).click();
+  await phone.getButton(t('common.discardChanges.confirm')).click();
   await reviewPage.draftDecision('reject', '');
   await reviewPage.getConfirmButton('reject').click();
   await expect(phone.getText(t('common.reasonRequired'))).toBeVisible();
@@ -159,6 +160,40 @@ test('the reviewed history', async ({ seeder, collections, capture, t }) => {
   await reviewPage.selectFilter('rejected');
   await expect(reviewPage.cards).toContainText(inspector.fullName);
   await capture('review-history');
+});
+
+test('returning the form of a suspended inspector', async ({ seeder, capture, t }) => {
+  await seedVisit(seeder, await seeder.addInspector({ status: 'suspended' }));
+  await openReviewTab();
+  await reviewPage.openSubmission(TITLE);
+  await reviewPage.getDecisionButton('return').click();
+  await expect(phone.getText(t('refusals.return_while_suspended'))).toBeVisible();
+  await capture('review-return-suspended');
+});
+
+test('a queue and a submission that cannot be loaded', async ({
+  seeder,
+  collections,
+  capture,
+  t,
+}) => {
+  const { latestSubmissionId } = await seeder.addAssignment(inspector.id, { status: 'returned' });
+  const { id } = await seeder.addAssignment(inspector.id, { status: 'submitted' });
+  // The app refuses to parse these documents, which fails the queries while the phone is online.
+  await collections.assignments.doc(id).update({ sites: [] });
+  await collections.submissions.doc(latestSubmissionId).update({ answers: null });
+  await openReviewTab();
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('review-queue-error');
+
+  await phone.setNetwork('stalled');
+  await reviewPage.selectFilter('returned');
+  await capture('review-queue-loading');
+
+  await phone.setNetwork('online');
+  await reviewPage.cards.click();
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('review-error');
 });
 
 test('without a connection', async ({ seeder, capture, t }) => {

@@ -32,18 +32,18 @@ export const DECISION_MESSAGES: Record<ReviewDecision, UserMessage> = {
   },
   reject: {
     push: {
-      en: { title: 'A form was not accepted', body: 'Open Orada to see the reason.' },
-      tr: { title: 'Bir formunuz kabul edilmedi', body: 'Nedenini görmek için Orada’yı açın.' },
+      en: { title: 'A form was rejected', body: 'Open Orada to see the reason.' },
+      tr: { title: 'Bir formunuz reddedildi', body: 'Nedenini görmek için Orada’yı açın.' },
     },
     email: {
       en: {
-        subject: 'One of your Orada forms was not accepted',
+        subject: 'One of your Orada forms was rejected',
         text:
           'The job is no longer assigned to you, and its fee will not be paid.\n\n' +
           'Open Orada to see which job, and why.',
       },
       tr: {
-        subject: 'Orada’daki bir formunuz kabul edilmedi',
+        subject: 'Orada’daki bir formunuz reddedildi',
         text:
           'Bu işteki atamanız kaldırıldı ve ücreti ödenmeyecek.\n\n' +
           'İşi ve nedenini görmek için Orada’yı açın.',

@@ -36,7 +36,7 @@ export function EvidenceCard({
   const { distance, accuracy } = formatProximity(formatters, submission, site);
   const photoCount = submission.photos.length;
   const isAwaitingPhotos = arrivedPhotoCount < photoCount;
-  const photoFraction = t('review.fraction', { number: arrivedPhotoCount, total: photoCount });
+  const photoFraction = t('common.fraction', { number: arrivedPhotoCount, total: photoCount });
 
   return (
     <Card>

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useUserById } from '../../hooks/useInspectors';
 import { useNow } from '../../hooks/useNow';
 import { ReasonSheet } from '../common/ReasonSheet';
 import { Banner, Chip, ChoiceRow, Field, PickerSheet, Row } from '../ui';
@@ -81,6 +82,9 @@ export function ReturnSheet({
     assignment,
     submissionId,
   );
+  const { data: user } = useUserById(assignment.inspectorId);
+  const isSuspended = user?.role === 'inspector' && user.status === 'suspended';
+  const suspensionMessage = isSuspended ? t('refusals.return_while_suspended') : null;
   return (
     <ReasonSheet
       title={t('review.return.title')}
@@ -95,7 +99,7 @@ export function ReturnSheet({
       fieldLabel={t('review.return.noteLabel')}
       confirmLabel={t('review.return.confirm')}
       mutation={mutation}
-      disabledReason={conflictMessage}
+      disabledReason={conflictMessage ?? suspensionMessage}
       onConfirm={(note) =>
         sendDecision({ ...target, note, flaggedQuestionIds: fieldProps.flaggedIds })
       }

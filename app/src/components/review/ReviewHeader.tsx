@@ -25,7 +25,7 @@ export function ReviewHeader({ assignment, onReject }: ReviewHeaderProps) {
         <Row gap="lg">
           {index >= 0 && (
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-              {t('review.fraction', { number: index + 1, total: formatCount(queueLength) })}
+              {t('common.fraction', { number: index + 1, total: formatCount(queueLength) })}
             </Text>
           )}
           {onReject && (

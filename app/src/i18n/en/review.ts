@@ -27,7 +27,6 @@ export const review = {
   justArrived: 'Just arrived',
   rejected: 'Rejected',
   attempt: 'Attempt {{number}}',
-  fraction: '{{number}} of {{total}}',
   openJob: 'Opens the job',
   flag: 'Flag: {{question}}',
   flagged_one: '{{count}} question flagged for correction',

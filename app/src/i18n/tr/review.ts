@@ -25,11 +25,10 @@ export const review: typeof en.review = {
       message: 'Reddettiğiniz formlar nedenleriyle birlikte burada saklanır.',
     },
   },
-  waiting: '{{duration}} bekledi',
+  waiting: 'Bekleme: {{duration}}',
   justArrived: 'Yeni geldi',
   rejected: 'Reddedildi',
   attempt: '{{number}}. gönderim',
-  fraction: '{{number}}/{{total}}',
   openJob: 'İşi açar',
   flag: 'İşaretle: {{question}}',
   flagged_one: '{{count}} soru düzeltme için işaretlendi',
@@ -70,7 +69,7 @@ export const review: typeof en.review = {
   photoBadges: {
     reused_photo: 'Başka bir işte kullanılmış',
     old_photo: 'Ziyaret aralığından eski',
-    library_photo: 'Orada ile çekilmemiş',
+    library_photo: 'Uygulamada çekilmemiş',
   },
   outcome: {
     approved: 'Onaylandı: {{time}}',
@@ -89,8 +88,8 @@ export const review: typeof en.review = {
     done: '{{title}} onaylandı.',
   },
   return: {
-    action: 'Düzelttir',
-    title: 'Düzeltme isteyin',
+    action: 'İade et',
+    title: 'Düzeltme için iade et',
     noticeTitle: 'Denetçinin işletmeye yeniden gitmesi gerekir',
     notice: 'Yeniden gönderirken konumu tekrar kontrol edilir. Son tarih: {{time}}.',
     noteLabel: 'Ne düzeltilmeli?',
