@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { toTurkiyeDate } from '@orada/domain';
+import { MINUTE_MS, toTurkiyeDate } from '@orada/domain';
 
 import { MODA } from '../../dev/seed/builders';
 import { AdminJobsPage } from './pages/AdminJobsPage';
@@ -32,6 +32,13 @@ const JOB = {
   coordinates: MODA,
   fee: '650',
 };
+
+/** Resolves to a date that is still today in a minute, since the job form takes no past day. */
+async function waitForStableDate(): Promise<string> {
+  const date = toTurkiyeDate(Date.now() + MINUTE_MS);
+  await expect.poll(() => toTurkiyeDate(Date.now()), { timeout: 2 * MINUTE_MS }).toBe(date);
+  return date;
+}
 
 test('an agency gets from an empty database to a paid earning', async ({
   openPhone,
@@ -78,7 +85,7 @@ test('an agency gets from an empty database to a paid earning', async ({
 
   await test.step('the administrator offers a job, and the inspector accepts it', async () => {
     await adminPhone.getTab('jobs').click();
-    await jobsPage.createAndSendJob({ ...JOB, firstDay: toTurkiyeDate(Date.now()) });
+    await jobsPage.createAndSendJob({ ...JOB, firstDay: await waitForStableDate() });
     await jobsPage.expectSentOfferCount(1);
     await new OffersPage(inspectorPhone).acceptOffer(JOB.address);
   });
