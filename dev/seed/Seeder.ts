@@ -3,6 +3,7 @@ import {
   type Assignment,
   type AssignmentStatus,
   type Company,
+  createPayeeSortKey,
   createTemplateEntry,
   type Earning,
   EDITABLE_STATUSES,
@@ -131,6 +132,10 @@ export class Seeder {
         ...(status === 'approved' && { status, approvedAt: assignment.reviewedAt }),
         ...options.earning,
       });
+      if (earning.status === 'approved') {
+        const user = (await this.collections.users.doc(inspectorId).get()).data();
+        if (user?.role === 'inspector') earning.payeeSortKey = createPayeeSortKey(user);
+      }
       batch.set(submissions.doc(submission.id), submission);
       batch.set(earnings.doc(earning.id), earning);
     }

@@ -1,6 +1,7 @@
-import { PAYOUT_BATCH_SIZE } from '@orada/domain';
+import { getDayStart, PAYOUT_BATCH_SIZE, toTurkiyeDate } from '@orada/domain';
 
-import { buildEarning } from '../../dev/seed/builders';
+import { createFormatters } from '../../app/src/i18n/formatters';
+import { EarningsPage } from './pages/EarningsPage';
 import { PayoutsPage } from './pages/PayoutsPage';
 import { expect, test } from './support';
 
@@ -54,6 +55,28 @@ test.describe('with two approved jobs', () => {
     expect(await listPaidTitles(collections)).toEqual(['Moda', 'Pendik']);
   });
 
+  test('the inspector sees a payment and its date without a restart', async ({
+    openPhone,
+    collections,
+  }) => {
+    const earningsPage = new EarningsPage(await openPhone(inspector));
+    await earningsPage.open();
+    await expect(earningsPage.getTotal('approved')).toHaveText('₺1,250.50');
+    const startDate = toTurkiyeDate(Date.now());
+
+    await payoutsPage.selectAll();
+    await payoutsPage.markSelectionPaid();
+
+    // Midnight can pass during the test, so today is either of two dates.
+    const { paidAt } = (await collections.earnings.doc(assignment.id).get()).data();
+    expect([startDate, toTurkiyeDate(Date.now())]).toContain(paidAt);
+    const paidTime = getDayStart(paidAt);
+    const dateText = createFormatters('en', { now: () => paidTime }).formatShortDate(paidTime);
+    await expect(earningsPage.getRow('Moda')).toContainText(`Paid ${dateText}`);
+    await expect(earningsPage.getTotal('paid')).toHaveText('₺1,250.50');
+    await expect(earningsPage.getTotal('approved')).toHaveText('₺0');
+  });
+
   test('an undone export returns its earnings to the list to pay', async () => {
     await payoutsPage.selectAll();
     await payoutsPage.exportSelection();
@@ -72,12 +95,41 @@ test.describe('with two approved jobs', () => {
   });
 });
 
+test.describe('with a second inspector, whose IBAN has changed', () => {
+  test.beforeEach(async ({ seeder }) => {
+    // The id sorts after any UUID, and the name before that of the first inspector.
+    await seeder.addInspector({ id: 'z', fullName: 'Çağla Şahin', ibanChangedAt: Date.now() });
+    await seeder.addAssignment('z', { status: 'approved', job: { title: 'Maltepe' } });
+    await payoutsPage.open();
+  });
+
+  test('the inspectors are listed by name', async () => {
+    await expect(payoutsPage.rows).toHaveText([/^Çağla Şahin/, /^Işıl Çağrı/]);
+  });
+
+  test('Select all covers only the inspector who was searched for', async ({ collections }) => {
+    await payoutsPage.findInspector('Işıl Çağrı');
+    await payoutsPage.selectAll();
+    await payoutsPage.markSelectionPaid();
+    expect(await listPaidTitles(collections)).toEqual(['Moda', 'Pendik']);
+  });
+
+  test('the changed IBAN can be left out of a payment', async ({ collections, t }) => {
+    await payoutsPage.selectAll();
+    await payoutsPage.openSheet('markPaid');
+    await phone.getButton(t('payouts.ibanCheck.deselect')).click();
+    await payoutsPage.confirmPayment();
+    await expect(phone.getText(t('payouts.markPaid.done'))).toBeVisible();
+    expect(await listPaidTitles(collections)).toEqual(['Moda', 'Pendik']);
+  });
+});
+
 test.describe('with more earnings than one batch', () => {
   test.beforeEach(async ({ collections: { earnings } }) => {
+    const earning = (await earnings.doc(assignment.id).get()).data();
     const batch = earnings.firestore.batch();
     for (let index = 0; index < PAYOUT_BATCH_SIZE; index++) {
-      const earning = buildEarning(assignment, { id: `copy-${index}`, status: 'approved' });
-      batch.set(earnings.doc(earning.id), earning);
+      batch.set(earnings.doc(`copy-${index}`), { ...earning, id: `copy-${index}` });
     }
     await batch.commit();
     await payoutsPage.open();

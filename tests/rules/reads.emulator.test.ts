@@ -129,6 +129,7 @@ describe.each([
   'payoutRows',
   'payoutBatches',
   'offerSends',
+  'offerSendOutbox',
   'offerSendRecipients',
 ])('%s', (name) => {
   beforeAll(() => seedDocument(`${name}/approved`, { userId: 'approved' }));

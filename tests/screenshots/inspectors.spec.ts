@@ -61,6 +61,27 @@ test('inspector list and search', async ({ seeder, openPhone, capture, t }) => {
   await capture('inspectors-no-matches');
 });
 
+test('applications that cannot be loaded', async ({
+  seeder,
+  collections,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const { id } = await seeder.addInspector({ status: 'pending' });
+  // The app refuses to parse this user, which fails the query while the phone stays online.
+  await collections.users.doc(id).update({ city: null });
+  const phone = await openPhone(await seeder.addAdmin());
+  await expect(phone.getTab('inspectors')).toBeVisible();
+  await phone.setNetwork('stalled');
+  await new InspectorsPage(phone).openTab();
+  await capture('inspectors-loading');
+
+  await phone.setNetwork('online');
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('inspectors-error');
+});
+
 test('application detail', async ({ seeder, collections, openPhone, capture, t }) => {
   const applicant = await seeder.addInspector({ ...LONG_PROFILE, status: 'pending' });
   const phone = await openPhone(await seeder.addAdmin());

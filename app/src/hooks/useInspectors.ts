@@ -14,6 +14,7 @@ import {
 import { useCallable } from './useCallable';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedQuery } from './usePagedQuery';
+import { REVIEW_QUERY_KEY } from './useReviews';
 
 const LIST_QUERY_KEY = ['users', 'list'];
 /** A decision also updates offers and sends an e-mail, for up to 50 inspectors. */
@@ -68,7 +69,7 @@ export function useUnfinishedAssignments(inspectorId: string) {
 export function useFinishedAssignmentCounts(inspectorId: string) {
   const { firestore } = useServices().firebase;
   return useQuery({
-    queryKey: ['assignments', 'finishedCounts', inspectorId],
+    queryKey: [...REVIEW_QUERY_KEY, 'finishedCounts', inspectorId],
     queryFn: () => fetchFinishedAssignmentCounts(firestore, inspectorId),
   });
 }

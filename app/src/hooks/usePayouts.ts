@@ -10,12 +10,14 @@ import { useCallback, useState } from 'react';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
 import type { ApiClient } from '../services/api/ApiClient';
+import { fetchEarningTotals } from '../services/queries/earnings';
 import { fetchInspectorsById } from '../services/queries/inspectors';
 import {
   fetchEarningGroupPage,
   fetchPaidEarningPage,
   fetchPayoutExports,
-  fetchUnexportedCount,
+  fetchUnpaidCount,
+  type UnpaidScope,
 } from '../services/queries/payouts';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -30,32 +32,40 @@ export function useRefreshPayouts() {
   );
 }
 
-export function useEarningGroups(exportId: string | null) {
+export function useEarningGroups(scope: UnpaidScope) {
   const { firestore } = useServices().firebase;
   return usePagedQuery({
-    queryKey: ['earnings', 'unpaid', exportId],
-    fetchPage: (cursor) => fetchEarningGroupPage(firestore, exportId, cursor),
+    queryKey: ['earnings', 'unpaid', scope],
+    fetchPage: (cursor) => fetchEarningGroupPage(firestore, scope, cursor),
   });
 }
 
-export function useUnexportedCount(): number | undefined {
+export function useUnexportedCount(inspectorId: string | undefined): number | undefined {
   const { firestore } = useServices().firebase;
   return useQuery({
-    queryKey: ['earnings', 'unexportedCount'],
-    queryFn: () => fetchUnexportedCount(firestore),
+    queryKey: ['earnings', 'unexportedCount', inspectorId],
+    queryFn: () => fetchUnpaidCount(firestore, { exportId: null, inspectorId }),
   }).data;
 }
 
-/** Names the inspectors of `earnings` whose IBAN has changed since their last payout. */
-export function useChangedIbanNames(earnings: Earning[]) {
+export function useInspectorTotals(inspectorId: string) {
+  const { firestore } = useServices().firebase;
+  return useQuery({
+    queryKey: ['earnings', 'totals', inspectorId],
+    queryFn: () => fetchEarningTotals(firestore, inspectorId),
+  });
+}
+
+/** Reads the inspectors of `earnings` whose IBAN has changed since their last payout. */
+export function useChangedIbanOwners(earnings: Earning[]) {
   const { firestore } = useServices().firebase;
   const inspectorIds = [...new Set(earnings.map((earning) => earning.inspectorId))];
   return useQuery({
-    queryKey: ['users', 'changedIbanNames', inspectorIds],
+    queryKey: ['users', 'changedIbanOwners', inspectorIds],
     queryFn: async () => {
       const inspectorsById = await fetchInspectorsById(firestore, inspectorIds);
       return Object.values(inspectorsById).flatMap((inspector) =>
-        inspector && hasIbanChangedSincePayout(inspector) ? [inspector.fullName] : [],
+        inspector && hasIbanChangedSincePayout(inspector) ? [inspector] : [],
       );
     },
     // The administrator confirms a transfer against this list, so each sheet reads it again.
@@ -63,11 +73,11 @@ export function useChangedIbanNames(earnings: Earning[]) {
   });
 }
 
-export function usePaidEarnings() {
+export function usePaidEarnings(inspectorId: string | undefined) {
   const { firestore } = useServices().firebase;
   return usePagedQuery({
-    queryKey: ['earnings', 'paid'],
-    fetchPage: (cursor) => fetchPaidEarningPage(firestore, cursor),
+    queryKey: ['earnings', 'paid', inspectorId],
+    fetchPage: (cursor) => fetchPaidEarningPage(firestore, inspectorId, cursor),
   });
 }
 

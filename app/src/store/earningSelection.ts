@@ -5,6 +5,7 @@ export interface EarningSelection {
   /** Holds the earnings as they were seen, so one that is approved later is never included. */
   earningsById: ReadonlyMap<string, Earning>;
   selectEarnings: (earnings: Earning[]) => void;
+  deselectEarnings: (earnings: Earning[]) => void;
   /** Deselects `earnings` if all of them are selected, and selects them otherwise. */
   toggleEarnings: (earnings: Earning[]) => void;
   clearSelection: () => void;
@@ -18,11 +19,14 @@ export function createEarningSelectionStore() {
       for (const earning of earnings) earningsById.set(earning.id, earning);
       set({ earningsById });
     },
-    toggleEarnings(earnings) {
-      if (getCheckedState(get(), earnings) !== true) return get().selectEarnings(earnings);
+    deselectEarnings(earnings) {
       const earningsById = new Map(get().earningsById);
       for (const { id } of earnings) earningsById.delete(id);
       set({ earningsById });
+    },
+    toggleEarnings(earnings) {
+      if (getCheckedState(get(), earnings) === true) get().deselectEarnings(earnings);
+      else get().selectEarnings(earnings);
     },
     clearSelection: () => set({ earningsById: new Map() }),
   }));

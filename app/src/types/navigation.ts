@@ -51,7 +51,8 @@ export type AdminTabRoutes = {
   Jobs: undefined;
   Review: undefined;
   Inspectors: undefined;
-  Payouts: undefined;
+  /** `inspectorId` limits every list to one inspector. */
+  Payouts: { inspectorId?: string } | undefined;
   Settings: undefined;
 };
 

@@ -11,6 +11,8 @@ export const earningSchema = z.object({
   id: idSchema,
   assignmentId: idSchema,
   inspectorId: idSchema,
+  /** Orders the lists to pay: `createPayeeSortKey` while approved, and otherwise `inspectorId`. */
+  payeeSortKey: z.string(),
   jobTitle: z.string(),
   amountMinor: amountMinorSchema,
   status: z.enum(EARNING_STATUSES),
@@ -29,6 +31,7 @@ export function createPendingEarning(assignment: Assignment, createdAt: number):
     id: assignment.id,
     assignmentId: assignment.id,
     inspectorId: assignment.inspectorId,
+    payeeSortKey: assignment.inspectorId,
     jobTitle: assignment.job.title,
     amountMinor: assignment.job.feeMinor,
     status: 'pending',

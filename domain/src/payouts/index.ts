@@ -1,3 +1,4 @@
 export * from './contracts';
+export * from './earningGroups';
 export * from './hasIbanChangedSincePayout';
 export * from './payoutBatches';

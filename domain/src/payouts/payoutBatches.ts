@@ -1,22 +1,8 @@
 import type { Earning } from '../model';
+import { groupByInspector } from './earningGroups';
 
 /** One call changes at most this many earnings, in one transaction. */
 export const PAYOUT_BATCH_SIZE = 150;
-
-export function sumAmountsMinor(earnings: readonly Pick<Earning, 'amountMinor'>[]): number {
-  return earnings.reduce((sum, earning) => sum + earning.amountMinor, 0);
-}
-
-/** Keeps the order in which the inspectors first appear. */
-export function groupByInspector(earnings: readonly Earning[]): Map<string, Earning[]> {
-  const groups = new Map<string, Earning[]>();
-  for (const earning of earnings) {
-    const group = groups.get(earning.inspectorId);
-    if (group) group.push(earning);
-    else groups.set(earning.inspectorId, [earning]);
-  }
-  return groups;
-}
 
 /** Keeps an inspector's earnings in one batch where they fit, so that they get one notification. */
 export function splitIntoPayoutBatches(earnings: readonly Earning[]): string[][] {

@@ -2,6 +2,7 @@ import { indexInspector, type Inspector, type ParsedCallableInput } from '@orada
 
 import { defineCallable } from '../core/defineFunction';
 import { offerOpenJobs } from '../offers/offerOpenJobs';
+import { updatePayeeSortKeys } from '../payouts/updatePayeeSortKeys';
 import { readInspector } from './readInspector';
 
 export function applyProfileChanges(
@@ -29,10 +30,11 @@ export const updateProfile = defineCallable(
   async (context, changes, { id }) => {
     await context.firestore.runTransaction(async (transaction) => {
       const inspector = await readInspector(context, transaction, id, ['approved']);
-      transaction.set(
-        context.collections.users.doc(id),
-        indexInspector(applyProfileChanges(inspector, changes, context.clock.now())),
-      );
+      const updatedInspector = applyProfileChanges(inspector, changes, context.clock.now());
+      if (updatedInspector.fullName !== inspector.fullName) {
+        await updatePayeeSortKeys(context, transaction, updatedInspector);
+      }
+      transaction.set(context.collections.users.doc(id), indexInspector(updatedInspector));
     });
     // Also when the values are unchanged, so that a replay completes an interrupted match.
     const { home, radiusKm, types, expertise } = changes;

@@ -37,7 +37,13 @@ export const markEarningsPaid = defineCallable(
         }
         for (const payee of payees) {
           for (const { id } of payee.earnings) {
-            transaction.update(earnings.doc(id), { status: 'paid', paidAt, updatedAt: now });
+            transaction.update(earnings.doc(id), {
+              status: 'paid',
+              paidAt,
+              updatedAt: now,
+              // A paid earning outlives the account, so it must not hold the name.
+              payeeSortKey: payee.inspector.id,
+            });
           }
           // The money went to the IBAN in the export, so a later change stays flagged.
           const payoutTimes = payee.earnings.map(

@@ -1,3 +1,5 @@
+import { createPayeeSortKey } from '@orada/domain';
+
 import { defineCallable } from '../core/defineFunction';
 import { writeAuditEntry } from '../core/writeAuditEntry';
 import { readExports } from './readExports';
@@ -22,6 +24,7 @@ export const undoEarningPayments = defineCallable(
             transaction.update(earnings.doc(earning.id), {
               status: 'approved',
               paidAt: null,
+              payeeSortKey: createPayeeSortKey(payee.inspector),
               exportId: activeExports.find(({ id }) => id === earning.exportId)?.id ?? null,
               updatedAt: context.clock.now(),
             });

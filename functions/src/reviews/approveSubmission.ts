@@ -1,4 +1,4 @@
-import { listMissingPhotoIds } from '@orada/domain';
+import { createPayeeSortKey, listMissingPhotoIds } from '@orada/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
@@ -30,16 +30,18 @@ export const approveSubmission = defineCallable(
   'approveSubmission',
   { callers: ['admin'] },
   async (context, target, admin) => {
-    const { assignments, earnings, jobs } = context.collections;
+    const { assignments, earnings, jobs, users } = context.collections;
     await commitDecision(
       context,
       { ...target, decision: 'approve', adminId: admin.id, reason: null },
-      async (transaction, { id, jobId }) => {
+      async (transaction, { id, jobId, inspectorId }) => {
         await assertPhotosArrived(context, transaction, target.submissionId);
+        const user = (await transaction.get(users.doc(inspectorId))).data();
+        const payeeSortKey = user?.role === 'inspector' ? createPayeeSortKey(user) : inspectorId;
         const now = context.clock.now();
         const approval = { status: 'approved', updatedAt: now } as const;
         transaction.update(assignments.doc(id), { ...approval, reviewedAt: now });
-        transaction.update(earnings.doc(id), { ...approval, approvedAt: now });
+        transaction.update(earnings.doc(id), { ...approval, approvedAt: now, payeeSortKey });
         transaction.update(jobs.doc(jobId), { status: 'completed', actionDueAt: null });
       },
     );

@@ -1,11 +1,15 @@
 import { expect, type Locator } from '@playwright/test';
 
-import type { PayoutFilter } from '../../../app/src/components/payouts/PayoutEmptyState';
+import type { PayoutFilter } from '../../../app/src/services/queries/payouts';
 import type { Phone } from '../support';
 
 /** The administrator's Earnings tab. */
 export class PayoutsPage {
   constructor(private readonly phone: Phone) {}
+
+  get rows(): Locator {
+    return this.phone.page.getByRole('checkbox');
+  }
 
   async open(): Promise<void> {
     await this.phone.getTab('earnings').click();
@@ -19,6 +23,14 @@ export class PayoutsPage {
   /** `name` is that of an inspector or the title of a job. */
   getRow(name: string): Locator {
     return this.phone.page.getByRole('checkbox', { name });
+  }
+
+  /** Limits every list to one inspector. */
+  async findInspector(name: string): Promise<void> {
+    const { page, t } = this.phone;
+    await this.phone.getButton(t('payouts.findInspector')).click();
+    await page.getByRole('dialog').getByRole('textbox').fill(name);
+    await page.getByRole('radio', { name }).click();
   }
 
   async showJobs(name: string): Promise<void> {

@@ -40,7 +40,7 @@ function DecisionReasonSheet({
   );
 }
 
-export function RejectSheet(props: DecisionSheetProps) {
+export function RejectApplicationSheet(props: DecisionSheetProps) {
   return <DecisionReasonSheet decision="reject" {...props} />;
 }
 

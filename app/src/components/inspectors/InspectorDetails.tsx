@@ -7,6 +7,7 @@ import { WorkAreaCard } from '../common/WorkAreaCard';
 import { Banner, SectionHeader } from '../ui';
 import { ContactCard } from './ContactCard';
 import { ExpertiseCard } from './ExpertiseCard';
+import { InspectorEarnings } from './InspectorEarnings';
 import { InspectorJobs } from './InspectorJobs';
 
 export function InspectorDetails({ inspector }: { inspector: Inspector }) {
@@ -21,7 +22,12 @@ export function InspectorDetails({ inspector }: { inspector: Inspector }) {
         subtitle={t('inspectors.applicationAge', { age: formatAge(appliedAt) })}
       />
       {reason ? <Banner tone="warning" title={t('registration.reason')} message={reason} /> : null}
-      {(status === 'approved' || status === 'suspended') && <InspectorJobs inspector={inspector} />}
+      {(status === 'approved' || status === 'suspended') && (
+        <>
+          <InspectorJobs inspector={inspector} />
+          <InspectorEarnings inspectorId={inspector.id} />
+        </>
+      )}
       <SectionHeader title={t('profile.expertise')} />
       <ExpertiseCard inspector={inspector} />
       <SectionHeader title={t('profile.workArea')} />

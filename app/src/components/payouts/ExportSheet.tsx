@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import {
-  useChangedIbanNames,
+  useChangedIbanOwners,
   usePayoutBatches,
   useSharePayoutExport,
 } from '../../hooks/usePayouts';
 import { BatchProgress } from '../common/BatchProgress';
 import { ServerActionSheet } from '../common/ServerActionSheet';
-import { Banner, showToast } from '../ui';
+import { showToast } from '../ui';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
+import { ChangedIbanBanner } from './ChangedIbanBanner';
 import { SelectionSummary } from './SelectionSummary';
 
 interface ExportSheetProps extends BatchSheetProps {
@@ -19,15 +20,19 @@ interface ExportSheetProps extends BatchSheetProps {
   onExported: (exportId: string) => void;
 }
 
-export function ExportSheet({ earnings, onExported, onDone, onClose }: ExportSheetProps) {
+export function ExportSheet({
+  earnings,
+  onExported,
+  onDeselect,
+  onDone,
+  onClose,
+}: ExportSheetProps) {
   const { t } = useTranslation();
   const { crypto } = useServices();
   const [exportId] = useState(() => crypto.createId());
   const getErrorMessage = useErrorMessage();
   const { mutateAsync: shareExport } = useSharePayoutExport();
-  // "Select all" includes rows that were never on screen, so the export waits for this check.
-  const ibanQuery = useChangedIbanNames(earnings);
-  const changedIbanNames = ibanQuery.data?.join(', ');
+  const ibanQuery = useChangedIbanOwners(earnings);
   const { mutation, doneCount } = usePayoutBatches<void>(earnings, (api, batch) =>
     api.call('exportEarnings', { ...batch, exportId }),
   );
@@ -52,24 +57,16 @@ export function ExportSheet({ earnings, onExported, onDone, onClose }: ExportShe
       message={t('payouts.export.message')}
       confirmLabel={t('payouts.export.confirm')}
       mutation={mutation}
-      disabledReason={ibanQuery.data ? null : t('payouts.export.ibanCheckPending')}
+      disabledReason={ibanQuery.data ? null : t('payouts.ibanCheck.pending')}
       onConfirm={() => mutation.mutate(undefined, { onSuccess: shareFile })}
       onClose={mutation.isIdle ? onClose : onDone}
     >
       <SelectionSummary earnings={earnings} />
-      {changedIbanNames ? (
-        <Banner
-          tone="warning"
-          message={t('payouts.export.ibanWarning', { names: changedIbanNames })}
-        />
-      ) : null}
-      {ibanQuery.isLoadingError && (
-        <Banner
-          tone="danger"
-          message={t('errors.unreachable')}
-          actions={[{ label: t('common.retry'), onPress: () => void ibanQuery.refetch() }]}
-        />
-      )}
+      <ChangedIbanBanner
+        query={ibanQuery}
+        earnings={earnings}
+        onDeselect={mutation.isIdle ? onDeselect : undefined}
+      />
       {!mutation.isIdle && (
         <BatchProgress
           label={t('payouts.export.progress')}

@@ -1,3 +1,5 @@
+import type { PayoutExport } from '@orada/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,10 +12,23 @@ import { ExportCard } from './ExportCard';
 import { PayoutEmptyState } from './PayoutEmptyState';
 import { UnpaidEarningList } from './UnpaidEarningList';
 
+function ExportStatusBanner({ payoutExport }: { payoutExport: PayoutExport }) {
+  const { t } = useTranslation();
+  const { undoneAt, unpaidCount, earningCount } = payoutExport;
+  if (undoneAt !== null) {
+    return <Banner tone="warning" message={t('payouts.undoExport.unfinished')} />;
+  }
+  if (unpaidCount === earningCount) return null;
+  if (unpaidCount > 0) return <Banner tone="warning" message={t('payouts.export.partlyPaid')} />;
+  return <Banner tone="success" message={t('payouts.export.allPaid')} />;
+}
+
 interface ExportedEarningsProps {
   /** Null shows the newest export with unpaid earnings. */
   exportId: string | null;
+  inspectorId: string | undefined;
   selection: EarningSelection;
+  header: ReactNode;
   onSelectExport: (exportId: string) => void;
   onUndone: () => void;
 }
@@ -21,7 +36,9 @@ interface ExportedEarningsProps {
 /** One export with its actions and its unpaid earnings. */
 export function ExportedEarnings({
   exportId,
+  inspectorId,
   selection,
+  header,
   onSelectExport,
   onUndone,
 }: ExportedEarningsProps) {
@@ -39,6 +56,7 @@ export function ExportedEarnings({
   if (!payoutExport) {
     return (
       <ScreenScrollView contentContainerStyle={styles.fallback}>
+        {header}
         {query.data && !isAwaitingExport ? (
           <PayoutEmptyState filter="exported" />
         ) : (
@@ -50,23 +68,25 @@ export function ExportedEarnings({
   return (
     <UnpaidEarningList
       key={payoutExport.id}
-      exportId={payoutExport.id}
+      scope={{ exportId: payoutExport.id, inspectorId }}
+      exportedAt={payoutExport.createdAt}
       selection={selection}
-      emptyState={null}
+      emptyState={
+        inspectorId !== undefined &&
+        payoutExport.unpaidCount > 0 && (
+          <PayoutEmptyState filter="exported" inspectorId={inspectorId} />
+        )
+      }
       header={
         <>
+          {header}
           <ExportCard
             payoutExport={payoutExport}
             allExports={allExports}
             onSelect={onSelectExport}
             onUndone={onUndone}
           />
-          {payoutExport.undoneAt !== null && (
-            <Banner tone="warning" message={t('payouts.undoExport.unfinished')} />
-          )}
-          {payoutExport.unpaidCount === 0 && (
-            <Banner tone="success" message={t('payouts.export.allPaid')} />
-          )}
+          <ExportStatusBanner payoutExport={payoutExport} />
         </>
       }
     />
@@ -74,5 +94,5 @@ export function ExportedEarnings({
 }
 
 const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm },
+  fallback: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

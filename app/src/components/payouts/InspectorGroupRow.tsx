@@ -9,10 +9,17 @@ import type { EarningSelection } from '../../store/earningSelection';
 import { IconButton, Text } from '../ui';
 import { SelectableEarningsRow } from './SelectableEarningsRow';
 
-function IbanText({ inspector }: { inspector: Inspector }) {
+function IbanText({ inspector, exportedAt }: { inspector: Inspector; exportedAt?: number }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   if (!hasIbanChangedSincePayout(inspector)) return formatMaskedIban(inspector.ibanLast4);
+  if (exportedAt !== undefined && inspector.ibanChangedAt > exportedAt) {
+    return (
+      <Text variant="caption" weight="bold" color="danger">
+        {t('payouts.ibanChangedAfterExport')}
+      </Text>
+    );
+  }
   return (
     <Text variant="caption" weight="bold" color="warning">
       {t('payouts.ibanChanged', { date: formatShortDate(inspector.ibanChangedAt) })}
@@ -22,6 +29,8 @@ function IbanText({ inspector }: { inspector: Inspector }) {
 
 interface InspectorGroupRowProps {
   group: EarningGroup;
+  /** When the export that contains `group` was created. */
+  exportedAt?: number;
   selection: EarningSelection;
   isExpanded: boolean;
   onToggleExpanded: () => void;
@@ -30,6 +39,7 @@ interface InspectorGroupRowProps {
 /** An inspector's total, and their jobs while it is expanded. */
 export function InspectorGroupRow({
   group: { inspector, earnings },
+  exportedAt,
   selection,
   isExpanded,
   onToggleExpanded,
@@ -47,7 +57,7 @@ export function InspectorGroupRow({
           <>
             {t('payouts.jobCount', { count: earnings.length })}
             {inspector && ' · '}
-            {inspector && <IbanText inspector={inspector} />}
+            {inspector && <IbanText inspector={inspector} exportedAt={exportedAt} />}
           </>
         }
         trailing={

@@ -3,18 +3,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { usePayoutBatches } from '../../hooks/usePayouts';
+import { useChangedIbanOwners, usePayoutBatches } from '../../hooks/usePayouts';
 import { ApiError } from '../../services/api/ApiError';
 import { BatchProgress } from '../common/BatchProgress';
 import { DateTimeField } from '../common/DateTimeField';
 import { ServerActionSheet } from '../common/ServerActionSheet';
 import { type BatchSheetProps, showBatchResult } from './batchSheets';
+import { ChangedIbanBanner } from './ChangedIbanBanner';
 import { SelectionSummary } from './SelectionSummary';
 
-export function MarkPaidSheet({ earnings, onDone, onClose }: BatchSheetProps) {
+export function MarkPaidSheet({ earnings, onDeselect, onDone, onClose }: BatchSheetProps) {
   const { t } = useTranslation();
   const today = toTurkiyeDate(useServices().clock.now());
   const [date, setDate] = useState(today);
+  // The IBANs of exported earnings were checked at the export.
+  const ibanQuery = useChangedIbanOwners(earnings.filter(({ exportId }) => exportId === null));
   const { mutation, doneCount } = usePayoutBatches(earnings, (api, batch, paidAt: string) =>
     api.call('markEarningsPaid', { ...batch, paidAt }),
   );
@@ -33,10 +36,16 @@ export function MarkPaidSheet({ earnings, onDone, onClose }: BatchSheetProps) {
       message={t('payouts.markPaid.message')}
       confirmLabel={t('payouts.markPaid.confirm')}
       mutation={mutation}
+      disabledReason={ibanQuery.data ? null : t('payouts.ibanCheck.pending')}
       onConfirm={() => mutation.mutate(date, { onSuccess: handleSuccess })}
       onClose={mutation.isIdle ? onClose : onDone}
     >
       <SelectionSummary earnings={earnings} />
+      <ChangedIbanBanner
+        query={ibanQuery}
+        earnings={earnings}
+        onDeselect={mutation.isIdle ? onDeselect : undefined}
+      />
       <DateTimeField
         mode="date"
         label={t('payouts.markPaid.dateLabel')}

@@ -1,25 +1,33 @@
 import { getDayStart } from '@orada/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInspectorNames } from '../../hooks/useInspectorNames';
-import { usePaidEarnings } from '../../hooks/usePayouts';
+import { usePaidEarnings, useRefreshPayouts } from '../../hooks/usePayouts';
 import { fetchEarningsPaidOn } from '../../services/queries/payouts';
 import type { EarningSelection } from '../../store/earningSelection';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { PagedList } from '../common/PagedList';
-import { ListCardItem } from '../ui';
+import { Column, ListCardItem } from '../ui';
 import { PayoutEmptyState } from './PayoutEmptyState';
 import { SelectableEarningsRow } from './SelectableEarningsRow';
 import { SelectAllHeader } from './SelectAllHeader';
 
+interface PaidEarningListProps {
+  inspectorId: string | undefined;
+  selection: EarningSelection;
+  header: ReactNode;
+}
+
 /** Paid earnings, grouped by payment date. */
-export function PaidEarningList({ selection }: { selection: EarningSelection }) {
+export function PaidEarningList({ inspectorId, selection, header }: PaidEarningListProps) {
   const { t } = useTranslation();
   const { firestore } = useServices().firebase;
   const { formatDay, formatShortDate } = useFormatters();
-  const query = usePaidEarnings();
+  const refreshPayouts = useRefreshPayouts();
+  const query = usePaidEarnings(inspectorId);
   const earnings = query.data ?? [];
   const getName = useInspectorNames(earnings.map((earning) => earning.inspectorId));
   return (
@@ -27,9 +35,15 @@ export function PaidEarningList({ selection }: { selection: EarningSelection }) 
       query={query}
       data={earnings}
       keyExtractor={(earning) => earning.id}
-      emptyState={<PayoutEmptyState filter="paid" />}
+      onRefresh={refreshPayouts}
+      emptyState={<PayoutEmptyState filter="paid" inspectorId={inspectorId} />}
       ItemSeparatorComponent={null}
-      ListHeaderComponent={<ConnectionBanner query={query} />}
+      ListHeaderComponent={
+        <Column gap="sm">
+          <ConnectionBanner query={query} />
+          {header}
+        </Column>
+      }
       renderItem={({ item: earning, index }) => {
         const { paidAt } = earning;
         const isFirstOfDay = earnings[index - 1]?.paidAt !== paidAt;
@@ -40,7 +54,7 @@ export function PaidEarningList({ selection }: { selection: EarningSelection }) 
                 title={formatDay(getDayStart(paidAt))}
                 actionLabel={t('payouts.selectDay', { date: formatShortDate(getDayStart(paidAt)) })}
                 selection={selection}
-                fetchEarnings={() => fetchEarningsPaidOn(firestore, paidAt)}
+                fetchEarnings={() => fetchEarningsPaidOn(firestore, inspectorId, paidAt)}
               />
             )}
             <ListCardItem isFirst={isFirstOfDay} isLast={earnings[index + 1]?.paidAt !== paidAt}>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { useOfflineReason } from '../../hooks/useConnection';
+import type { PayoutFilter } from '../../services/queries/payouts';
 import type { EarningSelection } from '../../store/earningSelection';
 import { ActionRow, type ButtonProps, Card, Column, IconButton, Row } from '../ui';
 import { ExportSheet } from './ExportSheet';
 import { MarkPaidSheet } from './MarkPaidSheet';
-import type { PayoutFilter } from './PayoutEmptyState';
 import { SelectionSummary } from './SelectionSummary';
 import { UndoPaymentSheet } from './UndoPaymentSheet';
 
@@ -30,6 +30,7 @@ export function SelectionBar({ filter, selection, onExported }: SelectionBarProp
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const sheetProps = {
     earnings: [...selection.earningsById.values()],
+    onDeselect: selection.deselectEarnings,
     onDone: selection.clearSelection,
     onClose: () => setOpenSheet(null),
   };

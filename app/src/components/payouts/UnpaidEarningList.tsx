@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useEarningGroups, useRefreshPayouts } from '../../hooks/usePayouts';
-import { fetchUnpaidEarnings } from '../../services/queries/payouts';
+import { fetchUnpaidEarnings, type UnpaidScope } from '../../services/queries/payouts';
 import { toggleItem } from '../../services/toggleItem';
 import type { EarningSelection } from '../../store/earningSelection';
 import { ConnectionBanner } from '../common/ConnectionBanner';
@@ -13,16 +13,18 @@ import { InspectorGroupRow } from './InspectorGroupRow';
 import { SelectAllHeader } from './SelectAllHeader';
 
 interface UnpaidEarningListProps {
-  /** Null lists the earnings that are in no export. */
-  exportId: string | null;
+  scope: UnpaidScope;
+  /** When the export of `scope` was created. */
+  exportedAt?: number;
   selection: EarningSelection;
-  header?: ReactNode;
+  header: ReactNode;
   emptyState: ReactNode;
 }
 
 /** Approved earnings, grouped by inspector. */
 export function UnpaidEarningList({
-  exportId,
+  scope,
+  exportedAt,
   selection,
   header,
   emptyState,
@@ -30,7 +32,7 @@ export function UnpaidEarningList({
   const { t } = useTranslation();
   const { firestore } = useServices().firebase;
   const refreshPayouts = useRefreshPayouts();
-  const query = useEarningGroups(exportId);
+  const query = useEarningGroups(scope);
   const groups = query.data ?? [];
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   return (
@@ -49,7 +51,7 @@ export function UnpaidEarningList({
             <SelectAllHeader
               title={t('payouts.awaitingPayment')}
               selection={selection}
-              fetchEarnings={() => fetchUnpaidEarnings(firestore, exportId)}
+              fetchEarnings={() => fetchUnpaidEarnings(firestore, scope)}
             />
           )}
         </Column>
@@ -58,6 +60,7 @@ export function UnpaidEarningList({
         <ListCardItem isFirst={index === 0} isLast={index === groups.length - 1}>
           <InspectorGroupRow
             group={group}
+            exportedAt={exportedAt}
             selection={selection}
             isExpanded={expandedIds.includes(group.inspectorId)}
             onToggleExpanded={() => setExpandedIds(toggleItem(expandedIds, group.inspectorId))}

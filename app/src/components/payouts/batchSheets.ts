@@ -5,6 +5,8 @@ import { showToast } from '../ui';
 
 export interface BatchSheetProps {
   earnings: Earning[];
+  /** Only before the first request, because a retry must repeat the same batches. */
+  onDeselect: (earnings: Earning[]) => void;
   onDone: () => void;
   onClose: () => void;
 }

@@ -45,6 +45,7 @@ export const inspectors = {
     jobsUnavailable: 'The jobs could not be loaded.',
     unfinishedJobs: 'Unfinished jobs',
     unassignHint: 'A suspended inspector cannot finish these. Open a job to unassign or review it.',
+    showPayouts: 'Show payments',
     noExpertise: 'No areas of expertise chosen',
     contact: 'Contact and payment',
     call: 'Call',
@@ -70,8 +71,10 @@ export const inspectors = {
     title: 'Suspend this inspector?',
     message:
       '{{name}}’s open offers are withdrawn and no new ones are sent. Approved earnings stay payable.',
-    unfinishedWarning_one: '{{count}} unfinished job stays assigned. You can unassign it next.',
-    unfinishedWarning_other: '{{count}} unfinished jobs stay assigned. You can unassign them next.',
+    unfinishedWarning_one:
+      '{{count}} unfinished job stays assigned. You can unassign or review it next.',
+    unfinishedWarning_other:
+      '{{count}} unfinished jobs stay assigned. You can unassign or review them next.',
     confirm: 'Suspend inspector',
     done: 'Inspector suspended.',
   },

@@ -11,6 +11,26 @@ export const payouts = {
     },
     paid: { title: 'No payments yet', message: 'Earnings that you mark as paid appear here.' },
   },
+  emptyForInspector: {
+    unexported: {
+      title: 'Nothing to pay',
+      message: 'Look under Exported and Paid for this inspector’s other earnings.',
+    },
+    exported: {
+      title: 'Not in this export',
+      message: 'This export has no unpaid job of this inspector.',
+    },
+    paid: { title: 'No payments yet', message: 'No job of this inspector is marked as paid.' },
+  },
+  findInspector: 'Find an inspector',
+  showAllInspectors: 'Show all inspectors',
+  openInspector: 'Opens the inspector’s page',
+  totals: {
+    pending: 'In review',
+    approved: 'Unpaid',
+    paid: 'Paid',
+    unavailable: 'The totals could not be loaded.',
+  },
   selectAll: 'Select all',
   selectDay: 'Select all paid on {{date}}',
   clearSelection: 'Clear selection',
@@ -19,6 +39,7 @@ export const payouts = {
   jobCount_one: '{{count}} job',
   jobCount_other: '{{count}} jobs',
   ibanChanged: 'IBAN changed {{date}}',
+  ibanChangedAfterExport: 'IBAN changed after this export. The file has the old one.',
   showJobs: 'Show the jobs of {{name}}',
   hideJobs: 'Hide the jobs of {{name}}',
   approvedOn: 'Approved {{date}}',
@@ -26,18 +47,23 @@ export const payouts = {
   skipped_one: '{{count}} job was left out: someone else changed it, or its account is deleted.',
   skipped_other:
     '{{count}} jobs were left out: someone else changed them, or their account is deleted.',
+  ibanCheck: {
+    pending: 'You can continue once the IBANs are checked for changes.',
+    warning: 'New IBAN since their last payout: {{names}}. Confirm it with them first.',
+    deselect: 'Leave them out for now',
+  },
   export: {
     action: 'Export',
     title: 'Export for the bank',
     message:
       'The file has one row per inspector: name, IBAN, amount and reference. These jobs move to Exported, so nobody exports them twice.',
-    ibanCheckPending: 'You can export once the IBANs are checked for changes.',
-    ibanWarning: 'New IBAN since their last payout: {{names}}. Confirm it before you transfer.',
     confirm: 'Export and share',
     progress: 'Exporting',
     done: 'Exported. Mark the jobs as paid once the bank has sent the money.',
     choose: 'Other exports',
     download: 'Download again',
+    partlyPaid:
+      'The file still lists the jobs that are already paid. To pay only the rest, undo the export and export them again.',
     allPaid: 'Every job in this export is paid.',
   },
   undoExport: {

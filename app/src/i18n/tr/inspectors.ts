@@ -30,7 +30,7 @@ export const inspectors: typeof en.inspectors = {
   applicationAge: 'Başvuru: {{age}}',
   selection: {
     selectAll: 'Tümünü seç',
-    order: 'Önce en eski',
+    order: 'Eskiden yeniye',
     select: 'Seç: {{name}}',
     clear: 'Temizle',
     approve: 'Onayla ({{count}})',
@@ -48,11 +48,12 @@ export const inspectors: typeof en.inspectors = {
     unfinishedJobs: 'Süren işler',
     unassignHint:
       'Askıdaki denetçi bunları bitiremez. Atamayı kaldırmak veya incelemek için işi açın.',
+    showPayouts: 'Ödemeleri göster',
     noExpertise: 'Uzmanlık alanı seçilmemiş',
     contact: 'İletişim ve ödeme',
     call: 'Telefonla ara',
     sendEmail: 'E-posta gönder',
-    noContactApp: 'Bu telefonda bunu açabilecek bir uygulama yok.',
+    noContactApp: 'Telefonda bu işlem için uygun bir uygulama yok.',
     ibanChanged: 'IBAN (değişiklik: {{date}})',
   },
   approve: {
@@ -73,9 +74,10 @@ export const inspectors: typeof en.inspectors = {
     title: 'Denetçi askıya alınsın mı?',
     message:
       '{{name}} için açık teklifler geri çekilir ve yenisi gönderilmez. Onaylanmış kazançları yine de ödenir.',
-    unfinishedWarning_one: 'Süren {{count}} iş atanmış kalır. Ardından atamayı kaldırabilirsiniz.',
+    unfinishedWarning_one:
+      'Süren {{count}} iş denetçinin üzerinde kalır. Sonra atamayı kaldırabilir veya formu inceleyebilirsiniz.',
     unfinishedWarning_other:
-      'Süren {{count}} iş atanmış kalır. Ardından atamaları kaldırabilirsiniz.',
+      'Süren {{count}} iş denetçinin üzerinde kalır. Sonra atamaları kaldırabilir veya formları inceleyebilirsiniz.',
     confirm: 'Evet, askıya al',
     done: 'Denetçi askıya alındı.',
   },
@@ -84,7 +86,7 @@ export const inspectors: typeof en.inspectors = {
     title: 'Denetçi etkinleştirilsin mi?',
     message: '{{name}} işlerini yeniden açabilir ve yakınındaki açık işler için teklif alır.',
     confirm: 'Etkinleştir',
-    done: 'Denetçi yeniden etkin.',
+    done: 'Denetçi yeniden etkinleştirildi.',
   },
   reasonHint: 'Kendisine uygulamada gösterilir ve e-postayla iletilir.',
 };

@@ -5,7 +5,7 @@ export const payouts: typeof en.payouts = {
   empty: {
     unexported: {
       title: 'Bekleyen ödeme yok',
-      message: 'Bir formu onayladığınızda kazancı burada görünür.',
+      message: 'Onayladığınız formların ücretleri burada görünür.',
     },
     exported: {
       title: 'Henüz aktarım yok',
@@ -16,6 +16,29 @@ export const payouts: typeof en.payouts = {
       message: 'Ödendi olarak işaretlediğiniz kazançlar burada görünür.',
     },
   },
+  emptyForInspector: {
+    unexported: {
+      title: 'Bekleyen ödeme yok',
+      message: 'Bu denetçinin diğer kazançları için “Aktarılan” ve “Ödenen” listelerine bakın.',
+    },
+    exported: {
+      title: 'Bu aktarımda yok',
+      message: 'Denetçinin bu aktarımda ödeme bekleyen işi bulunmuyor.',
+    },
+    paid: {
+      title: 'Henüz ödeme yok',
+      message: 'Bu denetçinin ödendi olarak işaretlenmiş işi yok.',
+    },
+  },
+  findInspector: 'Denetçi bul',
+  showAllInspectors: 'Tüm denetçileri göster',
+  openInspector: 'Denetçinin sayfasını açar',
+  totals: {
+    pending: 'İncelemede',
+    approved: 'Ödenmemiş',
+    paid: 'Ödenen',
+    unavailable: 'Toplamlar yüklenemedi.',
+  },
   selectAll: 'Tümünü seç',
   selectDay: '{{date}} tarihli tüm ödemeleri seç',
   clearSelection: 'Seçimi temizle',
@@ -24,24 +47,30 @@ export const payouts: typeof en.payouts = {
   jobCount_one: '{{count}} iş',
   jobCount_other: '{{count}} iş',
   ibanChanged: 'IBAN değişti: {{date}}',
+  ibanChangedAfterExport: 'IBAN aktarımdan sonra değişti. Dosyada eskisi var.',
   showJobs: '{{name}}: işleri göster',
   hideJobs: '{{name}}: işleri gizle',
   approvedOn: 'Onay: {{date}}',
   awaitingPayment: 'Ödeme bekleyenler',
   skipped_one: '{{count}} iş atlandı: başka biri değiştirmiş veya hesap silinmiş.',
   skipped_other: '{{count}} iş atlandı: başka biri değiştirmiş veya hesap silinmiş.',
+  ibanCheck: {
+    pending: 'IBAN değişiklikleri kontrol edilince devam edebilirsiniz.',
+    warning: 'Son ödemeden sonra IBAN’ı değişenler: {{names}}. Önce kendileriyle teyit edin.',
+    deselect: 'Şimdilik hariç tut',
+  },
   export: {
     action: 'Aktar',
     title: 'Banka için dışa aktar',
     message:
       'Dosyada her denetçi için bir satır bulunur: ad, IBAN, tutar ve açıklama. Bu işler, iki kez aktarılmasın diye “Aktarılan” listesine geçer.',
-    ibanCheckPending: 'IBAN değişiklikleri kontrol edilince aktarabilirsiniz.',
-    ibanWarning: 'Son ödemeden sonra IBAN’ı değişenler: {{names}}. Havaleden önce teyit edin.',
     confirm: 'Aktar ve paylaş',
     progress: 'Aktarılıyor',
     done: 'Aktarıldı. Banka ödemeyi yapınca işleri ödendi olarak işaretleyin.',
     choose: 'Diğer aktarımlar',
     download: 'Yeniden indir',
+    partlyPaid:
+      'Dosyada ödenmiş işler de var. Yalnızca kalanları ödemek için aktarımı geri alıp yeniden aktarın.',
     allPaid: 'Bu aktarımdaki tüm işler ödendi.',
   },
   undoExport: {
@@ -53,7 +82,7 @@ export const payouts: typeof en.payouts = {
     done: 'Aktarım geri alındı.',
   },
   markPaid: {
-    action: 'Ödendi yap',
+    action: 'Ödendi işaretle',
     title: 'Ödendi olarak işaretle',
     message: 'Banka ödemeyi yaptıktan sonra işaretleyin. Denetçilere bildirim gider.',
     dateLabel: 'Ödeme tarihi',
@@ -64,7 +93,8 @@ export const payouts: typeof en.payouts = {
   undoPayment: {
     action: 'Ödemeyi geri al',
     title: 'Ödeme geri alınsın mı?',
-    message: 'Bu işler, denetçiler için de yeniden onaylanmış ve ödenmemiş olarak görünür.',
+    message:
+      'Bu işler ödeme bekleyenlere geri döner. Denetçiler de bunları ödenmemiş olarak görür.',
     progress: 'Geri alınıyor',
     done: 'Ödeme geri alındı.',
   },

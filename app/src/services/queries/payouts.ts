@@ -1,4 +1,10 @@
-import { type Earning, groupByInspector, type Inspector, type PayoutExport } from '@orada/domain';
+import {
+  type Earning,
+  type EarningStatus,
+  groupByInspector,
+  type Inspector,
+  type PayoutExport,
+} from '@orada/domain';
 import { type Firestore, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 import { fetchCount, fetchDocuments, getCollection } from '../firestore/documents';
@@ -8,6 +14,16 @@ import { fetchInspectorsById } from './inspectors';
 const UNPAID_PAGE_SIZE = 30;
 const RECENT_EXPORT_COUNT = 10;
 
+export const PAYOUT_FILTERS = ['unexported', 'exported', 'paid'] as const;
+export type PayoutFilter = (typeof PAYOUT_FILTERS)[number];
+
+export interface UnpaidScope {
+  /** Null selects the earnings that are in no export. */
+  exportId: string | null;
+  /** Undefined selects the earnings of all inspectors. */
+  inspectorId: string | undefined;
+}
+
 /** All unpaid earnings of one inspector in a list. */
 export interface EarningGroup {
   inspectorId: string;
@@ -15,38 +31,38 @@ export interface EarningGroup {
   earnings: Earning[];
 }
 
-/** A null `exportId` selects the earnings that are in no export. */
-function queryUnpaidEarnings(firestore: Firestore, exportId: string | null) {
+function queryEarnings(firestore: Firestore, status: EarningStatus, inspectorId?: string) {
   return query(
     getCollection(firestore, 'earnings'),
-    where('status', '==', 'approved'),
-    where('exportId', '==', exportId),
+    where('status', '==', status),
+    ...(inspectorId ? [where('inspectorId', '==', inspectorId)] : []),
   );
 }
 
-function queryPaidEarnings(firestore: Firestore) {
-  return query(getCollection(firestore, 'earnings'), where('status', '==', 'paid'));
+function queryUnpaidEarnings(firestore: Firestore, { exportId, inspectorId }: UnpaidScope) {
+  const approvedQuery = queryEarnings(firestore, 'approved', inspectorId);
+  return query(approvedQuery, where('exportId', '==', exportId));
 }
 
-export function fetchUnpaidEarnings(firestore: Firestore, exportId: string | null) {
-  return fetchDocuments(queryUnpaidEarnings(firestore, exportId));
+export function fetchUnpaidEarnings(firestore: Firestore, scope: UnpaidScope) {
+  return fetchDocuments(queryUnpaidEarnings(firestore, scope));
 }
 
-export function fetchUnexportedCount(firestore: Firestore): Promise<number> {
-  return fetchCount(queryUnpaidEarnings(firestore, null));
+export function fetchUnpaidCount(firestore: Firestore, scope: UnpaidScope): Promise<number> {
+  return fetchCount(queryUnpaidEarnings(firestore, scope));
 }
 
-/** A page holds only whole groups, so that no inspector is shown with part of their total. */
+/** Ordered by name. A page holds only whole groups, so that no total is partial. */
 export async function fetchEarningGroupPage(
   firestore: Firestore,
-  exportId: string | null,
+  scope: UnpaidScope,
   cursor: PageCursor | null,
 ): Promise<Page<EarningGroup>> {
-  const unpaidQuery = queryUnpaidEarnings(firestore, exportId);
+  const unpaidQuery = queryUnpaidEarnings(firestore, scope);
   const earnings = await fetchDocuments(
     query(
       unpaidQuery,
-      orderBy('inspectorId'),
+      orderBy('payeeSortKey'),
       startAfter(cursor?.[0] ?? ''),
       limit(UNPAID_PAGE_SIZE),
     ),
@@ -56,33 +72,41 @@ export async function fetchEarningGroupPage(
   if (truncatedId && groups.size > 1) {
     groups.delete(truncatedId);
   } else if (truncatedId) {
-    const groupQuery = query(unpaidQuery, where('inspectorId', '==', truncatedId));
-    groups.set(truncatedId, await fetchDocuments(groupQuery));
+    const groupScope = { ...scope, inspectorId: truncatedId };
+    groups.set(truncatedId, await fetchUnpaidEarnings(firestore, groupScope));
   }
 
-  const inspectorIds = [...groups.keys()];
-  const inspectorsById = await fetchInspectorsById(firestore, inspectorIds);
-  const lastId = inspectorIds.at(-1);
+  const inspectorsById = await fetchInspectorsById(firestore, [...groups.keys()]);
+  const lastEarning = [...groups.values()].at(-1)?.[0];
   return {
     items: [...groups].map(([inspectorId, groupEarnings]) => ({
       inspectorId,
       inspector: inspectorsById[inspectorId] ?? null,
       earnings: groupEarnings,
     })),
-    nextCursor: truncatedId && lastId ? [lastId, lastId] : null,
+    nextCursor: truncatedId && lastEarning ? [lastEarning.payeeSortKey, lastEarning.id] : null,
   };
 }
 
-export function fetchPaidEarningPage(firestore: Firestore, cursor: PageCursor | null) {
-  return fetchPage(queryPaidEarnings(firestore), {
+export function fetchPaidEarningPage(
+  firestore: Firestore,
+  inspectorId: string | undefined,
+  cursor: PageCursor | null,
+) {
+  return fetchPage(queryEarnings(firestore, 'paid', inspectorId), {
     sortField: 'paidAt',
     direction: 'desc',
     cursor,
   });
 }
 
-export function fetchEarningsPaidOn(firestore: Firestore, paidAt: string) {
-  return fetchDocuments(query(queryPaidEarnings(firestore), where('paidAt', '==', paidAt)));
+export function fetchEarningsPaidOn(
+  firestore: Firestore,
+  inspectorId: string | undefined,
+  paidAt: string,
+) {
+  const paidQuery = queryEarnings(firestore, 'paid', inspectorId);
+  return fetchDocuments(query(paidQuery, where('paidAt', '==', paidAt)));
 }
 
 /** Resolves to every export with unpaid earnings, then the recent paid ones, each newest first. */

@@ -10,7 +10,7 @@ import {
 } from '../../../components/inspectors/DecisionActions';
 import {
   ReinstateSheet,
-  RejectSheet,
+  RejectApplicationSheet,
   SuspendSheet,
 } from '../../../components/inspectors/DecisionSheets';
 import { InspectorDetails } from '../../../components/inspectors/InspectorDetails';
@@ -19,7 +19,11 @@ import { ListSkeleton, Screen, ScreenHeader, showToast } from '../../../componen
 import { useUserById } from '../../../hooks/useInspectors';
 import type { ScreenProps } from '../../../types/navigation';
 
-const DECISION_SHEETS = { reject: RejectSheet, suspend: SuspendSheet, reinstate: ReinstateSheet };
+const DECISION_SHEETS = {
+  reject: RejectApplicationSheet,
+  suspend: SuspendSheet,
+  reinstate: ReinstateSheet,
+};
 
 export function InspectorDetailScreen({ navigation, route }: ScreenProps<'InspectorDetail'>) {
   const { t } = useTranslation();

@@ -1,24 +1,31 @@
 import { useFocusEffect } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ExportedEarnings } from '../../../components/payouts/ExportedEarnings';
+import { InspectorFilterCard } from '../../../components/payouts/InspectorFilterCard';
+import { InspectorPickerSheet } from '../../../components/payouts/InspectorPickerSheet';
 import { PaidEarningList } from '../../../components/payouts/PaidEarningList';
-import { PayoutEmptyState, type PayoutFilter } from '../../../components/payouts/PayoutEmptyState';
+import { PayoutEmptyState } from '../../../components/payouts/PayoutEmptyState';
 import { SelectionBar } from '../../../components/payouts/SelectionBar';
 import { UnpaidEarningList } from '../../../components/payouts/UnpaidEarningList';
-import { FilterChips, PageHeader, Screen } from '../../../components/ui';
+import { FilterChips, IconButton, PageHeader, Screen } from '../../../components/ui';
 import { useRefreshPayouts, useUnexportedCount } from '../../../hooks/usePayouts';
+import { PAYOUT_FILTERS, type PayoutFilter } from '../../../services/queries/payouts';
 import { createEarningSelectionStore } from '../../../store/earningSelection';
+import type { TabScreenProps } from '../../../types/navigation';
 
-export function PayoutsScreen() {
+export function PayoutsScreen({ navigation, route }: TabScreenProps<'Payouts'>) {
   const { t } = useTranslation();
-  const unexportedCount = useUnexportedCount();
+  const inspectorId = route.params?.inspectorId;
+  const unexportedCount = useUnexportedCount(inspectorId);
   const [selectionStore] = useState(createEarningSelectionStore);
   const selection = useStore(selectionStore);
   const [filter, setFilter] = useState<PayoutFilter>('unexported');
   const [exportId, setExportId] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const refreshPayouts = useRefreshPayouts();
 
   // Other administrators approve, export and pay while the tab stays mounted.
@@ -30,23 +37,35 @@ export function PayoutsScreen() {
     setExportId(nextExportId);
   }
   const showExport = (id: string) => showList('exported', id);
+  // The selection stays, so that one inspector can be found and deselected after "Select all".
+  const setInspectorId = (id: string | undefined) => navigation.setParams({ inspectorId: id });
+
+  const listHeader = inspectorId !== undefined && (
+    <InspectorFilterCard inspectorId={inspectorId} onClear={() => setInspectorId(undefined)} />
+  );
 
   return (
     <Screen
       isScrollable={false}
       header={
         <>
-          <PageHeader title={t('tabs.earnings')} />
+          <PageHeader
+            title={t('tabs.earnings')}
+            trailing={
+              <IconButton
+                icon={Search}
+                color="primary"
+                label={t('payouts.findInspector')}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            }
+          />
           <FilterChips
-            options={[
-              {
-                value: 'unexported',
-                label: t('payouts.filters.unexported'),
-                count: unexportedCount,
-              },
-              { value: 'exported', label: t('payouts.filters.exported') },
-              { value: 'paid', label: t('payouts.filters.paid') },
-            ]}
+            options={PAYOUT_FILTERS.map((value) => ({
+              value,
+              label: t(`payouts.filters.${value}`),
+              count: value === 'unexported' ? unexportedCount : 0,
+            }))}
             value={filter}
             onChange={showList}
           />
@@ -55,22 +74,34 @@ export function PayoutsScreen() {
     >
       {filter === 'unexported' && (
         <UnpaidEarningList
-          exportId={null}
+          scope={{ exportId: null, inspectorId }}
           selection={selection}
-          emptyState={<PayoutEmptyState filter={filter} />}
+          header={listHeader}
+          emptyState={<PayoutEmptyState filter={filter} inspectorId={inspectorId} />}
         />
       )}
       {filter === 'exported' && (
         <ExportedEarnings
           exportId={exportId}
+          inspectorId={inspectorId}
           selection={selection}
+          header={listHeader}
           onSelectExport={showExport}
           onUndone={() => showList('unexported')}
         />
       )}
-      {filter === 'paid' && <PaidEarningList selection={selection} />}
+      {filter === 'paid' && (
+        <PaidEarningList inspectorId={inspectorId} selection={selection} header={listHeader} />
+      )}
       {selection.earningsById.size > 0 && (
         <SelectionBar filter={filter} selection={selection} onExported={showExport} />
+      )}
+      {isPickerOpen && (
+        <InspectorPickerSheet
+          selectedId={inspectorId}
+          onSelect={setInspectorId}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Screen>
   );
