@@ -1,10 +1,9 @@
 import { type Progress, SECOND_MS } from '@orada/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
-import { hasPendingPhoto } from '../services/fieldwork/view/describePhotos';
 import { playSuccessHaptic } from '../services/haptics';
 import { evaluateSubmitCheck } from '../services/location/evaluateSubmitCheck';
 import { PositionTracker } from '../services/location/PositionTracker';
@@ -23,12 +22,16 @@ export function useSubmitCheck(
   const { fieldwork } = useUserServices();
   const language = useLanguage();
   const now = useNow(SECOND_MS);
-  const [tracker] = useState(() => new PositionTracker(services));
+  const { lat, lng, radiusM } = job;
+  const tracker = useMemo(
+    () => new PositionTracker(services, { lat, lng, radiusM }),
+    [services, lat, lng, radiusM],
+  );
   const check = evaluateSubmitCheck({
     ...useStore(tracker.store),
     job,
     progress,
-    isPreparingPhotos: hasPendingPhoto(photos),
+    isPreparingPhotos: photos.some((photo) => photo.isProcessing),
     now,
   });
   const submission = useMutation({

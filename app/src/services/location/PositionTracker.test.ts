@@ -5,20 +5,20 @@ import { FakeClock } from '../../../../dev/fakes/FakeClock';
 import { FakeCrashReporter } from '../../../../dev/fakes/FakeCrashReporter';
 import { FakeLocationProvider } from '../../../../dev/fakes/FakeLocationProvider';
 import { MODA } from '../../../../dev/seed/builders';
-import { FIX_TIMEOUT_MS, PositionTracker } from './PositionTracker';
+import { ACCESS_POLL_INTERVAL_MS, FIX_TIMEOUT_MS, PositionTracker } from './PositionTracker';
 
 jest.useFakeTimers();
+
+function buildFixAt(distanceM: number) {
+  return { ...calculateDestination(MODA, distanceM, 0), accuracyM: 40 };
+}
 
 async function startTracker() {
   const clock = new FakeClock(Date.now());
   const location = new FakeLocationProvider(clock);
   const lifecycle = new FakeAppLifecycle();
-  const tracker = new PositionTracker({
-    clock,
-    location,
-    lifecycle,
-    crashReporter: new FakeCrashReporter(),
-  });
+  const adapters = { clock, location, lifecycle, crashReporter: new FakeCrashReporter() };
+  const tracker = new PositionTracker(adapters, { ...MODA, radiusM: 200 });
   async function advanceTime(durationMs: number) {
     clock.advanceTime(durationMs);
     await jest.advanceTimersByTimeAsync(durationMs);
@@ -64,6 +64,25 @@ describe('choice of fix', () => {
     location.emitFix({ ...calculateDestination(MODA, 1_000, 0), accuracyM: 300 });
 
     expect(getState().fix?.accuracyM).toBe(300);
+  });
+
+  it('keeps a fix inside the radius through a drift across it', async () => {
+    const { getState, location } = await startTracker();
+    location.emitFix(buildFixAt(180));
+
+    location.emitFix(buildFixAt(230));
+
+    expect(getState().fix).toMatchObject(buildFixAt(180));
+  });
+
+  it('follows a position that stays outside the radius', async () => {
+    const { getState, location, advanceTime } = await startTracker();
+    location.emitFix(buildFixAt(180));
+    await advanceTime(11 * SECOND_MS);
+
+    location.emitFix(buildFixAt(230));
+
+    expect(getState().fix).toMatchObject(buildFixAt(230));
   });
 
   it('never hides a mocked fix behind an earlier one', async () => {
@@ -113,6 +132,18 @@ describe('the watch', () => {
     location.emitError(new Error('provider is unavailable'));
 
     expect(getState().hasTimedOut).toBe(true);
+  });
+
+  it('does not start if location is turned on after the tracker has stopped', async () => {
+    const { tracker, location, advanceTime, stopTracker } = await startTracker();
+    location.areServicesEnabled = false;
+    await tracker.retry();
+    stopTracker();
+
+    location.areServicesEnabled = true;
+    await advanceTime(ACCESS_POLL_INTERVAL_MS);
+
+    expect(location.activeWatchCount).toBe(0);
   });
 
   it('does not start if the tracker stops during the permission request', async () => {

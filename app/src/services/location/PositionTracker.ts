@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS, MAX_FIX_AGE_MS, SECOND_MS } from '@orada/domain';
+import { CLOCK_TOLERANCE_MS, MAX_FIX_AGE_MS, SECOND_MS, type Site } from '@orada/domain';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters, PositionFix, Unsubscribe } from '../../types/adapters';
@@ -7,6 +7,8 @@ import { selectBestFix } from './fixQuality';
 
 /** A watch that delivers no new fix for this long is reported as timed out, and restarted. */
 export const FIX_TIMEOUT_MS = 30 * SECOND_MS;
+/** Android's quick settings turn location on without a lifecycle event, so access is polled. */
+export const ACCESS_POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 export interface TrackerState {
   accessFailure: AccessFailure | null;
@@ -29,11 +31,12 @@ export class PositionTracker {
   private isActive = false;
   /** The monotonic time at which the current fix arrived. */
   private fixArrivalTime = 0;
-  private timeoutTimer?: ReturnType<typeof setTimeout>;
+  private restartTimer?: ReturnType<typeof setTimeout>;
   private unsubscribeFromFixes?: Unsubscribe;
 
   constructor(
     private readonly adapters: Pick<Adapters, 'location' | 'lifecycle' | 'clock' | 'crashReporter'>,
+    private readonly site: Site,
   ) {}
 
   /** Returns a function that stops the tracker. */
@@ -80,14 +83,14 @@ export class PositionTracker {
   }
 
   private stopWatch(): void {
-    clearTimeout(this.timeoutTimer);
+    clearTimeout(this.restartTimer);
     this.unsubscribeFromFixes?.();
     this.unsubscribeFromFixes = undefined;
   }
 
   private resetTimeout(): void {
-    clearTimeout(this.timeoutTimer);
-    this.timeoutTimer = setTimeout(() => {
+    clearTimeout(this.restartTimer);
+    this.restartTimer = setTimeout(() => {
       this.store.setState({ hasTimedOut: true });
       void this.restartWatch();
     }, FIX_TIMEOUT_MS);
@@ -103,9 +106,11 @@ export class PositionTracker {
     if (accessFailure) {
       this.stopWatch();
       this.store.setState({ ...SEARCHING_STATE, accessFailure });
+      this.restartTimer = setTimeout(() => void this.restartWatch(), ACCESS_POLL_INTERVAL_MS);
       return;
     }
 
+    this.store.setState({ accessFailure: null });
     let firstFixTime: number | undefined;
     this.unsubscribeFromFixes?.();
     this.unsubscribeFromFixes = location.watchPosition(
@@ -121,7 +126,7 @@ export class PositionTracker {
 
   private receiveFix(fix: PositionFix): void {
     const currentFix = this.store.getState().fix;
-    if (currentFix && selectBestFix(currentFix, fix) === currentFix) return;
+    if (currentFix && selectBestFix(currentFix, fix, this.site) === currentFix) return;
     const isRepeated = fix.fixTime === currentFix?.fixTime;
     this.store.setState({ fix });
     if (isRepeated) return;
