@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import {
   HOUR_MS,
+  MINUTE_MS,
   SECOND_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MS,
@@ -15,6 +16,7 @@ import { RefusalError } from '../core/RefusalError';
 import { RecipientRejectedError } from '../mail/Mailer';
 import { createSignInCodeEmail } from './signInCodeEmail';
 import {
+  type EmailRecord,
   enforceRateLimit,
   FAILURE_LIMIT,
   getEmailRecordReference,
@@ -28,13 +30,15 @@ const EMAIL_REQUEST_LIMIT: RateLimit = { maxCount: 5, periodMs: HOUR_MS };
 /** High, because mobile carriers put many subscribers behind one address. */
 const IP_REQUEST_LIMIT: RateLimit = { maxCount: 200, periodMs: HOUR_MS };
 
-function enforceResendInterval(requestTimes: number[], now: number): void {
+/** The app opens the code screen on `code_already_sent`, so that reason needs a usable code. */
+function enforceResendInterval({ code, requestTimes }: EmailRecord, now: number): void {
   const remainingMs = Math.max(...requestTimes) + SIGN_IN_CODE_RESEND_INTERVAL_MS - now;
-  if (remainingMs > 0) {
-    throw new RefusalError('code_already_sent', `next code is possible in ${remainingMs} ms`, {
-      count: Math.ceil(remainingMs / SECOND_MS),
-    });
-  }
+  if (remainingMs <= 0) return;
+  const message = `next code is possible in ${remainingMs} ms`;
+  const isCodeUsable = code !== null && code.usedByHash === null;
+  throw isCodeUsable
+    ? new RefusalError('code_already_sent', message, { count: Math.ceil(remainingMs / SECOND_MS) })
+    : new RefusalError('rate_limited', message, { count: Math.ceil(remainingMs / MINUTE_MS) });
 }
 
 function storeCode(
@@ -46,7 +50,7 @@ function storeCode(
   return context.firestore.runTransaction(async (transaction) => {
     const emailRecord = (await transaction.get(emailReference)).data();
     const ipRecord = (await transaction.get(ipReference)).data();
-    enforceResendInterval(emailRecord?.requestTimes ?? [], now);
+    if (emailRecord) enforceResendInterval(emailRecord, now);
     const failureTimes = enforceRateLimit(emailRecord?.failureTimes, FAILURE_LIMIT, now);
     const requestTimes = enforceRateLimit(emailRecord?.requestTimes, EMAIL_REQUEST_LIMIT, now);
     const ipRequestTimes = enforceRateLimit(ipRecord?.requestTimes, IP_REQUEST_LIMIT, now);

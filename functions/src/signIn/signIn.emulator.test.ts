@@ -126,6 +126,16 @@ describe('requestSignInCode', () => {
     await expectRefusal(requestCode(), 'code_already_sent');
   });
 
+  test('a used code is not reported as already sent', async () => {
+    await verifyCode(await requestCode());
+    await expectRefusal(requestCode(), 'rate_limited');
+  });
+
+  test('a void code is not reported as already sent', async () => {
+    await failAttempts(await requestCode(), 5);
+    await expectRefusal(requestCode(), 'rate_limited');
+  });
+
   test('a sixth code within an hour is refused', async () => {
     for (let index = 0; index < 5; index++) {
       await requestCode();

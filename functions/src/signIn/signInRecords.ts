@@ -15,7 +15,7 @@ interface StoredCode {
 }
 
 /** The sign-in state of one e-mail address. */
-interface EmailRecord {
+export interface EmailRecord {
   code: StoredCode | null;
   requestTimes: number[];
   failureTimes: number[];

@@ -8,7 +8,12 @@ import { useRequestCode } from '../../hooks/useSignIn';
 import type { CodeRequest } from '../../services/session/SignInFlow';
 import { Button, showToast, Text } from '../ui';
 
-export function ResendCodeButton({ codeRequest }: { codeRequest: CodeRequest }) {
+interface ResendCodeButtonProps {
+  codeRequest: CodeRequest;
+  onResent: () => void;
+}
+
+export function ResendCodeButton({ codeRequest, onResent }: ResendCodeButtonProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -27,7 +32,10 @@ export function ResendCodeButton({ codeRequest }: { codeRequest: CodeRequest }) 
       isLoading={requestCode.isPending}
       onPress={() =>
         requestCode.mutate(codeRequest.email, {
-          onSuccess: () => showToast({ message: t('signIn.resent') }),
+          onSuccess: () => {
+            showToast({ message: t('signIn.resent') });
+            onResent();
+          },
           onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
         })
       }

@@ -19,6 +19,7 @@ export const signIn = {
   resendIn: 'Send a new code in {{time}}',
   resend: 'Send a new code',
   resent: 'A new code is on its way.',
+  spamHint: 'No e-mail? Look in your spam folder.',
   changeEmail: 'Change e-mail',
   submit: 'Sign in',
   useAnotherAccount: 'Use another account',

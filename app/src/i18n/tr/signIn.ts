@@ -1,7 +1,7 @@
 import type * as en from '../en/signIn';
 
 export const signIn: typeof en.signIn = {
-  welcomeTitle: 'Denetim işleri, yanı başınızda',
+  welcomeTitle: 'Denetim işleri yanı başınızda',
   welcomeMessage:
     'Yakınınızdaki mağaza ziyaretlerini ve teknik denetimleri alın, yerinde raporlayın, kazancınızı takip edin.',
   continueWithEmail: 'E-posta ile devam et',
@@ -15,13 +15,14 @@ export const signIn: typeof en.signIn = {
     invalid_format: 'Adresi kontrol edin. @ ve alan adı içermeli, Türkçe karakter içermemeli.',
   },
   sendCode: 'Kod gönder',
-  codeTitle: 'E-postanıza bakın',
+  codeTitle: 'E-postanızı kontrol edin',
   codeMessage:
     '<bold>{{email}}</bold> adresine altı haneli bir kod gönderdik. Kod 10 dakika geçerli.',
   codeLabel: 'Altı haneli kod',
-  resendIn: 'Yeni kod için {{time}}',
+  resendIn: 'Yeni kod için {{time}} bekleyin',
   resend: 'Yeni kod gönder',
   resent: 'Yeni kod gönderildi.',
+  spamHint: 'E-posta gelmediyse gereksiz (spam) klasörüne bakın.',
   changeEmail: 'Adresi değiştir',
   submit: 'Giriş yap',
   useAnotherAccount: 'Başka bir hesap kullan',
@@ -32,6 +33,6 @@ export const signInRefusals: typeof en.signInRefusals = {
     'Az önce bir kod gönderildi. {{count}}\u00a0sn sonra yenisini isteyebilirsiniz.',
   code_expired: 'Bu kod artık geçerli değil. Yeni bir kod isteyin.',
   code_incorrect: 'Kod yanlış. Kalan deneme hakkı: {{count}}.',
-  email_undeliverable: 'Bu adres e-posta kabul etmiyor. Yazımını kontrol edin.',
+  email_undeliverable: 'Bu adrese e-posta gönderilemiyor. Yazımını kontrol edin.',
   rate_limited: 'Çok fazla deneme yapıldı. {{count}}\u00a0dk sonra tekrar deneyin.',
 };

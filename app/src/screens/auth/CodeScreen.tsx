@@ -83,9 +83,12 @@ function CodeForm({ codeRequest, onChangeEmail }: CodeFormProps) {
       />
       {canRetry && <Banner tone="danger" message={getErrorMessage(verifyCode.error)} />}
       <Row wrap justify="space-between">
-        <ResendCodeButton codeRequest={codeRequest} />
+        <ResendCodeButton codeRequest={codeRequest} onResent={verifyCode.reset} />
         <Button variant="link" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
       </Row>
+      <Text variant="caption" color="textMuted">
+        {t('signIn.spamHint')}
+      </Text>
     </Screen>
   );
 }

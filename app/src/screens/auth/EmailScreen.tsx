@@ -14,6 +14,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequestCode } from '../../hooks/useSignIn';
+import { toApiError } from '../../services/api/ApiError';
 import type { ScreenProps } from '../../types/navigation';
 
 export function EmailScreen({ navigation, route }: ScreenProps<'Email'>) {
@@ -21,6 +22,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>) {
   const { session } = useServices();
   const getErrorMessage = useErrorMessage();
   const requestCode = useRequestCode();
+  const canRetry = requestCode.isError && toApiError(requestCode.error).isRetryable;
   const { control, handleSubmit } = useForm({
     defaultValues: { email: route.params?.email ?? '' },
   });
@@ -47,7 +49,7 @@ export function EmailScreen({ navigation, route }: ScreenProps<'Email'>) {
       header={<ScreenHeader onBack={goBack} />}
       footer={
         <Button
-          label={t(requestCode.isError ? 'common.retry' : 'signIn.sendCode')}
+          label={t(canRetry ? 'common.retry' : 'signIn.sendCode')}
           isLoading={requestCode.isPending}
           onPress={() => void submitEmail()}
         />
