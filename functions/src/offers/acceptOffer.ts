@@ -16,7 +16,6 @@ import { RefusalError } from '../core/RefusalError';
 import { requireDocument, requireOwnDocument } from '../core/requireDocument';
 import { readTemplate } from '../templates/readTemplate';
 import { withdrawOutdatedOffers } from './closeOffers';
-import { hasGrpcStatus } from './hasGrpcStatus';
 
 const MAX_ATTEMPT_COUNT = 10;
 const CONTENTION_STATUSES = [
@@ -85,14 +84,18 @@ async function assignJob(
   throw new RefusalError('unavailable', `offer ${offerId} can no longer win job ${offer.jobId}`);
 }
 
+function isContentionError(error: unknown): boolean {
+  if (typeof error !== 'object' || error === null || !('code' in error)) return false;
+  return CONTENTION_STATUSES.some((status) => status === error.code);
+}
+
 /** Contention alone is never a refusal: the next attempt reads the job again and decides. */
 async function retryOnContention<Result>(operation: () => Promise<Result>): Promise<Result> {
   for (let attemptNumber = 1; ; attemptNumber++) {
     try {
       return await operation();
     } catch (error) {
-      const isRetryable = hasGrpcStatus(error, CONTENTION_STATUSES);
-      if (!isRetryable || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
+      if (!isContentionError(error) || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

@@ -6,14 +6,11 @@ import {
   readJob,
   readOffer,
   readSentOffers,
+  runScheduledUpdate,
   sendJob,
 } from '../../../tests/support/offers/serverActions';
 import { server } from '../../../tests/support/server';
 import { withdrawInspectorOffers, withdrawOutdatedOffers } from './closeOffers';
-
-function runScheduledUpdate() {
-  return server.functions.updateOfferStatuses.run({ scheduleTime: new Date().toISOString() });
-}
 
 describe('withdrawOutdatedOffers', () => {
   test('an offer that an edit withdraws is not marked as lost', async () => {

@@ -17,14 +17,18 @@ import { createCandidateQuery } from './createCandidateQuery';
 import {
   createRetentionField,
   getProgressReference,
+  type OutboxEntry,
   type SendProgress,
   sendProgressSchema,
+  writeOutboxEntry,
 } from './sendRecords';
 
 export const CANDIDATE_PAGE_SIZE = 250;
 
 interface PageResult {
   recipients: Inspector[];
+  /** Null without recipients. */
+  outboxEntry: OutboxEntry | null;
   /** Null while the job has more pages. */
   result: SendResult | null;
 }
@@ -130,7 +134,11 @@ export function sendOfferPage(
     const expiresAt = job.offersExpireAt;
 
     function stopSend(outcome: SendResult['outcome']): PageResult {
-      return { recipients: [], result: createFinalResult(job, progress, outcome) };
+      return {
+        recipients: [],
+        outboxEntry: null,
+        result: createFinalResult(job, progress, outcome),
+      };
     }
     if (progress.isComplete) return stopSend('sent');
     if (job.status !== 'open') return stopSend('job_not_open');
@@ -151,8 +159,13 @@ export function sendOfferPage(
       ...pick(job, ['sendCount', 'offersExpireAt', 'cancelledAssignmentId']),
       actionDueAt: hasActiveOffers ? expiresAt : job.actionDueAt,
     });
+    const recipientIds = page.recipients.map((inspector) => inspector.id);
     return {
       recipients: page.recipients,
+      outboxEntry:
+        recipientIds.length > 0
+          ? writeOutboxEntry(context, transaction, sendId, recipientIds)
+          : null,
       result: page.progress.isComplete ? createFinalResult(job, page.progress, 'sent') : null,
     };
   });

@@ -6,7 +6,7 @@ import {
 } from '@orada/domain';
 
 import { defineCallable } from '../core/defineFunction';
-import { notifyRecipient } from './notifyRecipient';
+import { notifyRecipients } from './notifyRecipients';
 import { sendOfferPage } from './sendOfferPage';
 
 /** Bounds the work of one call. A job with few candidates takes one page. */
@@ -20,8 +20,8 @@ export const sendOffers = defineCallable(
     for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount++) {
       const jobId = jobIds[results.length];
       if (jobId === undefined) break;
-      const { recipients, result } = await sendOfferPage(context, sendId, jobId);
-      await Promise.all(recipients.map((recipient) => notifyRecipient(context, sendId, recipient)));
+      const { recipients, outboxEntry, result } = await sendOfferPage(context, sendId, jobId);
+      if (outboxEntry) await notifyRecipients(context, outboxEntry, recipients);
       if (result) results.push(result);
     }
     return { results };

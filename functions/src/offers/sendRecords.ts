@@ -1,5 +1,5 @@
-import { countSchema, DAY_MS, idSchema } from '@orada/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { countSchema, DAY_MS, idSchema, instantSchema } from '@orada/domain';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 
 import type { ServerContext } from '../core/context';
@@ -27,7 +27,32 @@ export function getRecipientReference(context: ServerContext, sendId: string, in
   return context.firestore.collection('offerSendRecipients').doc(`${inspectorId}_${sendId}`);
 }
 
-/** Returns the field that the TTL policies of both collections read. */
+/** The notifications that one page owes. It is committed with the page's offers. */
+export const outboxEntrySchema = z.object({
+  id: idSchema,
+  sendId: idSchema,
+  recipientIds: z.array(idSchema),
+  createdAt: instantSchema,
+});
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+export function getOutboxCollection(context: ServerContext) {
+  return context.firestore.collection('offerSendOutbox');
+}
+
+export function writeOutboxEntry(
+  context: ServerContext,
+  transaction: Transaction,
+  sendId: string,
+  recipientIds: string[],
+): OutboxEntry {
+  const reference = getOutboxCollection(context).doc();
+  const entry = { id: reference.id, sendId, recipientIds, createdAt: context.clock.now() };
+  transaction.create(reference, entry);
+  return entry;
+}
+
+/** Returns the field that the TTL policies of `offerSends` and `offerSendRecipients` read. */
 export function createRetentionField(context: ServerContext) {
   return { deleteAt: Timestamp.fromMillis(context.clock.now() + RETENTION_MS) };
 }

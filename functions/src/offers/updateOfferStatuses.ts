@@ -1,6 +1,7 @@
 import type { ServerContext } from '../core/context';
 import { defineScheduledFunction } from '../core/defineFunction';
 import { expireOffers, withdrawOutdatedOffers } from './closeOffers';
+import { finishInterruptedNotifications } from './notifyRecipients';
 
 /** Returns the next job that has a `sent` offer. It reads one offer, however many the job has. */
 async function findNextJobId(
@@ -24,10 +25,11 @@ async function finishInterruptedWithdrawals(context: ServerContext): Promise<voi
   }
 }
 
-/** Only brings stored statuses up to date: `acceptOffer` does not depend on it. */
+/** Finishes interrupted work and updates stored statuses. `acceptOffer` does not depend on it. */
 export const updateOfferStatuses = defineScheduledFunction(
   { schedule: 'every 15 minutes', timeoutSeconds: 840 },
   async (context) => {
+    await finishInterruptedNotifications(context);
     await finishInterruptedWithdrawals(context);
     await expireOffers(context);
   },

@@ -77,3 +77,7 @@ export async function commitJobEdit(job: Job): Promise<void> {
     editedAt: now,
   });
 }
+
+export function runScheduledUpdate() {
+  return server.functions.updateOfferStatuses.run({ scheduleTime: new Date().toISOString() });
+}
