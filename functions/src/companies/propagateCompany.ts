@@ -5,12 +5,15 @@ import {
   type JobSnapshot,
   listJobSearchTexts,
 } from '@orada/domain';
+import { chunk } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { requireDocument } from '../core/requireDocument';
 
 const PAGE_SIZE = 100;
+/** Firestore's limit on the values of an `in` filter. */
+const JOB_CHUNK_SIZE = 30;
 
 function isOutdated(job: JobSnapshot, company: Company): boolean {
   return job.companyName !== company.name || job.companyCategory !== company.category;
@@ -47,7 +50,25 @@ async function rewriteDocuments<Data>(
   } while (cursorId);
 }
 
-/** Copies the company's current name and category to its jobs and assignments. Repeatable. */
+/** An offer does not identify its company, so it is found through its job. */
+async function rewriteSentOffers(context: ServerContext, companyId: string): Promise<void> {
+  const { jobs, offers } = context.collections;
+  const openJobs = await jobs
+    .where('companyId', '==', companyId)
+    .where('status', '==', 'open')
+    .select()
+    .get();
+  const openJobIds = openJobs.docs.map((job) => job.id);
+  for (const jobIds of chunk(openJobIds, JOB_CHUNK_SIZE)) {
+    const sentOffers = offers.where('jobId', 'in', jobIds).where('status', '==', 'sent');
+    await rewriteDocuments(context, companyId, sentOffers, (offer, { category }) => {
+      if (offer.job.companyCategory === category) return null;
+      return { ...offer, job: { ...offer.job, companyCategory: category } };
+    });
+  }
+}
+
+/** Copies the company's name and category to its jobs, assignments and sent offers. Repeatable. */
 export async function propagateCompany(context: ServerContext, companyId: string): Promise<void> {
   const jobs = context.collections.jobs.where('companyId', '==', companyId);
   const assignments = context.collections.assignments.where('job.companyId', '==', companyId);
@@ -68,4 +89,5 @@ export async function propagateCompany(context: ServerContext, companyId: string
       updatedAt: isActive ? context.clock.now() : assignment.updatedAt,
     };
   });
+  await rewriteSentOffers(context, companyId);
 }

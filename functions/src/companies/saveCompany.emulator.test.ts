@@ -73,6 +73,14 @@ test('a rename reaches the snapshot in an assignment', async () => {
   ]);
 });
 
+test('a new category reaches a sent offer', async () => {
+  await server.seeder.addOffer(await server.seeder.addJob({ company }), 'inspector-1');
+  await saveCompany(company.id, company.name);
+  expect(await server.readCollection('offers')).toMatchObject([
+    { status: 'sent', job: { companyCategory: 'pharmacy' } },
+  ]);
+});
+
 test('the jobs of other companies are unchanged', async () => {
   const job = await server.seeder.addJob();
   await saveCompany(company.id, 'Çınar');
