@@ -19,6 +19,7 @@ jest.mock('expo-constants', () => {
     FIREBASE_API_KEY: 'test-key',
     FIREBASE_PROJECT_ID: 'demo-test',
     FIREBASE_APP_ID: 'test-app',
+    AGENCY_EMAIL: 'office@example.com',
     hasMapsKey: { android: false, ios: false },
   };
   return { __esModule: true, default: { expoConfig: { extra } } };

@@ -1,7 +1,7 @@
 import { registerApp } from './registerApp';
-import { getFirebaseOptions } from './src/adapters/configuration';
+import { getAgencyContact, getFirebaseOptions } from './src/adapters/configuration';
 import { createPhoneAdapters } from './src/adapters/createPhoneAdapters';
 import { createServices } from './src/services/createServices';
 
-const adapters = createPhoneAdapters(getFirebaseOptions());
+const adapters = createPhoneAdapters(getFirebaseOptions(), getAgencyContact());
 registerApp(createServices(adapters));

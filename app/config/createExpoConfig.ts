@@ -25,6 +25,8 @@ function createEmbeddedSettings(variables: BuildVariables): EmbeddedSettings {
     FIREBASE_PROJECT_ID: variables.FIREBASE_PROJECT_ID,
     FIREBASE_APP_ID: variables.FIREBASE_APP_ID,
     BUGSNAG_API_KEY: variables.BUGSNAG_API_KEY,
+    AGENCY_EMAIL: variables.AGENCY_EMAIL,
+    AGENCY_PHONE: variables.AGENCY_PHONE,
     hasMapsKey: {
       android: variables.GOOGLE_MAPS_ANDROID_API_KEY !== undefined,
       ios: variables.GOOGLE_MAPS_IOS_API_KEY !== undefined,

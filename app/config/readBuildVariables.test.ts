@@ -1,6 +1,7 @@
 import { readBuildVariables } from './readBuildVariables';
 
-const SERVICE_VARIABLES = {
+const REQUIRED_VARIABLES = {
+  AGENCY_EMAIL: 'office@example.com',
   FIREBASE_API_KEY: 'firebase-key',
   FIREBASE_PROJECT_ID: 'orada',
   FIREBASE_APP_ID: 'app-id',
@@ -8,7 +9,7 @@ const SERVICE_VARIABLES = {
   GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
   BUGSNAG_API_KEY: 'bugsnag-key',
 };
-const STORE_ENVIRONMENT = { ...SERVICE_VARIABLES, BUILD_PROFILE: 'store' };
+const STORE_ENVIRONMENT = { ...REQUIRED_VARIABLES, BUILD_PROFILE: 'store' };
 
 it('requires no variable outside a store build', () => {
   expect(readBuildVariables({})).toEqual({});
@@ -17,7 +18,7 @@ it('requires no variable outside a store build', () => {
 it('returns only the documented variables', () => {
   const environment = { ...STORE_ENVIRONMENT, SMTP_URL: 'smtp://secret' };
 
-  expect(readBuildVariables(environment)).toEqual(SERVICE_VARIABLES);
+  expect(readBuildVariables(environment)).toEqual(REQUIRED_VARIABLES);
 });
 
 it('names every variable that is missing or blank in a store build', () => {

@@ -1,5 +1,6 @@
-/** Each is described in .env.example. */
-const SERVICE_VARIABLE_NAMES = [
+/** Required in a store build. Each variable is described in .env.example. */
+const STORE_VARIABLE_NAMES = [
+  'AGENCY_EMAIL',
   'FIREBASE_API_KEY',
   'FIREBASE_PROJECT_ID',
   'FIREBASE_APP_ID',
@@ -8,11 +9,11 @@ const SERVICE_VARIABLE_NAMES = [
   'BUGSNAG_API_KEY',
 ] as const;
 
-const VARIABLE_NAMES = [...SERVICE_VARIABLE_NAMES, 'EAS_PROJECT_ID'] as const;
+const VARIABLE_NAMES = [...STORE_VARIABLE_NAMES, 'AGENCY_PHONE', 'EAS_PROJECT_ID'] as const;
 
 export type BuildVariables = Partial<Record<(typeof VARIABLE_NAMES)[number], string>>;
 
-/** Omits blank variables. With `BUILD_PROFILE=store`, throws unless every service has its keys. */
+/** Omits blank variables. With `BUILD_PROFILE=store`, throws if a required one is missing. */
 export function readBuildVariables(
   environment: Record<string, string | undefined>,
 ): BuildVariables {
@@ -21,7 +22,7 @@ export function readBuildVariables(
     const value = environment[name]?.trim();
     if (value) variables[name] = value;
   }
-  const missingNames = SERVICE_VARIABLE_NAMES.filter((name) => !variables[name]);
+  const missingNames = STORE_VARIABLE_NAMES.filter((name) => !variables[name]);
   if (environment.BUILD_PROFILE === 'store' && missingNames.length > 0) {
     throw new Error(`a store build requires the environment variables ${missingNames.join(', ')}`);
   }

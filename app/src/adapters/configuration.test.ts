@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-import { getFirebaseOptions } from './configuration';
+import { getAgencyContact, getFirebaseOptions } from './configuration';
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 
@@ -16,4 +16,16 @@ it.each(Object.keys(VARIABLES))('names %s when the build lacked it', (name) => {
   Constants.expoConfig!.extra = { ...VARIABLES, [name]: undefined };
 
   expect(getFirebaseOptions).toThrow(name);
+});
+
+it('reads an agency contact that has no phone number', () => {
+  Constants.expoConfig!.extra = { AGENCY_EMAIL: 'office@example.com' };
+
+  expect(getAgencyContact()).toEqual({ email: 'office@example.com', phone: null });
+});
+
+it('names AGENCY_EMAIL when the build lacked it', () => {
+  Constants.expoConfig!.extra = VARIABLES;
+
+  expect(getAgencyContact).toThrow('AGENCY_EMAIL');
 });

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
-import type { EmbeddedSettings } from '../types/configuration';
+import type { AgencyContact, EmbeddedSettings } from '../types/configuration';
 
 export function getEmbeddedSettings(): EmbeddedSettings {
   return Constants.expoConfig?.extra as EmbeddedSettings;
@@ -18,5 +18,12 @@ export function getFirebaseOptions(): FirebaseOptions {
     apiKey: requireVariable('FIREBASE_API_KEY'),
     projectId: requireVariable('FIREBASE_PROJECT_ID'),
     appId: requireVariable('FIREBASE_APP_ID'),
+  };
+}
+
+export function getAgencyContact(): AgencyContact {
+  return {
+    email: requireVariable('AGENCY_EMAIL'),
+    phone: getEmbeddedSettings().AGENCY_PHONE ?? null,
   };
 }

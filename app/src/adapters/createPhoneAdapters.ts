@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FirebaseOptions } from 'firebase/app';
 
 import type { Adapters } from '../types/adapters';
+import type { AgencyContact } from '../types/configuration';
 import { appLifecycle } from './appLifecycle';
 import { createAuthStorage } from './authStorage';
 import { getEmbeddedSettings } from './configuration';
@@ -25,12 +26,16 @@ import { systemSettings } from './systemSettings';
 import { temporaryFiles } from './temporaryFiles';
 
 /** Call it once, while the entry module loads: it registers process-wide native listeners. */
-export function createPhoneAdapters(firebaseOptions: FirebaseOptions): Adapters {
+export function createPhoneAdapters(
+  firebaseOptions: FirebaseOptions,
+  agencyContact: AgencyContact,
+): Adapters {
   const settings = getEmbeddedSettings();
   const network = createNetworkStatus(appLifecycle);
   const crashReporter = createCrashReporter(settings.BUGSNAG_API_KEY, network);
   const authStorage = createAuthStorage(AsyncStorage, crashReporter);
   return {
+    agencyContact,
     firebase: createFirebaseClients(firebaseOptions, authStorage),
     clock: deviceClock,
     storage: AsyncStorage,

@@ -4,6 +4,8 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
+import type { AgencyContact } from './configuration';
+
 export type Unsubscribe = () => void;
 
 export interface FirebaseClients {
@@ -187,6 +189,7 @@ export interface DateTimePickerProps {
 
 /** Everything that differs between the phone, the browser preview and tests. */
 export interface Adapters {
+  agencyContact: AgencyContact;
   firebase: FirebaseClients;
   clock: DeviceClock;
   storage: KeyValueStorage;

@@ -2,6 +2,7 @@ import { cryptoProvider } from '../../../app/src/adapters/cryptoProvider';
 import { deviceClock } from '../../../app/src/adapters/deviceClock';
 import { imageCompressor } from '../../../app/src/adapters/imageCompressor';
 import type { Adapters } from '../../../app/src/types/adapters';
+import { DEV_AGENCY_CONTACT } from '../../agencyContact';
 import { controlClient } from '../../backend/controlClient';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocumentFiles, browserTemporaryFiles } from './browserFiles';
@@ -30,6 +31,7 @@ export function createBrowserAdapters(getOpenAssignmentId: () => string | undefi
   const notificationCenter = new BrowserNotificationCenter();
 
   return {
+    agencyContact: DEV_AGENCY_CONTACT,
     firebase,
     clock: deviceClock,
     storage: createBrowserStorage(),

@@ -88,13 +88,13 @@ export function createIbanChangeMessage(ibanLast4: string): UserMessage {
         subject: 'Your IBAN on Orada was changed',
         text:
           `Your earnings will now be paid to ${maskedIban}.\n\n` +
-          'If you did not make this change, correct the IBAN in the app and tell your agency at once.',
+          'If you did not make this change, correct the IBAN in the app and contact the agency from there at once.',
       },
       tr: {
         subject: 'Orada’daki IBAN’ınız değiştirildi',
         text:
           `Kazançlarınız artık ${maskedIban} numaralı hesaba ödenecek.\n\n` +
-          'Bu değişikliği siz yapmadıysanız IBAN’ı uygulamadan düzeltin ve hemen ajansınıza bildirin.',
+          'Bu değişikliği siz yapmadıysanız IBAN’ı uygulamadan düzeltin ve uygulamadaki iletişim bilgilerinden hemen ajansa ulaşın.',
       },
     },
   };

@@ -43,7 +43,7 @@ export class OffersPage {
   }
 
   get updateLocationButton() {
-    return this.phone.getButton(this.phone.t('offers.updateLocation')).first();
+    return this.phone.getButton(this.phone.t('profile.updateLocation')).first();
   }
 
   getCard(address: string) {

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../../app/src/types/adapters';
+import { DEV_AGENCY_CONTACT } from '../../../dev/agencyContact';
 import { FakeAppLifecycle } from '../../../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { FakeCrashReporter } from '../../../dev/fakes/FakeCrashReporter';
@@ -28,6 +29,7 @@ export function createFakeAdapters({
 } = {}) {
   const network = new FakeNetworkStatus();
   const adapters = {
+    agencyContact: DEV_AGENCY_CONTACT,
     firebase: createTestFirebase(backend, () => network.isOnline()),
     clock,
     storage,

@@ -16,8 +16,6 @@ import { OfflineReadinessBadge } from './OfflineReadinessBadge';
 import { useFormAction } from './useFormAction';
 import { useSendAction } from './useSendAction';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 /** Returns the one event in a job's timeline that matters in its current state. */
 function getKeyEvent({ assignment, work }: JobEntry, now: number) {
   const { status, job, submittedAt, updatedAt } = assignment;
@@ -65,8 +63,7 @@ export const JobCard = memo(function JobCard({ position, now, ...entry }: JobCar
     t(`myJobs.events.${event.name}`, { time: formatDateTime(event.time, 'inline') }),
   ];
   if (position && isFormDue(entry)) {
-    const distance = formatDistance(calculateDistanceM(position, job));
-    subtitleParts.push(distance.replace(' ', NO_BREAK_SPACE));
+    subtitleParts.push(formatDistance(calculateDistanceM(position, job)));
   }
   const showsReadiness =
     work && isFormDue(entry) && (assignment.status === 'assigned' || !work.isReadyOffline);

@@ -1,14 +1,14 @@
-import { findWindowFailure } from '@orada/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import { useConnectionStatus } from '../../hooks/useConnection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatRefusal } from '../../i18n/deliveryTexts';
 import { findPhotoRefusal, getRefusal, isDeliveryPending } from '../../services/myJobs/deliveries';
-import { isFormDue, type JobEntry } from '../../services/myJobs/jobGroups';
+import { hasMissedWindow, isFormDue, type JobEntry } from '../../services/myJobs/jobGroups';
 import type { Work } from '../../types/fieldwork';
 import { Banner } from '../ui';
 import { CancellationNotice } from './CancellationNotice';
@@ -17,6 +17,7 @@ import { RefusalNotice } from './RefusalNotice';
 function DeliveryNotices({ work }: { work: Work }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isSignedOut = useConnectionStatus() === 'signed_out';
   const { assignment, delivery, hasUnsentEdits } = work;
   const refusal = getRefusal(work);
   const photoRefusal = findPhotoRefusal(work);
@@ -27,7 +28,7 @@ function DeliveryNotices({ work }: { work: Work }) {
         <Banner
           tone="warning"
           icon={CloudUpload}
-          message={t('myJobs.delivery.deadline', {
+          message={t(isSignedOut ? 'myJobs.delivery.signInDeadline' : 'myJobs.delivery.deadline', {
             time: formatDateTime(delivery.expiresAt, 'inline'),
           })}
         />
@@ -48,13 +49,14 @@ function DeliveryNotices({ work }: { work: Work }) {
 
 function FormNotices({ work, now }: { work: Work; now: number }) {
   const { t } = useTranslation();
-  const { status, reviewNote, job } = work.assignment;
+  const { assignment } = work;
+  const { status, reviewNote } = assignment;
   return (
     <>
       {status === 'returned' && reviewNote ? (
-        <Banner tone="warning" icon={Undo2} message={reviewNote} />
+        <Banner tone="warning" icon={Undo2} title={t('myJobs.returned')} message={reviewNote} />
       ) : null}
-      {findWindowFailure(job, now) === 'window_ended' && (
+      {hasMissedWindow({ assignment, work }, now) && (
         <Banner tone="warning" icon={CalendarX} message={t('myJobs.windowEnded')} />
       )}
       {work.hasDownloadFailed && (

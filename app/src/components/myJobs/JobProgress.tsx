@@ -5,7 +5,7 @@ import { useWorkProgress } from '../../hooks/useFieldwork';
 import { formatPhotoProgress } from '../../i18n/deliveryTexts';
 import { getActiveDelivery, isDeliveryComplete } from '../../services/myJobs/deliveries';
 import { getJobGroup, type JobEntry } from '../../services/myJobs/jobGroups';
-import { ProgressBar, Row, Text } from '../ui';
+import { Banner, ProgressBar, Row, Text } from '../ui';
 
 function LabelledBar({ label, fraction }: { label: string; fraction: number }) {
   return (
@@ -28,9 +28,15 @@ export function JobProgress({ entry }: { entry: JobEntry }) {
   const delivery = group === 'cancelled' ? null : getActiveDelivery(entry.work);
 
   if (progress) {
-    const { answeredCount: answered, questionCount: total } = progress;
+    const { answeredCount: answered, questionCount: total, issueCount } = progress;
     return (
-      <LabelledBar label={t('myJobs.progress', { answered, total })} fraction={answered / total} />
+      <>
+        <LabelledBar
+          label={t('common.fraction', { number: answered, total })}
+          fraction={answered / total}
+        />
+        {issueCount === 0 && <Banner tone="warning" message={t('myJobs.notSubmitted')} />}
+      </>
     );
   }
   if (!delivery || delivery.photoCount === 0 || isDeliveryComplete(delivery)) return null;

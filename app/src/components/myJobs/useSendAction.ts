@@ -1,24 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useUserServices } from '../../contexts/ServicesContext';
+import { useServices, useUserServices } from '../../contexts/ServicesContext';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { canSendManually, getRefusal } from '../../services/myJobs/deliveries';
 import type { Work } from '../../types/fieldwork';
 import { type ButtonProps, showToast } from '../ui';
 
-/** Returns "Send now" while something waits, and "Send again" where that can help. */
+/** Returns the button that gets a waiting or refused form to the server, if one can help. */
 export function useSendAction(work: Work | undefined): ButtonProps | undefined {
   const { t } = useTranslation();
+  const { session } = useServices();
   const { fieldwork } = useUserServices();
   const connectionStatus = useConnectionStatus();
   const isRefused = getRefusal(work) !== null;
 
   function reportUnsentWork(assignmentId: string) {
     const delivery = fieldwork.store.getState().workById[assignmentId]?.delivery;
-    if (connectionStatus === 'signed_out') {
-      showToast({ tone: 'primary', message: t('connection.requiresSignIn') });
-    } else if (connectionStatus === 'offline' || delivery?.status === 'queued') {
+    if (connectionStatus === 'offline' || delivery?.status === 'queued') {
       showToast({ tone: 'primary', message: t('myJobs.delivery.stillWaiting') });
     }
   }
@@ -30,6 +29,9 @@ export function useSendAction(work: Work | undefined): ButtonProps | undefined {
   });
 
   if (!work || !canSendManually(work)) return undefined;
+  if (connectionStatus === 'signed_out') {
+    return { label: t('connection.signIn'), onPress: () => session.setReauthenticating(true) };
+  }
   return {
     label: t(isRefused ? 'myJobs.actions.sendAgain' : 'myJobs.actions.sendNow'),
     // A list can reuse this component for another job during the request.

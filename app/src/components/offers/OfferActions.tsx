@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import type { OfferDecision } from '../../hooks/useOffers';
+import type { OfferDecision } from '../../hooks/useOfferDecision';
 import { ActionRow, Banner, type ButtonProps } from '../ui';
 
 interface OfferActionsProps {

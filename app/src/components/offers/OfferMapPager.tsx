@@ -25,7 +25,7 @@ export function OfferMapPager({ selectedIndex, offerCount, onSelect }: OfferMapP
         onPress={() => onSelect(selectedIndex - 1)}
       />
       <Text variant="caption" weight="bold" maxFontSizeMultiplier={1.3} aria-live="polite">
-        {t('offers.selection', { number: selectedIndex + 1, total: offerCount })}
+        {t('common.fraction', { number: selectedIndex + 1, total: offerCount })}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -2,7 +2,7 @@ import type { Offer } from '@orada/domain';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 
-import { type OfferDecision, useOfferDecision } from '../../hooks/useOffers';
+import { type OfferDecision, useOfferDecision } from '../../hooks/useOfferDecision';
 import { playSuccessHaptic } from '../../services/haptics';
 import { Banner, Button, Screen, ScreenHeader, showToast } from '../ui';
 import { OfferActions } from './OfferActions';

@@ -4,9 +4,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
 
-import { useOfflineReason } from '../../hooks/useConnection';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useUpdateHomeLocation } from '../profile/useUpdateHomeLocation';
+import { useUpdateHomeAction } from '../profile/useUpdateHomeAction';
 import { StateMessage } from '../ui';
 
 interface OffersEmptyStateProps {
@@ -18,8 +17,7 @@ interface OffersEmptyStateProps {
 export function OffersEmptyState({ filter, onShowAll }: OffersEmptyStateProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const offlineReason = useOfflineReason();
-  const { updateHomeLocation, isUpdating } = useUpdateHomeLocation();
+  const updateHomeAction = useUpdateHomeAction();
 
   if (filter !== 'all') {
     return (
@@ -38,13 +36,7 @@ export function OffersEmptyState({ filter, onShowAll }: OffersEmptyStateProps) {
       icon={Radar}
       title={t('offers.emptyTitle')}
       message={t('offers.emptyMessage')}
-      action={{
-        icon: LocateFixed,
-        label: t('offers.updateLocation'),
-        isLoading: isUpdating,
-        isDisabled: offlineReason !== null,
-        onPress: updateHomeLocation,
-      }}
+      action={{ ...updateHomeAction, icon: LocateFixed }}
     />
   );
 }

@@ -6,13 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { LanguageRow } from '../common/LanguageRow';
 import { SignOutRow } from '../common/SignOutRow';
 import { Button, ListCard, MenuRow } from '../ui';
+import { AgencyContactCard } from './AgencyContactCard';
 
-/** The entries that an inspector has in every status. `children` are rows above them. */
+/** The entries that an inspector has in every status. `children` are the menu's first rows. */
 export function AccountMenu({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
+      <AgencyContactCard />
       <ListCard>
         {children}
         <LanguageRow />

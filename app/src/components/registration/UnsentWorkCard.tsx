@@ -2,15 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useUserServices } from '../../contexts/ServicesContext';
+import { useOfflineReason } from '../../hooks/useConnection';
 import { useUnsentWork } from '../../hooks/useUnsentWork';
 import { UnsentWorkList } from '../common/UnsentWorkList';
-import { Button, Card, Column, Text } from '../ui';
+import { ActionRow, Card, Column, Text } from '../ui';
 
 /** What a suspended inspector's phone still holds. Renders nothing once all of it is sent. */
 export function UnsentWorkCard() {
   const { t } = useTranslation();
   const { fieldwork } = useUserServices();
   const unsentWork = useUnsentWork();
+  const offlineReason = useOfflineReason();
   const delivery = useMutation({ mutationFn: fieldwork.sendNow });
   if (!unsentWork) return null;
   return (
@@ -25,11 +27,15 @@ export function UnsentWorkCard() {
       </Column>
       <UnsentWorkList unsentWork={unsentWork} />
       {unsentWork.queuedFormCount + unsentWork.photoCount > 0 && (
-        <Button
-          variant="secondary"
-          label={t('registration.suspended.sendNow')}
-          isLoading={delivery.isPending}
-          onPress={delivery.mutate}
+        <ActionRow
+          note={offlineReason}
+          primary={{
+            variant: 'secondary',
+            label: t('myJobs.actions.sendNow'),
+            isLoading: delivery.isPending,
+            isDisabled: offlineReason !== null,
+            onPress: delivery.mutate,
+          }}
         />
       )}
     </Card>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { PROVINCE_CENTERS } from '../../constants/provinceCenters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRequestPosition } from '../../hooks/usePosition';
 import { formatCoordinates } from '../../i18n/numberFormatters';
 import type { ApplicationValues } from '../../services/registration/applicationValues';
@@ -18,6 +19,7 @@ const MAP_HEIGHT_FRACTION = 0.28;
 
 export function WorkAreaFields() {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const { height: windowHeight } = useWindowDimensions();
   const positionRequest = useRequestPosition();
   const city = useWatch<ApplicationValues, 'city'>({ name: 'city' });
@@ -67,7 +69,7 @@ export function WorkAreaFields() {
           minValue={LIMITS.minRadiusKm}
           maxValue={LIMITS.maxRadiusKm}
           step={RADIUS_STEP_KM}
-          formatValue={(radiusKm) => `${radiusKm} km`}
+          formatValue={(radiusKm) => formatDistance(radiusKm * 1000)}
           onChange={radiusField.onChange}
         />
       </Card>

@@ -4,7 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import type { SubmitCheck } from '../../services/location/evaluateSubmitCheck';
 import { ProximityDiagram } from '../location/ProximityDiagram';
-import { Text } from '../ui';
+import { AgencyContactCard } from '../profile/AgencyContactCard';
+import { Column, SectionHeader, Text } from '../ui';
 import { CheckHeadline } from './CheckHeadline';
 import { ConditionList } from './ConditionList';
 
@@ -17,10 +18,26 @@ function getPositionTone({ failures, status }: SubmitCheck): Tone {
   return status === 'passed' ? 'success' : 'primary';
 }
 
+/** A wrong pin, or a building with no signal inside the radius, needs a change to the job. */
+function SiteHelp({ jobTitle }: { jobTitle: string }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Column gap="xs">
+        <SectionHeader title={t('submitCheck.helpTitle')} />
+        <Text variant="caption" color="textMuted">
+          {t('submitCheck.helpMessage')}
+        </Text>
+      </Column>
+      <AgencyContactCard subject={jobTitle} />
+    </>
+  );
+}
+
 export function CheckDetails({ check }: { check: SubmitCheck }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const isImprovedByMoving = check.status === 'too_far' || check.status === 'inaccurate';
+  const isImprovedByMoving = ['too_far', 'inaccurate', 'timed_out'].includes(check.status);
   return (
     <>
       <ProximityDiagram
@@ -31,10 +48,12 @@ export function CheckDetails({ check }: { check: SubmitCheck }) {
         height={Math.round(height * DIAGRAM_HEIGHT_RATIO)}
       />
       <CheckHeadline check={check} />
+      {check.status === 'window_ended' && <AgencyContactCard subject={check.job.title} />}
       <ConditionList check={check} />
       <Text variant="caption" color="textMuted" align="center">
         {t(isImprovedByMoving ? 'submitCheck.liveNote' : 'submitCheck.privacyNote')}
       </Text>
+      {isImprovedByMoving && <SiteHelp jobTitle={check.job.title} />}
     </>
   );
 }

@@ -71,8 +71,8 @@ function describeWindow({ t, formatters, job, now }: Context): ConditionResult {
 }
 
 function describeForm({ t, progress }: Context): ConditionResult {
-  const { answeredCount: answered, questionCount: total, issueCount } = progress;
-  return { isMet: issueCount === 0, value: t('myJobs.progress', { answered, total }) };
+  const { answeredCount: number, questionCount: total, issueCount } = progress;
+  return { isMet: issueCount === 0, value: t('common.fraction', { number, total }) };
 }
 
 export function listConditions(context: Context): Condition[] {

@@ -5,12 +5,12 @@ export const myJobs = {
     due: 'Due {{time}}',
     resubmitBy: 'Resubmit by {{time}}',
     closed: 'Closed {{time}}',
-    completed: 'Completed {{time}}',
+    completed: 'Filled in {{time}}',
     submitted: 'Submitted {{time}}',
     approved: 'Approved {{time}}',
     cancelled: 'Cancelled {{time}}',
   },
-  progress: '{{answered}} of {{total}}',
+  notSubmitted: 'Filled in, but not submitted. Submit it at the site.',
   readiness: {
     ready: 'Ready offline',
     downloading: 'Downloading the form',
@@ -18,6 +18,7 @@ export const myJobs = {
   },
   downloadFailed:
     'The form is not on this phone yet. Open Orada with a connection before you go to the site.',
+  returned: 'Correct it and resubmit at the site',
   windowEnded: 'The visit window has closed. Ask the agency to extend it before you visit.',
   actions: {
     startForm: 'Start form',
@@ -30,10 +31,11 @@ export const myJobs = {
   },
   delivery: {
     deadline: 'Open Orada with a connection before {{time}} to send this form.',
+    signInDeadline: 'Sign in before {{time}} to send this form.',
     photos_one: '{{sent}} of {{count}} photo sent',
     photos_other: '{{sent}} of {{count}} photos sent',
     stillWaiting: 'Orada could not be reached. Your work is safe, and we will keep trying.',
-    refused: 'The form was not accepted',
+    refused: 'The form was not sent',
     expired: 'The location check has expired',
     photoRefused: 'A photo was not sent',
   },

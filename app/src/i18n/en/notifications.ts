@@ -4,6 +4,7 @@ export const notifications = {
   permissionTitle: 'Hear about offers first',
   permissionMessage:
     'The first inspector to accept gets the job. Allow notifications to learn of our decision and of new offers.',
+  offersMessage: 'The first inspector to accept gets the job.',
   allow: 'Allow notifications',
   reminders: {
     windowTitle: 'A job is due soon',

@@ -6,13 +6,11 @@ export const offers = {
   filters: { all: 'All', near_me: 'Near me', my_expertise: 'My expertise' },
   timeLeft: '{{duration}} left',
   lostTitle: 'Already taken',
-  selection: '{{number}} of {{total}}',
   previousOffer: 'Previous offer',
   nextOffer: 'Next offer',
 
   emptyTitle: 'Nothing nearby yet',
   emptyMessage: 'No offers right now; keep your location current.',
-  updateLocation: 'Update location',
   filteredOut: {
     near_me: {
       title: 'Nothing this close',

@@ -7,7 +7,7 @@ export const privacy = {
     controller: {
       title: 'Who is responsible',
       paragraphs: [
-        'The data controller is the agency that operates Orada, reviews your application and pays you. You can reach it at the address from which Orada’s e-mails come.',
+        'The data controller is the agency that operates Orada, reviews your application and pays you. Its contact details are at the end of this notice.',
       ],
     },
     data: {

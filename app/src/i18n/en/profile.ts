@@ -15,6 +15,11 @@ export const profile = {
   offlineMessage: 'Changes need a connection.',
   currentIban: 'Current IBAN',
   ibanChangeNote: 'For your safety, we e-mail you about every change.',
+  contact: {
+    call: 'Call the agency',
+    write: 'Write to the agency',
+    noApp: 'No app on this phone can open that.',
+  },
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',

@@ -53,7 +53,7 @@ export const registration = {
   },
   expertise: {
     label: 'Areas of expertise (optional)',
-    hint: 'Some jobs go only to inspectors who know the area.',
+    hint: 'Some jobs go only to inspectors who know the field.',
   },
   workArea: {
     useCurrentPosition: 'Use my current position',
@@ -105,7 +105,6 @@ export const registration = {
     unsentTitle: 'Still on this phone',
     unsentMessage:
       'A form that you submitted before the suspension is still delivered, with its photos.',
-    sendNow: 'Send now',
   },
   reason: 'Reason',
   offlineStatus: 'This status may be out of date.',

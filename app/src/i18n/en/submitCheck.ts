@@ -4,6 +4,8 @@ export const submitCheck = {
   backToForm: 'Back to the form',
   backToJobs: 'Back to My jobs',
   liveNote: 'This updates as you move.',
+  helpTitle: 'Already at the site?',
+  helpMessage: 'The agency can correct the pin or widen the area. This screen then updates.',
   noTracking: 'No background tracking',
   privacyNote: 'Your position is sent once, with this form.',
   diagram: {
@@ -30,11 +32,12 @@ export const submitCheck = {
     inaccurate: {
       title: 'Your position is not precise enough',
       message:
-        'It must be accurate to {{maxAccuracy}}. Go outside or near a window and wait a moment.',
+        'It must be accurate to {{maxAccuracy}}. Turn on Wi-Fi, go to an entrance or a window and wait a moment.',
     },
     timed_out: {
       title: 'Your position was not found',
-      message: 'Go outside or near a window, turn on Wi-Fi and try again. Your answers are saved.',
+      message:
+        'The search goes on. Turn on Wi-Fi and go to an entrance or a window. Your answers are saved.',
     },
     mocked: {
       title: 'Your position is simulated',
@@ -112,6 +115,8 @@ export const submitCheck = {
     queuedTitle: 'You can leave the site',
     queuedMessage:
       'Open Orada with a connection before <bold>{{deadline}}</bold> to send your form.',
+    signInMessage:
+      'You were signed out. Sign in before <bold>{{deadline}}</bold> to send your form.',
     sentTitle: 'Form submitted',
     sentMessage: 'You can leave the site. We will tell you when it has been reviewed.',
     locationConfirmed: 'Location confirmed',

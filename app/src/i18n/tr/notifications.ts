@@ -6,6 +6,7 @@ export const notifications: typeof en.notifications = {
   permissionTitle: 'Tekliflerden ilk siz haberdar olun',
   permissionMessage:
     'İşi ilk kabul eden denetçi alır. Başvurunuzun sonucunu ve yeni teklifleri öğrenmek için bildirimlere izin verin.',
+  offersMessage: 'İşi ilk kabul eden denetçi alır.',
   allow: 'Bildirimlere izin ver',
   reminders: {
     windowTitle: 'Bir işin süresi dolmak üzere',

@@ -8,17 +8,15 @@ export const offers: typeof en.offers = {
   filters: { all: 'Tümü', near_me: 'Yakınımda', my_expertise: 'Uzmanlığım' },
   timeLeft: '{{duration}} kaldı',
   lostTitle: 'Başkasının aldığı işler',
-  selection: '{{number}} / {{total}}',
   previousOffer: 'Önceki teklif',
   nextOffer: 'Sonraki teklif',
 
   emptyTitle: 'Henüz iş yok',
   emptyMessage: 'Şu anda teklif yok; konumunuzu güncel tutun.',
-  updateLocation: 'Konumu güncelle',
   filteredOut: {
     near_me: {
       title: 'Yakınınızda iş yok',
-      message: '{{distance}} çevrenizde teklif yok.',
+      message: 'Tekliflerinizin hepsi {{distance}}’den daha uzakta.',
     },
     my_expertise: {
       title: 'Alanınızda iş yok',
@@ -29,7 +27,7 @@ export const offers: typeof en.offers = {
   farFromHomeTitle: 'Evinizden {{distance}} uzaktasınız',
   farFromHomeMessage:
     'Teklifler ev konumunuza göre gelir. Buradaki işler için konumunuzu güncelleyin.',
-  notNow: 'Sonra',
+  notNow: 'Şimdi değil',
 
   detailTitle: 'Teklif',
   distance: 'Uzaklık',

@@ -9,7 +9,7 @@ export const privacy: typeof en.privacy = {
     controller: {
       title: 'Veri sorumlusu',
       paragraphs: [
-        'Veri sorumlusu; Orada’yı işleten, başvurunuzu inceleyen ve size ödeme yapan ajanstır. Ajansa, Orada e-postalarının geldiği adresten ulaşabilirsiniz.',
+        'Veri sorumlusu; Orada’yı işleten, başvurunuzu inceleyen ve size ödeme yapan ajanstır. Ajansın iletişim bilgileri bu metnin sonundadır.',
       ],
     },
     data: {

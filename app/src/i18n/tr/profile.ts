@@ -7,11 +7,16 @@ export const profile: typeof en.profile = {
   workArea: 'Çalışma bölgesi',
   locationAge: 'Güncelleme: {{age}}',
   updateLocation: 'Konumu güncelle',
-  locationUpdated: 'Konum güncellendi. Teklifler artık bu çevreden gelecek.',
+  locationUpdated: 'Ev konumunuz güncellendi. Teklifler artık bu çevreden gelecek.',
   saved: 'Değişiklikleriniz kaydedildi.',
   offlineMessage: 'Değişiklik için bağlantı gerekiyor.',
   currentIban: 'Kayıtlı IBAN',
   ibanChangeNote: 'Güvenliğiniz için her değişikliği size e-postayla bildiririz.',
+  contact: {
+    call: 'Ajansı ara',
+    write: 'Ajansa yaz',
+    noApp: 'Bu telefonda bunu açabilecek bir uygulama yok.',
+  },
   signOut: {
     label: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
@@ -20,7 +25,7 @@ export const profile: typeof en.profile = {
     unsentMessage:
       'Bunlar siz yeniden giriş yapana kadar bu telefonda kalır ve başka hesaplara görünmez.',
     queuedFormWarning:
-      'Bekleyen bir form 24 saat içinde gönderilmezse işletmeye yeniden gitmeniz gerekir.',
+      'Bekleyen form 24 saat içinde gönderilmezse işletmeye yeniden gitmeniz gerekir.',
     confirmAnyway: 'Yine de çık',
   },
   unsentWork: {
@@ -28,12 +33,12 @@ export const profile: typeof en.profile = {
     queuedFormCount_other: '{{count}} form gönderilmeyi bekliyor',
     draftCount_one: '{{count}} form taslak durumunda',
     draftCount_other: '{{count}} form taslak durumunda',
-    photoCount_one: '{{count}} fotoğraf yüklenmedi',
-    photoCount_other: '{{count}} fotoğraf yüklenmedi',
+    photoCount_one: '{{count}} fotoğraf gönderilmedi',
+    photoCount_other: '{{count}} fotoğraf gönderilmedi',
   },
   deletion: {
     label: 'Hesabı sil',
-    title: 'Gitmeden önce',
+    title: 'Silmeden önce',
     message: 'Bu işlem geri alınamaz. Orada ile tekrar çalışmak için yeniden başvurmanız gerekir.',
     erasedTitle: 'Kalıcı olarak silinir',
     erasedDetail:

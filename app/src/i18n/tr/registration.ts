@@ -41,7 +41,7 @@ export const registration: typeof en.registration = {
     label: 'Telefon numarası',
     errors: {
       empty: 'Telefon numaranızı girin.',
-      invalid_format: 'Türkiye’deki bir numara girin. Örnek: 0532 123 45 67.',
+      invalid_format: 'Türkiye’ye ait bir numara girin. Örnek: 0532 123 45 67.',
     },
   },
   city: { label: 'İl', required: 'Yaşadığınız ili seçin.' },
@@ -55,11 +55,11 @@ export const registration: typeof en.registration = {
   },
   expertise: {
     label: 'Uzmanlık alanları (isteğe bağlı)',
-    hint: 'Bazı işler yalnızca o alanı bilen denetçilere gider.',
+    hint: 'Bazı işler yalnızca o alanı bilen denetçilere teklif edilir.',
   },
   workArea: {
     useCurrentPosition: 'Şu anki konumumu kullan',
-    radiusLabel: 'Gideceğiniz mesafe',
+    radiusLabel: 'Gidebileceğiniz mesafe',
   },
   iban: {
     label: 'IBAN',
@@ -108,8 +108,7 @@ export const registration: typeof en.registration = {
       'Bir yönetici hesabınızı yeniden etkinleştirene kadar teklif almazsınız. Onaylanmış kazançlarınız yine de ödenir.',
     unsentTitle: 'Bu telefonda bekleyenler',
     unsentMessage:
-      'Askıya alınmadan önce gönderdiğiniz bir form, fotoğraflarıyla birlikte yine de iletilir.',
-    sendNow: 'Şimdi gönder',
+      'Hesabınız askıya alınmadan önce gönderdiğiniz formlar fotoğraflarıyla birlikte yine de iletilir.',
   },
   reason: 'Neden',
   offlineStatus: 'Bu durum güncel olmayabilir.',

@@ -6,6 +6,9 @@ export const submitCheck: typeof en.submitCheck = {
   backToForm: 'Forma dön',
   backToJobs: 'İşlerim',
   liveNote: 'Siz hareket ettikçe güncellenir.',
+  helpTitle: 'Zaten işletmede misiniz?',
+  helpMessage:
+    'Ajans, işaretli noktayı düzeltebilir veya alanı genişletebilir. Bu ekran kendiliğinden güncellenir.',
   noTracking: 'Arka planda takip yok',
   privacyNote: 'Konumunuz yalnızca bir kez, bu formla gönderilir.',
   diagram: {
@@ -25,19 +28,19 @@ export const submitCheck: typeof en.submitCheck = {
       message: 'Birkaç saniye sürer. Dışarıda veya pencere yanında daha hızlı bulunur.',
     },
     too_far: {
-      title: 'İşletmeye {{distance}} uzaktasınız',
+      title: 'İşletmeden {{distance}} uzaktasınız',
       message: 'Göndermek için {{direction}} yönünde yaklaşık {{remainingDistance}} yürüyün.',
       distantMessage: 'İşletme {{direction}} yönünde: {{address}}.',
     },
     inaccurate: {
       title: 'Konumunuz yeterince hassas değil',
       message:
-        'Sapma en fazla {{maxAccuracy}} olmalı. Dışarı çıkın veya bir pencereye yaklaşıp biraz bekleyin.',
+        'Sapma en fazla {{maxAccuracy}} olmalı. Wi-Fi’yi açın, girişe veya bir pencereye yaklaşıp biraz bekleyin.',
     },
     timed_out: {
       title: 'Konumunuz bulunamadı',
       message:
-        'Dışarı çıkın veya bir pencereye yaklaşın, Wi-Fi’yi açıp tekrar deneyin. Yanıtlarınız kayıtlı.',
+        'Aramaya devam ediyoruz. Wi-Fi’yi açın, girişe veya bir pencereye yaklaşın. Yanıtlarınız kayıtlı.',
     },
     mocked: {
       title: 'Sahte konum algılandı',
@@ -114,10 +117,12 @@ export const submitCheck: typeof en.submitCheck = {
     queuedTitle: 'Artık ayrılabilirsiniz',
     queuedMessage:
       'Formunuzun gönderilmesi için internete bağlanıp Orada’yı açın. Son tarih: <bold>{{deadline}}</bold>.',
+    signInMessage:
+      'Oturumunuz kapandı. Formunuzun gönderilmesi için giriş yapın. Son tarih: <bold>{{deadline}}</bold>.',
     sentTitle: 'Form gönderildi',
     sentMessage: 'Artık ayrılabilirsiniz. İnceleme bitince size haber vereceğiz.',
     locationConfirmed: 'Konum doğrulandı',
-    locationDetail: 'İşletmeye {{distance}}, {{time}}',
+    locationDetail: 'İşletmeye {{distance}} mesafede, {{time}}',
     form: {
       queued: 'Form gönderilmeyi bekliyor',
       sending: 'Form gönderiliyor',
@@ -130,7 +135,7 @@ export const submitCheck: typeof en.submitCheck = {
     photosPending: 'Kalanlar otomatik gönderilir',
     photosDone: 'Bekleyen fotoğraf yok',
     fee: 'İncelemeden sonra {{fee}}',
-    feeDetail: 'Kazançlar’dan takip edin',
+    feeDetail: 'Kazançlar sekmesinden takip edin',
     workKept: 'Hiçbir şey kaybolmadı',
     workKeptDetail: 'Yanıtlarınız ve fotoğraflarınız kayıtlı',
   },

@@ -7,7 +7,7 @@ import type { FakeLocationProvider } from '../../../../dev/fakes/FakeLocationPro
 import { buildQuestion, buildTemplate } from '../../../../dev/seed/builders';
 import { createFakeAdapters } from '../../../../tests/support/phone/createFakeAdapters';
 import { renderVisit } from '../../../../tests/support/visit/renderVisit';
-import { FIX_TIMEOUT_MS } from '../../services/location/PositionTracker';
+import { ACCESS_POLL_INTERVAL_MS, FIX_TIMEOUT_MS } from '../../services/location/PositionTracker';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -84,6 +84,24 @@ describe('with a fix that fails the rule', () => {
     expect(screen.getByText('You are 450 m from the site')).toBeOnTheScreen();
     expect(screen.getByText('Walk about 250 m north-east to submit.')).toBeOnTheScreen();
     expect(getSubmitButton()).toBeDisabled();
+  });
+
+  it('offers the contact of the agency, which can correct the site', async () => {
+    const visit = await openSubmitCheck();
+
+    await visit.emitFix(230);
+
+    expect(screen.getByRole('button', { name: /^Call the agency/ })).toBeOnTheScreen();
+  });
+
+  it('passes once the agency has widened the radius', async () => {
+    const visit = await openSubmitCheck();
+    await visit.emitFix(230);
+
+    await visit.updateAssignment({ job: { ...visit.assignment.job, radiusM: 300 } });
+    await visit.emitFix(230);
+
+    expect(getSubmitButton()).toBeEnabled();
   });
 
   it('gives the address when the site is too far to walk to', async () => {
@@ -167,11 +185,20 @@ describe('without a fix', () => {
 
   it('links to the system settings when the permission is denied', async () => {
     const visit = await openWithLocationSettings({ permission: 'denied' });
-    const openAppSettings = jest.spyOn(visit.app.adapters.systemSettings, 'openAppSettings');
 
     await visit.pressButton('Open settings');
 
-    expect(openAppSettings).toHaveBeenCalledTimes(1);
+    expect(visit.app.adapters.systemSettings.openCount).toBe(1);
+  });
+
+  it('continues by itself when location is turned on without leaving the app', async () => {
+    const visit = await openWithLocationSettings({ areServicesEnabled: false });
+
+    visit.app.adapters.location.areServicesEnabled = true;
+    await visit.app.advanceTime(ACCESS_POLL_INTERVAL_MS);
+    await visit.emitFix(80);
+
+    expect(getSubmitButton()).toBeEnabled();
   });
 
   it('continues by itself after the permission is granted in the system settings', async () => {

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@orada/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
 
 import { renderVisit } from '../../../../tests/support/visit/renderVisit';
 
@@ -38,6 +39,16 @@ it('says so when Send now does not reach the server', async () => {
   await visit.pressButton('Send now');
 
   expect(await screen.findByText(/we will keep trying/)).toBeOnTheScreen();
+});
+
+it('leads to sign-in when a lost auth session holds back the form', async () => {
+  const visit = await renderVisit();
+  await visit.submitForm();
+  await act(() => signOut(visit.app.adapters.firebase.auth));
+
+  await visit.pressButton('Sign in');
+
+  expect(await screen.findByText('Enter your e-mail')).toBeOnTheScreen();
 });
 
 it('says what to do about a refused form', async () => {

@@ -6,8 +6,8 @@ import type { ComponentProps } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { useSendAction } from '../../components/myJobs/useSendAction';
+import { AgencyContactCard } from '../../components/profile/AgencyContactCard';
 import { DeliverySteps } from '../../components/submitCheck/DeliverySteps';
 import {
   ActionRow,
@@ -39,6 +39,7 @@ function Outcome(props: ComponentProps<typeof StateMessage>) {
 function ActiveOutcome({ delivery }: { delivery: ActiveDelivery }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isSignedOut = useConnectionStatus() === 'signed_out';
   if (delivery.status === 'sent') {
     return (
       <Outcome
@@ -55,7 +56,7 @@ function ActiveOutcome({ delivery }: { delivery: ActiveDelivery }) {
       title={t('submitCheck.confirmation.queuedTitle')}
       message={
         <Trans
-          i18nKey="submitCheck.confirmation.queuedMessage"
+          i18nKey={`submitCheck.confirmation.${isSignedOut ? 'signInMessage' : 'queuedMessage'}`}
           values={{ deadline: formatDateTime(delivery.expiresAt, 'inline') }}
           components={{ bold: <Text weight="bold" /> }}
         />
@@ -91,7 +92,6 @@ export function SubmitConfirmationScreen({ navigation, route }: ScreenProps<'Sub
   const { t } = useTranslation();
   const work = useWork(assignmentId);
   const sendAction = useSendAction(work);
-  const isSignedOut = useConnectionStatus() === 'signed_out';
   // A review or a cancellation ends the delivery, and Job detail explains both.
   const delivery = work?.assignment.status === 'cancelled' ? null : work?.delivery;
   useJobRedirect(delivery ? null : 'JobDetail', assignmentId);
@@ -108,9 +108,11 @@ export function SubmitConfirmationScreen({ navigation, route }: ScreenProps<'Sub
       header={<ScreenHeader onClose={showMyJobs} />}
       footer={<ActionRow secondary={sendAction} primary={primaryAction} />}
     >
-      {isSignedOut && <ConnectionBanner />}
       {delivery.status === 'refused' ? (
-        <RefusedOutcome refusal={delivery.refusal} />
+        <>
+          <RefusedOutcome refusal={delivery.refusal} />
+          <AgencyContactCard subject={work.assignment.job.title} />
+        </>
       ) : (
         <>
           <ActiveOutcome delivery={delivery} />

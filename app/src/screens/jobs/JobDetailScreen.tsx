@@ -13,10 +13,11 @@ import { OfflineReadinessBadge } from '../../components/myJobs/OfflineReadinessB
 import { RemoveJobButton } from '../../components/myJobs/RemoveJobButton';
 import { useFormAction } from '../../components/myJobs/useFormAction';
 import { useSendAction } from '../../components/myJobs/useSendAction';
+import { AgencyContactCard } from '../../components/profile/AgencyContactCard';
 import { ActionRow, DetailSkeleton, Row, Screen, ScreenHeader } from '../../components/ui';
 import { useJobEntry } from '../../hooks/useAssignments';
 import { useNow } from '../../hooks/useNow';
-import { isFormDue, type JobEntry } from '../../services/myJobs/jobGroups';
+import { hasMissedWindow, isFormDue, type JobEntry } from '../../services/myJobs/jobGroups';
 import type { ScreenProps } from '../../types/navigation';
 
 function DetailActions({ entry, onViewAnswers }: { entry: JobEntry; onViewAnswers: () => void }) {
@@ -36,20 +37,21 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
   const { t } = useTranslation();
   const { entry, query } = useJobEntry(assignmentId);
   const now = useNow(MINUTE_MS);
-  const header = (
-    <ScreenHeader title={t('myJobs.detail.title')} onBack={() => navigation.goBack()} />
-  );
-  if (!entry) return <JobFallback header={header} query={query} skeleton={<DetailSkeleton />} />;
+  const title = t('myJobs.detail.title');
+  if (!entry) return <JobFallback title={title} query={query} skeleton={<DetailSkeleton />} />;
 
   const { assignment, work } = entry;
   const { job } = assignment;
   const hasForm = work !== undefined || assignment.latestSubmissionId !== null;
+  // A missed window is the one notice that only the agency can resolve.
+  const needsAgency = hasMissedWindow(entry, now);
+  const contactCard = <AgencyContactCard subject={job.title} />;
   const viewAnswers = () => navigation.navigate('SubmittedAnswers', { assignmentId });
   const showMyJobs = () => navigation.popTo('InspectorTabs', { screen: 'MyJobs' });
 
   return (
     <Screen
-      header={header}
+      header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
       footer={hasForm && <DetailActions entry={entry} onViewAnswers={viewAnswers} />}
     >
       <ConnectionBanner offlineMessage={t('myJobs.detail.offline')} />
@@ -66,7 +68,9 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
       </Row>
       <JobNotices entry={entry} now={now} />
       <JobProgress entry={entry} />
+      {needsAgency && contactCard}
       <JobFacts job={job} />
+      {!needsAgency && contactCard}
       {work && <RemoveJobButton work={work} onRemoved={showMyJobs} />}
     </Screen>
   );

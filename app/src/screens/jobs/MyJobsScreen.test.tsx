@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@orada/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
 
 import { renderVisit } from '../../../../tests/support/visit/renderVisit';
 
@@ -36,6 +37,22 @@ it('shows the progress of a started form', async () => {
   await openMyJobs();
 
   expect(screen.getByLabelText('1 of 1')).toBeOnTheScreen();
+});
+
+it('says that a complete form still has to be submitted', async () => {
+  await openMyJobs();
+
+  expect(screen.getByText(/^Filled in, but not submitted/)).toBeOnTheScreen();
+});
+
+it('asks for a sign-in when a lost auth session holds back a form', async () => {
+  const visit = await renderVisit();
+  await visit.submitForm();
+  await visit.pressButton('Back to My jobs');
+
+  await act(() => signOut(visit.app.adapters.firebase.auth));
+
+  expect(await screen.findByText(/^Sign in before .+ to send this form/)).toBeOnTheScreen();
 });
 
 it('shows the distance to the site', async () => {

@@ -42,8 +42,9 @@ function Answers({ header, entry, form }: AnswersProps) {
 }
 
 function ServerAnswers({ header, entry }: Omit<AnswersProps, 'form'>) {
+  const { t } = useTranslation();
   const query = useSubmittedForm(entry.assignment);
-  if (!query.data) return <JobFallback header={header} query={query} />;
+  if (!query.data) return <JobFallback title={t('myJobs.answersTitle')} query={query} />;
   return <Answers header={header} entry={entry} form={query.data} />;
 }
 
@@ -51,8 +52,10 @@ export function SubmittedAnswersScreen({ navigation, route }: ScreenProps<'Submi
   const { t } = useTranslation();
   const { assignmentId } = route.params;
   const { entry, query } = useJobEntry(assignmentId);
+  if (!entry) return <JobFallback title={t('myJobs.answersTitle')} query={query} />;
+
   // The form warns that an edit discards the queued proof.
-  const editButton = entry && getJobGroup(entry) === 'queued' && (
+  const editButton = getJobGroup(entry) === 'queued' && (
     <Button
       variant="link"
       label={t('common.edit')}
@@ -66,8 +69,6 @@ export function SubmittedAnswersScreen({ navigation, route }: ScreenProps<'Submi
       trailing={editButton}
     />
   );
-  if (!entry) return <JobFallback header={header} query={query} />;
-
   const localForm = entry.work && getLocalForm(entry.work);
   if (!localForm) return <ServerAnswers header={header} entry={entry} />;
   return <Answers header={header} entry={entry} form={localForm} />;

@@ -204,3 +204,25 @@ describe('the suggestion to update the location', () => {
     expect(screen.queryByText(/km from home/)).toBeNull();
   });
 });
+
+describe('the suggestion to allow notifications', () => {
+  async function renderWithPermission(permission) {
+    const adapters = createFakeAdapters();
+    adapters.notificationCenter.permission = permission;
+    const app = await renderOffers([buildOfferAt(2)], { adapters });
+    await app.advanceTime(SECOND_MS);
+    return app;
+  }
+
+  test('asks for the permission on a phone that was never asked', async () => {
+    const app = await renderWithPermission('undetermined');
+    fireEvent.press(screen.getByRole('button', { name: 'Allow notifications' }));
+    await app.advanceTime(SECOND_MS);
+    expect(app.adapters.notificationCenter.permission).toBe('granted');
+  });
+
+  test('does not appear after a refusal', async () => {
+    await renderWithPermission('denied');
+    expect(screen.queryByText('Allow notifications')).toBeNull();
+  });
+});

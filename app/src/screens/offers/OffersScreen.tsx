@@ -4,11 +4,11 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { DeclineReasonPrompt } from '../../components/offers/DeclineReasonPrompt';
-import { LocationSuggestion } from '../../components/offers/LocationSuggestion';
 import { OfferList } from '../../components/offers/OfferList';
 import { OfferMap } from '../../components/offers/OfferMap';
 import { OffersEmptyState } from '../../components/offers/OffersEmptyState';
 import { OffersHeader } from '../../components/offers/OffersHeader';
+import { OffersSuggestion } from '../../components/offers/OffersSuggestion';
 import { ListSkeleton, Screen } from '../../components/ui';
 import { useOffers } from '../../hooks/useOffers';
 import type { TabScreenProps } from '../../types/navigation';
@@ -35,8 +35,9 @@ export function OffersScreen({ navigation, route }: TabScreenProps<'Offers'>) {
   }, [closePrompt, declinedOfferId, navigation]);
 
   function renderContent() {
-    if (!query.data)
+    if (!query.data) {
       return <QueryFallback query={query} skeleton={<ListSkeleton lineCount={3} />} />;
+    }
     const emptyState = (
       <OffersEmptyState
         filter={openOffers.length > 0 ? filter : 'all'}
@@ -53,7 +54,7 @@ export function OffersScreen({ navigation, route }: TabScreenProps<'Offers'>) {
         lostOffers={lostOffers}
         header={
           isSuggestionDismissed ? null : (
-            <LocationSuggestion onDismiss={() => setIsSuggestionDismissed(true)} />
+            <OffersSuggestion onDismiss={() => setIsSuggestionDismissed(true)} />
           )
         }
         emptyState={emptyState}

@@ -9,6 +9,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AgencyContactCard } from '../../components/profile/AgencyContactCard';
 import { DeleteAccountSheet } from '../../components/profile/DeleteAccountSheet';
 import {
   Button,
@@ -58,6 +59,7 @@ export function PrivacyNoticeScreen({ navigation }: ScreenProps<'PrivacyNotice'>
           ))}
         </Card>
       ))}
+      <AgencyContactCard subject={t('privacy.title')} />
       {/* Signing in has already created an account, and Registration has no menu to delete it. */}
       {isUnregistered && (
         <Button

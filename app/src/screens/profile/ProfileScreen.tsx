@@ -10,30 +10,22 @@ import { InspectorHeading } from '../../components/common/InspectorHeading';
 import { WorkAreaCard } from '../../components/common/WorkAreaCard';
 import { NotificationsRow } from '../../components/notifications/NotificationsRow';
 import { AccountMenu } from '../../components/profile/AccountMenu';
-import { useUpdateHomeLocation } from '../../components/profile/useUpdateHomeLocation';
+import { useUpdateHomeAction } from '../../components/profile/useUpdateHomeAction';
 import { ListCard, MenuRow, PageHeader, Screen } from '../../components/ui';
 import { useInspector } from '../../hooks/useAccount';
-import { useConnectionStatus } from '../../hooks/useConnection';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { TabScreenProps } from '../../types/navigation';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const inspector = useInspector();
-  const isOnline = useConnectionStatus() === 'online';
-  const { updateHomeLocation, isUpdating } = useUpdateHomeLocation();
+  const updateHomeAction = useUpdateHomeAction();
   return (
     <Screen header={<PageHeader title={t('tabs.profile')} />}>
       <ConnectionBanner offlineMessage={t('profile.offlineMessage')} />
       <InspectorHeading inspector={inspector} subtitle={inspector.email} />
-      <WorkAreaCard
-        inspector={inspector}
-        action={{
-          label: t('profile.updateLocation'),
-          isLoading: isUpdating,
-          isDisabled: !isOnline,
-          onPress: updateHomeLocation,
-        }}
-      />
+      <WorkAreaCard inspector={inspector} action={updateHomeAction} />
       <ListCard>
         <MenuRow
           icon={UserRound}
@@ -49,7 +41,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
         <MenuRow
           icon={MapPin}
           label={t('profile.workArea')}
-          value={`${inspector.radiusKm} km`}
+          value={formatDistance(inspector.radiusKm * 1000)}
           onPress={() => navigation.navigate('EditWorkArea')}
         />
         <MenuRow
