@@ -27,7 +27,12 @@ export const JOB_CONTRACTS = {
     output: z.null(),
   },
   cancelJob: {
-    input: z.object({ jobId: idSchema, note: noteSchema.nullish() }),
+    input: z.object({
+      jobId: idSchema,
+      note: noteSchema.nullish(),
+      /** Refuses a job that an inspector has accepted since the caller read it. */
+      isOpenOnly: z.boolean().nullish(),
+    }),
     output: z.null(),
   },
   previewJobImport: {

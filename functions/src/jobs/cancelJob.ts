@@ -4,18 +4,19 @@ import { requireDocument } from '../core/requireDocument';
 import { writeAuditEntry } from '../core/writeAuditEntry';
 import { notifyUserById } from '../notifications/notifyUser';
 import { withdrawOutdatedOffers } from '../offers/closeOffers';
-import { assertUnsubmitted } from './assertUnsubmitted';
 import { createCancellationMessage } from './jobMessages';
+import { assertOpen, assertUnsubmitted } from './statusAssertions';
 
 export const cancelJob = defineCallable(
   'cancelJob',
   { callers: ['admin'], secrets: ['SMTP_URL'] },
-  async (context, { jobId, note }, admin) => {
+  async (context, { jobId, note, isOpenOnly }, admin) => {
     const { assignments, jobs } = context.collections;
 
     const cancelledAssignment = await context.firestore.runTransaction(async (transaction) => {
       const job = requireDocument(await transaction.get(jobs.doc(jobId)));
       if (job.status === 'cancelled') return null;
+      if (isOpenOnly) assertOpen(job);
 
       const assignment = job.assignmentId
         ? requireDocument(await transaction.get(assignments.doc(job.assignmentId)))

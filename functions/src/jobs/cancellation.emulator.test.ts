@@ -88,6 +88,11 @@ test('cancelling an open job withdraws its offers', async () => {
   expect(await server.readCollection('offers')).toMatchObject([{ status: 'withdrawn' }]);
 });
 
+test('cancelling only an open job is refused once an inspector has accepted it', async () => {
+  const { jobId } = await server.seeder.addAssignment(inspector.id);
+  await expectRefusal(server.call(admin, 'cancelJob', { jobId, isOpenOnly: true }), 'job_not_open');
+});
+
 test('a cancelled open job no longer needs action', async () => {
   await cancelJob({ jobId: (await server.seeder.addJob()).id });
   expect(await server.readCollection('jobs')).toMatchObject([

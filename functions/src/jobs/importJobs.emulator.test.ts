@@ -51,6 +51,12 @@ test('importing an extended list adds only its new branch', async () => {
   expect(await server.readCollection('jobs')).toHaveLength(2);
 });
 
+test('a corrected address replaces that of the unsent job', async () => {
+  await importJobs([MODA]);
+  await importJobs([{ ...MODA, address: 'Moda Cd. 24' }]);
+  expect(await server.readCollection('jobs')).toMatchObject([{ address: 'Moda Cd. 24' }]);
+});
+
 test('the same list for another window creates new jobs', async () => {
   await importJobs([MODA]);
   expect(await importJobs([MODA], { windowEnd: settings.windowEnd + DAY_MS })).toMatchObject({
@@ -88,11 +94,32 @@ describe('importing the same list with another fee', () => {
     await importJobs([MODA], { feeMinor: 650_00 });
     expect(await server.readCollection('jobs')).toMatchObject([{ feeMinor: 900_00 }]);
   });
+});
 
-  test('does not reopen a cancelled job', async () => {
+describe('importing a cancelled branch again', () => {
+  async function importAndCancelJob(): Promise<string> {
+    const [jobId] = (await importJobs([MODA])).unsentJobIds;
     await server.call(admin, 'cancelJob', { jobId });
-    await importJobs([MODA], { feeMinor: 650_00 });
-    expect(await server.readCollection('jobs')).toMatchObject([{ status: 'cancelled' }]);
+    return jobId;
+  }
+
+  test('creates an open job, however often the branch was cancelled', async () => {
+    await importAndCancelJob();
+    await importAndCancelJob();
+    const [jobId] = (await importJobs([MODA])).unsentJobIds;
+    expect(await server.readDocument('jobs', jobId)).toMatchObject({ ...MODA, status: 'open' });
+  });
+
+  test('keeps the cancelled job', async () => {
+    const jobId = await importAndCancelJob();
+    await importJobs([MODA]);
+    expect(await server.readDocument('jobs', jobId)).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('creates nothing on a retry', async () => {
+    await importAndCancelJob();
+    const { unsentJobIds } = await importJobs([MODA]);
+    expect(await importJobs([MODA])).toEqual({ createdCount: 0, unsentJobIds });
   });
 });
 

@@ -1,29 +1,18 @@
-import { createHash } from 'node:crypto';
-
-import { type Branch, type Job, type JobSettings, jobSettingsSchema } from '@orada/domain';
+import { type Job, type JobInput, jobInputSchema } from '@orada/domain';
 import { isEqual } from 'es-toolkit';
 
 import { defineCallable } from '../core/defineFunction';
-import { readDocuments } from '../core/readDocuments';
 import { writeAuditEntry } from '../core/writeAuditEntry';
 import { createJobDocument, resolveJobSettings } from './jobDocuments';
+import { readImportTargets } from './readImportTargets';
 
-const JOB_ID_LENGTH = 32;
-
-/**
- * The id derives from the visit, not from the request. Importing a corrected list again, or the
- * same list after a restart, therefore adds only the missing jobs.
- */
-function getImportedJobId(settings: JobSettings, { title, address, lat, lng }: Branch): string {
-  const { companyId, type, templateId, windowStart, windowEnd } = settings;
-  const key = [companyId, type, templateId, windowStart, windowEnd, title, address, lat, lng];
-  return createHash('sha256').update(JSON.stringify(key)).digest('hex').slice(0, JOB_ID_LENGTH);
+function isUnsent(job: Job): boolean {
+  return job.status === 'open' && job.sendCount === 0;
 }
 
-/** Until a job is sent, edited or cancelled, another import corrects its fee and other settings. */
-function isReplacedByImport(job: Job, settings: JobSettings): boolean {
-  const isUnchanged = job.status === 'open' && job.sendCount === 0 && job.offerRound === 1;
-  return isUnchanged && !isEqual(jobSettingsSchema.parse(job), settings);
+/** Until a job is sent or edited, another import corrects its address, fee and settings. */
+function isReplacedByImport(job: Job, input: JobInput): boolean {
+  return isUnsent(job) && job.offerRound === 1 && !isEqual(jobInputSchema.parse(job), input);
 }
 
 export const importJobs = defineCallable(
@@ -31,33 +20,31 @@ export const importJobs = defineCallable(
   { callers: ['admin'] },
   (context, { settings, branches }, admin) =>
     context.firestore.runTransaction(async (transaction) => {
-      const { jobs } = context.collections;
-      const branchesByJobId = new Map(
-        branches.map((branch) => [getImportedJobId(settings, branch), branch]),
+      const targets = await readImportTargets(context, transaction, settings, branches);
+      const writtenTargets = targets.filter(
+        ({ storedJob, branch }) =>
+          !storedJob || isReplacedByImport(storedJob, { ...settings, ...branch }),
       );
-      const storedJobs = await readDocuments(transaction, jobs, [...branchesByJobId.keys()]);
-      const keptJobs = storedJobs.filter((job) => !isReplacedByImport(job, settings));
-      for (const job of keptJobs) branchesByJobId.delete(job.id);
 
-      if (branchesByJobId.size > 0) {
+      if (writtenTargets.length > 0) {
         const resolvedSettings = await resolveJobSettings(context, transaction, settings);
         const now = context.clock.now();
-        for (const [jobId, branch] of branchesByJobId) {
+        for (const { jobId, branch } of writtenTargets) {
           const job = createJobDocument(jobId, { ...resolvedSettings, ...branch }, now);
-          transaction.set(jobs.doc(jobId), job);
+          transaction.set(context.collections.jobs.doc(jobId), job);
         }
         writeAuditEntry(context, transaction, {
           action: 'jobs_imported',
           actorId: admin.id,
           subjectId: settings.companyId,
-          details: { jobCount: branchesByJobId.size, feeMinor: settings.feeMinor },
+          details: { jobCount: writtenTargets.length, feeMinor: settings.feeMinor },
         });
       }
 
-      const unsentJobs = keptJobs.filter((job) => job.status === 'open' && job.sendCount === 0);
+      const unsentTargets = targets.filter(({ storedJob }) => !storedJob || isUnsent(storedJob));
       return {
-        createdCount: branchesByJobId.size,
-        unsentJobIds: [...unsentJobs.map((job) => job.id), ...branchesByJobId.keys()],
+        createdCount: writtenTargets.length,
+        unsentJobIds: unsentTargets.map(({ jobId }) => jobId),
       };
     }),
 );

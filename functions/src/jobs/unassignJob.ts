@@ -2,8 +2,8 @@ import { cancelAssignment } from '../assignments/cancelAssignment';
 import { defineCallable } from '../core/defineFunction';
 import { requireDocument } from '../core/requireDocument';
 import { notifyUserById } from '../notifications/notifyUser';
-import { assertUnsubmitted } from './assertUnsubmitted';
 import { createCancellationMessage } from './jobMessages';
+import { assertUnsubmitted } from './statusAssertions';
 
 export const unassignJob = defineCallable(
   'unassignJob',

@@ -2,11 +2,11 @@ import { createSearchTokens, jobInputSchema, listJobSearchTexts } from '@orada/d
 import { isEqual } from 'es-toolkit';
 
 import { defineCallable } from '../core/defineFunction';
-import { RefusalError } from '../core/RefusalError';
 import { requireDocument } from '../core/requireDocument';
 import { writeAuditEntry } from '../core/writeAuditEntry';
 import { withdrawOutdatedOffers } from '../offers/closeOffers';
 import { resolveJobSettings } from './jobDocuments';
+import { assertOpen } from './statusAssertions';
 
 export const updateJob = defineCallable(
   'updateJob',
@@ -17,9 +17,7 @@ export const updateJob = defineCallable(
     await context.firestore.runTransaction(async (transaction) => {
       const job = requireDocument(await transaction.get(reference));
       if (isEqual(jobInputSchema.safeParse(job).data, input)) return;
-      if (job.status !== 'open') {
-        throw new RefusalError('job_not_open', `job status must be open, is ${job.status}`);
-      }
+      assertOpen(job);
 
       const fields = { ...input, ...(await resolveJobSettings(context, transaction, input)) };
       const now = context.clock.now();

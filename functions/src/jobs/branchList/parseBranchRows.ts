@@ -8,12 +8,12 @@ import {
   isInCoordinateRange,
   isInTurkiye,
   LIMITS,
-  normalizeSearchText,
   parseCoordinates,
   parseDegrees,
 } from '@orada/domain';
 import { mapValues, round } from 'es-toolkit';
 
+import { getBranchKey } from '../getBranchKey';
 import type { ColumnKey, Header } from './header';
 import type { TableRow } from './table';
 
@@ -66,10 +66,6 @@ function getWarning({ lat, lng }: Coordinates): ImportRowWarning | null {
   return isImprecise ? 'coordinates_imprecise' : null;
 }
 
-function getDuplicateKey({ title, lat, lng }: Branch): string {
-  return `${normalizeSearchText(title)}:${lat}:${lng}`;
-}
-
 /** Every row of `rows` appears in exactly one of the two returned lists. */
 export function parseBranchRows(header: Header, rows: TableRow[]): ParsedRows {
   const parsedRows: ParsedRows = { validRows: [], invalidRows: [] };
@@ -80,9 +76,9 @@ export function parseBranchRows(header: Header, rows: TableRow[]): ParsedRows {
     if (cells.slice(header.cells.length).some(Boolean)) return { error: 'extra_cells' };
     const result = parseBranch(texts);
     if ('error' in result) return result;
-    const firstRowNumber = rowNumbersByKey.get(getDuplicateKey(result));
+    const firstRowNumber = rowNumbersByKey.get(getBranchKey(result));
     if (firstRowNumber) return { error: 'duplicate_row', value: firstRowNumber };
-    rowNumbersByKey.set(getDuplicateKey(result), rowNumber);
+    rowNumbersByKey.set(getBranchKey(result), rowNumber);
     return result;
   }
 
