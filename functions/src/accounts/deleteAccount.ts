@@ -6,7 +6,7 @@ import { defineCallable } from '../core/defineFunction';
 import { RefusalError } from '../core/RefusalError';
 import { writeAuditEntry } from '../core/writeAuditEntry';
 import { eraseAccount } from './eraseAccount';
-import { readActiveAssignments, readEarningTotal } from './getDeletionSummary';
+import { readActiveAssignments, readEarningTotal } from './inspectorWork';
 
 /**
  * After this commit the deletion cannot be undone. The assignments are cancelled in the

@@ -1,41 +1,7 @@
-import {
-  ACTIVE_STATUSES,
-  type Assignment,
-  type EarningStatus,
-  INSPECTOR_STATUSES,
-  sumAmountsMinor,
-} from '@orada/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import { INSPECTOR_STATUSES } from '@orada/domain';
 
-import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
-import { readInTransaction } from '../core/readDocuments';
-
-export async function readEarningTotal(
-  { collections }: ServerContext,
-  transaction: Transaction,
-  inspectorId: string,
-  status: EarningStatus,
-): Promise<number> {
-  const earnings = await readInTransaction(
-    transaction,
-    collections.earnings.where('inspectorId', '==', inspectorId).where('status', '==', status),
-  );
-  return sumAmountsMinor(earnings);
-}
-
-export function readActiveAssignments(
-  { collections }: ServerContext,
-  transaction: Transaction,
-  inspectorId: string,
-): Promise<Assignment[]> {
-  return readInTransaction(
-    transaction,
-    collections.assignments
-      .where('inspectorId', '==', inspectorId)
-      .where('status', 'in', ACTIVE_STATUSES),
-  );
-}
+import { readActiveAssignments, readEarningTotal } from './inspectorWork';
 
 /** A callable, because the rules do not let a suspended inspector read these documents. */
 export const getDeletionSummary = defineCallable(
