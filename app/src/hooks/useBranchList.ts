@@ -1,36 +1,42 @@
-import { type ImportPreview, type ImportSource, MINUTE_MS } from '@orada/domain';
+import { type ImportSource, MINUTE_MS } from '@orada/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
+import type { BranchList } from '../services/jobs/branchList';
 import { pickBranchFile } from '../services/jobs/pickBranchFile';
 import { useCallable } from './useCallable';
 
 /** Uploading 5 MB takes about this long on a weak mobile connection. */
 const PREVIEW_TIMEOUT_MS = 3 * MINUTE_MS;
 
-export interface BranchList {
+interface NamedSource {
   source: ImportSource;
   /** Null for pasted text. */
   fileName: string | null;
-  preview: ImportPreview;
 }
 
-/** Has the server parse pasted text or a picked file. `onLoaded` follows each new source. */
-export function useBranchList(onLoaded: () => void) {
+/** Has the server parse pasted text or a picked file. */
+export function useBranchList(
+  initialList: BranchList | null,
+  onLoaded: (list: BranchList) => void,
+) {
   const services = useServices();
-  const [branchList, setBranchList] = useState<BranchList | null>(null);
+  const [branchList, setBranchList] = useState(initialList);
+  const [loadedSource, setLoadedSource] = useState<NamedSource | null>(null);
   const previewImport = useCallable('previewJobImport', { timeoutMs: PREVIEW_TIMEOUT_MS });
   const pickFile = useMutation({ mutationFn: () => pickBranchFile(services) });
 
-  function loadSource({ source, fileName }: Omit<BranchList, 'preview'>, sheetName?: string) {
+  function loadSource({ source, fileName }: NamedSource, sheetName?: string) {
     pickFile.reset();
     previewImport.mutate(
       { source, sheetName },
       {
         onSuccess: (preview) => {
-          setBranchList({ source, fileName, preview });
-          if (sheetName === undefined) onLoaded();
+          const list = { origin: source.kind, fileName, preview };
+          setLoadedSource({ source, fileName });
+          setBranchList(list);
+          onLoaded(list);
         },
       },
     );
@@ -43,6 +49,6 @@ export function useBranchList(onLoaded: () => void) {
     pendingKind: previewImport.isPending ? previewImport.variables.source.kind : null,
     loadText: (text: string) => loadSource({ source: { kind: 'text', text }, fileName: null }),
     loadFile: () => pickFile.mutate(undefined, { onSuccess: (file) => file && loadSource(file) }),
-    loadSheet: (sheetName: string) => branchList && loadSource(branchList, sheetName),
+    loadSheet: (sheetName: string) => loadedSource && loadSource(loadedSource, sheetName),
   };
 }

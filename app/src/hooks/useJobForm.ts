@@ -8,19 +8,25 @@ import type { JobFieldName, JobFormValues } from '../services/jobs/jobFormValues
 import { validateJobForm } from '../services/jobs/validateJobForm';
 import { useFormatters } from './useFormatters';
 
-interface JobFormOptions {
+export interface JobFormOptions {
   defaultValues: JobFormValues;
   /** The fields of each step. Submitting validates only those of the current step. */
   stepFieldNames: readonly (readonly JobFieldName[])[];
+  initialStepIndex?: number;
   /** The job that is being edited. */
   job?: Job;
 }
 
-export function useJobForm({ defaultValues, stepFieldNames, job }: JobFormOptions) {
+export function useJobForm({
+  defaultValues,
+  stepFieldNames,
+  initialStepIndex = 0,
+  job,
+}: JobFormOptions) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const formatters = useFormatters();
-  const [stepIndex, setStepIndex] = useState(0);
+  const [stepIndex, setStepIndex] = useState(initialStepIndex);
 
   const form = useForm<JobFormValues>({
     defaultValues,

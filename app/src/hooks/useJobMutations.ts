@@ -98,14 +98,16 @@ export function useBulkSend(listJobIds: () => string[] | Promise<string[]>) {
 }
 
 /** Creates the jobs of a branch list. After a failure, `resumeImport` continues the same import. */
-export function useJobImport() {
+export function useJobImport(onCreated: () => void) {
   const { api } = useUserServices();
   const creation = useBatchMutation();
   const [jobImport, setJobImport] = useState<JobImport | null>(null);
 
   function runImport(currentImport: JobImport) {
     setJobImport(currentImport);
-    creation.mutate((signal) => currentImport.createRemainingJobs(signal));
+    creation.mutate((signal) => currentImport.createRemainingJobs(signal), {
+      onSuccess: onCreated,
+    });
   }
   return {
     jobImport,

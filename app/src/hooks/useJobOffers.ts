@@ -1,4 +1,4 @@
-import { type Job, type OfferStatus, SECOND_MS } from '@orada/domain';
+import { getJobStage, isSendExpired, type Job, type OfferStatus, SECOND_MS } from '@orada/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
@@ -29,7 +29,7 @@ export function useExpiredOfferCount(job: Job, now: number): number {
   const { data: expiredCount = 0 } = useQuery({
     queryKey: ['offers', 'expiredCount', job.id, job.offersExpireAt],
     queryFn: () => fetchUnansweredOfferCount(firestore, job),
-    enabled: job.status === 'open' && job.offersExpireAt !== null && job.offersExpireAt <= now,
+    enabled: getJobStage(job, now) === 'no_active_offers' && isSendExpired(job, now),
   });
   return expiredCount;
 }

@@ -61,11 +61,11 @@ export function useListedJob(jobId: string): Job | undefined {
 }
 
 /** Reads the job once per mount, so that a form starts from current values and then keeps them. */
-export function useJobSnapshot(jobId: string) {
+export function useJobSnapshot(jobId: string | undefined) {
   const { firestore } = useServices().firebase;
   return useQuery({
     queryKey: ['jobs', 'snapshot', jobId],
-    queryFn: () => fetchDocument(firestore, 'jobs', jobId),
+    queryFn: jobId ? () => fetchDocument(firestore, 'jobs', jobId) : skipToken,
     staleTime: 'static',
     gcTime: 0,
   });

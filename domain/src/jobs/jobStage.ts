@@ -4,6 +4,7 @@ import type { Job } from '../model';
 export type JobStage =
   | 'not_sent'
   | 'offered'
+  | 'unmatched'
   | 'no_active_offers'
   | 'reopened'
   | 'window_ended'
@@ -13,11 +14,17 @@ export type JobStage =
   | 'completed'
   | 'cancelled';
 
+export function isSendExpired(job: Job, now: number): boolean {
+  return job.offersExpireAt !== null && job.offersExpireAt <= now;
+}
+
 function getOpenJobStage(job: Job, now: number): JobStage {
   if (job.windowEnd <= now) return 'window_ended';
   if (job.offersExpireAt === null) return job.cancelledAssignmentId ? 'reopened' : 'not_sent';
-  // `actionDueAt` precedes the expiry when the send matched nobody or every offer was declined.
-  const hasActiveOffers = job.offersExpireAt > now && job.actionDueAt === job.offersExpireAt;
+  // Creating or editing a job sets both times, and only an offer moves `actionDueAt` on.
+  if (job.actionDueAt === job.editedAt) return 'unmatched';
+  // `actionDueAt` precedes the expiry when every offer was declined.
+  const hasActiveOffers = !isSendExpired(job, now) && job.actionDueAt === job.offersExpireAt;
   return hasActiveOffers ? 'offered' : 'no_active_offers';
 }
 

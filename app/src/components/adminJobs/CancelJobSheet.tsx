@@ -28,7 +28,7 @@ export function CancelJobSheet({ jobId, assignment, onClose }: CancelJobSheetPro
     confirmLabel: t('adminJobs.actions.cancel'),
     mutation: cancelJob,
     onConfirm: (note?: string) =>
-      cancelJob.mutate({ jobId, note }, { onSuccess: finishCancellation }),
+      cancelJob.mutate({ jobId, note, isOpenOnly: !assignment }, { onSuccess: finishCancellation }),
     onClose,
   };
   return assignment ? (

@@ -1,4 +1,4 @@
-import { type Assignment, getJobStage, type Job } from '@orada/domain';
+import { type Assignment, getJobStage, type Job, matchesSearch } from '@orada/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,6 +30,11 @@ export function JobCard({ job, now, onReassign }: JobCardProps) {
   const assignment = useJobAssignment(stage === 'cancelled' ? null : job).data ?? null;
   const nextAction = useNextJobAction({ job, stage, assignment, onReassign });
   const hasMissedWindow = stage === 'overdue' || stage === 'window_ended';
+  const dates = hasMissedWindow
+    ? t('adminJobs.ended', { day: formatDay(job.windowEnd, 'inline') })
+    : formatWindow(job);
+  // An imported title is often only the branch's name, which several clients can share.
+  const isCompanyInTitle = matchesSearch(job.companyName, job.title);
 
   return (
     <Card testID="job-card" style={styles.card}>
@@ -40,11 +45,7 @@ export function JobCard({ job, now, onReassign }: JobCardProps) {
         <JobHeading
           category={job.companyCategory}
           title={job.title}
-          subtitle={
-            hasMissedWindow
-              ? t('adminJobs.ended', { day: formatDay(job.windowEnd, 'inline') })
-              : formatWindow(job)
-          }
+          subtitle={isCompanyInTitle ? dates : `${job.companyName}\n${dates}`}
           feeMinor={job.feeMinor}
         />
       </Pressable>

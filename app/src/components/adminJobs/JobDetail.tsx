@@ -10,6 +10,7 @@ import { useOfflineReason } from '../../hooks/useConnection';
 import { useRefreshJobs } from '../../hooks/useJobMutations';
 import { useJobAssignment } from '../../hooks/useJobs';
 import { useNow } from '../../hooks/useNow';
+import type { CampaignCounts } from '../../services/queries/campaigns';
 import { JobHeading } from '../common/JobHeading';
 import {
   ActionRow,
@@ -24,6 +25,8 @@ import {
 import { AssignmentCard } from './AssignmentCard';
 import { CancelJobSheet } from './CancelJobSheet';
 import { JobDescription } from './JobDescription';
+import { CampaignCard } from './CampaignCard';
+import { CampaignSheet } from './CampaignSheet';
 import { JobMenuSheet } from './JobMenuSheet';
 import { JobNotice } from './JobNotice';
 import { JobStageBadge } from './JobStageBadge';
@@ -31,11 +34,12 @@ import { OfferSummaryCard } from './OfferSummaryCard';
 import { UnassignSheet } from './UnassignSheet';
 import { useNextJobAction } from './useNextJobAction';
 
-/** A confirmation keeps its assignment, because the job changes before the call returns. */
+/** A sheet keeps its assignment or counts, because the job changes before the call returns. */
 type OpenSheet =
   | { kind: 'menu' }
   | { kind: 'unassign'; assignment: Assignment }
-  | { kind: 'cancel'; assignment: Assignment | null };
+  | { kind: 'cancel'; assignment: Assignment | null }
+  | { kind: 'campaign'; counts: CampaignCounts };
 
 export function JobDetail({ job, connectionBanner }: { job: Job; connectionBanner: ReactNode }) {
   const { t } = useTranslation();
@@ -108,6 +112,7 @@ export function JobDetail({ job, connectionBanner }: { job: Job; connectionBanne
         />
       )}
       {job.sendCount > 0 && <OfferSummaryCard job={job} />}
+      <CampaignCard job={job} onPress={(counts) => setSheet({ kind: 'campaign', counts })} />
       <JobDescription job={job} />
 
       {sheet && (
@@ -127,6 +132,9 @@ export function JobDetail({ job, connectionBanner }: { job: Job; connectionBanne
           )}
           {sheet.kind === 'cancel' && (
             <CancelJobSheet jobId={job.id} assignment={sheet.assignment} onClose={closeSheet} />
+          )}
+          {sheet.kind === 'campaign' && (
+            <CampaignSheet job={job} counts={sheet.counts} onClose={closeSheet} />
           )}
         </SheetSequence>
       )}

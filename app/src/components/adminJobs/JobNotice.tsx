@@ -1,4 +1,10 @@
-import type { Assignment, CancelReason, Job, JobStage } from '@orada/domain';
+import {
+  type Assignment,
+  type CancelReason,
+  isSendExpired,
+  type Job,
+  type JobStage,
+} from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -36,20 +42,21 @@ interface JobNoticeProps {
 /** Says why the job's last assignment ended, and why the job needs action. */
 export function JobNotice({ job, stage, assignment, now }: JobNoticeProps) {
   const { t } = useTranslation();
-  const isSendExpired = (job.offersExpireAt ?? now) <= now;
   return (
     <>
       {assignment?.cancelReason && (
         <CancellationNotice assignment={assignment} reason={assignment.cancelReason} />
       )}
-      {(stage === 'window_ended' || stage === 'overdue') && (
+      {(stage === 'unmatched' || stage === 'window_ended' || stage === 'overdue') && (
         <Banner tone="warning" message={t(`adminJobs.notices.${stage}`)} />
       )}
       {stage === 'no_active_offers' && (
         <Banner
           tone="warning"
           message={t(
-            isSendExpired ? 'adminJobs.notices.expired' : 'adminJobs.notices.noRecipients',
+            isSendExpired(job, now)
+              ? 'adminJobs.notices.expired'
+              : 'adminJobs.notices.noRecipients',
           )}
         />
       )}

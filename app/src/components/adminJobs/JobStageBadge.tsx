@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -18,6 +19,7 @@ import { Badge, type BadgeProps } from '../ui';
 const STAGE_STYLES: Record<JobStage, Omit<BadgeProps, 'label'>> = {
   not_sent: { icon: CircleDashed, tone: 'neutral' },
   offered: { icon: Send, tone: 'primary' },
+  unmatched: { icon: SearchX, tone: 'warning' },
   no_active_offers: { icon: TimerOff, tone: 'warning' },
   reopened: { icon: Undo2, tone: 'warning' },
   window_ended: { icon: CalendarX, tone: 'danger' },
@@ -47,7 +49,8 @@ export function JobStageBadge({ job, assignment, now }: JobStageBadgeProps) {
     return t(isReleased ? 'adminJobs.released' : `adminJobs.stages.${stage}`);
   }
 
-  if (stage === 'assigned' && assignment)
+  if (stage === 'assigned' && assignment) {
     return <AssignmentStatusBadge status={assignment.status} />;
+  }
   return <Badge label={getLabel()} {...STAGE_STYLES[stage]} />;
 }

@@ -8,14 +8,13 @@ import { SubmitFooter } from '../common/SubmitFooter';
 import { Button, Sheet, Text } from '../ui';
 import { SendProgress } from './SendProgress';
 
-/** Sends every job that has no active offers, such as those whose offers have expired. */
-export function SendAllSheet({
-  sendableCount,
-  onClose,
-}: {
+interface SendAllSheetProps {
   sendableCount: number;
   onClose: () => void;
-}) {
+}
+
+/** Sends every job that has no active offers, such as those whose offers have expired. */
+export function SendAllSheet({ sendableCount, onClose }: SendAllSheetProps) {
   const { t } = useTranslation();
   const { firebase, clock } = useServices();
   // The send itself lowers `sendableCount`.
@@ -38,6 +37,7 @@ export function SendAllSheet({
           <SubmitFooter mutation={mutation} primary={sendButton} />
         )
       }
+      isBusy={mutation.isPending}
       onClose={onClose}
     >
       <Text color="textMuted">{t('adminJobs.bulkSend.message')}</Text>

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OfferSend } from '../../services/jobs/OfferSend';
 import { BatchProgress } from '../common/BatchProgress';
-import { StatRow } from '../ui';
+import { StatRow, Text } from '../ui';
 
 export function SendProgress({ offerSend }: { offerSend: OfferSend }) {
   const { t } = useTranslation();
@@ -29,6 +29,11 @@ export function SendProgress({ offerSend }: { offerSend: OfferSend }) {
           },
         ]}
       />
+      {unmatchedCount > 0 && (
+        <Text variant="caption" color="textMuted">
+          {t('adminJobs.bulkSend.unmatchedHint')}
+        </Text>
+      )}
     </>
   );
 }

@@ -7,6 +7,8 @@ import { useIsSendingOffers } from '../../hooks/useJobMutations';
 import type { ButtonProps } from '../ui';
 import { useSendJobOffers } from './useSendJobOffers';
 
+const SENDABLE_STAGES: JobStage[] = ['not_sent', 'unmatched', 'no_active_offers', 'reopened'];
+
 interface NextActionOptions {
   job: Job;
   stage: JobStage;
@@ -28,7 +30,7 @@ export function useNextJobAction({
   const isLoading = useIsSendingOffers(job.id);
   const isDisabled = useOfflineReason() !== null;
 
-  if (stage === 'not_sent' || stage === 'no_active_offers' || stage === 'reopened') {
+  if (SENDABLE_STAGES.includes(stage)) {
     const label = t(
       stage === 'not_sent' ? 'adminJobs.actions.send' : 'adminJobs.actions.sendAgain',
     );

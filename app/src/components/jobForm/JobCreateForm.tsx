@@ -5,14 +5,16 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { useJobForm } from '../../hooks/useJobForm';
+import { useDraftJobForm } from '../../hooks/useDraftJobForm';
 import { useCreateJob } from '../../hooks/useJobMutations';
+import type { StoredDraft } from '../../hooks/useStoredDraft';
 import { type JobFormValues, toJobInput } from '../../services/jobs/jobFormValues';
 import { useSendJobOffers } from '../adminJobs/useSendJobOffers';
 import { SubmitFooter } from '../common/SubmitFooter';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { ActionRow, Divider, PageIntro, Screen, StepHeader, SwitchRow } from '../ui';
 import { DETAIL_FIELD_NAMES, DetailFields } from './DetailFields';
+import { DraftNotice } from './DraftNotice';
 import { MatchCountBanner } from './MatchCountBanner';
 import { SITE_FIELD_NAMES, SiteFields } from './SiteFields';
 import { TERMS_FIELD_NAMES, TermsFields } from './TermsFields';
@@ -22,10 +24,11 @@ const STEP_FIELD_NAMES = [DETAIL_FIELD_NAMES, SITE_FIELD_NAMES, TERMS_FIELD_NAME
 
 interface JobCreateFormProps {
   defaultValues: JobFormValues;
+  storedDraft: StoredDraft<JobFormValues>;
   onCreated: (jobId: string) => void;
 }
 
-export function JobCreateForm({ defaultValues, onCreated }: JobCreateFormProps) {
+export function JobCreateForm({ defaultValues, storedDraft, onCreated }: JobCreateFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { crypto } = useServices();
@@ -33,14 +36,18 @@ export function JobCreateForm({ defaultValues, onCreated }: JobCreateFormProps) 
   const sendJobOffers = useSendJobOffers();
   const [jobId] = useState(() => crypto.createId());
   const [shouldSend, setShouldSend] = useState(true);
-  const { form, isDirty, stepIndex, errorNote, goToNextStep, goToPreviousStep } = useJobForm({
-    defaultValues,
-    stepFieldNames: STEP_FIELD_NAMES,
-  });
+  const { form, isDirty, stepIndex, errorNote, goToNextStep, goToPreviousStep } = useDraftJobForm(
+    storedDraft,
+    {
+      defaultValues,
+      stepFieldNames: STEP_FIELD_NAMES,
+    },
+  );
   const [step = 'details', nextStep] = STEPS.slice(stepIndex);
   const backButton = goToPreviousStep && { label: t('common.back'), onPress: goToPreviousStep };
 
   function finishCreation() {
+    storedDraft.removeDraft();
     if (shouldSend) void sendJobOffers(jobId);
     onCreated(jobId);
   }
@@ -86,6 +93,7 @@ export function JobCreateForm({ defaultValues, onCreated }: JobCreateFormProps) 
         footer={footer}
       >
         <PageIntro title={t(`jobForm.steps.${step}.title`)} />
+        <DraftNotice storedDrafts={[storedDraft]} isInitialStep={stepIndex === 0} />
         {step === 'details' && <DetailFields />}
         {step === 'site' && <SiteFields />}
         {step === 'terms' && (
@@ -97,7 +105,11 @@ export function JobCreateForm({ defaultValues, onCreated }: JobCreateFormProps) 
         )}
         {step !== 'details' && <MatchCountBanner />}
       </Screen>
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty} onStepBack={goToPreviousStep} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={isDirty}
+        onStepBack={goToPreviousStep}
+        onDiscard={storedDraft.removeDraft}
+      />
     </FormProvider>
   );
 }

@@ -11,7 +11,7 @@ import { WindowField } from './WindowField';
 
 export const TERMS_FIELD_NAMES = ['window', 'fee', 'expertise'] as const;
 
-function FeeField() {
+export function FeeField() {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { control } = useFormContext<JobFormValues>();

@@ -1,13 +1,13 @@
 import type { ImportPreview, InvalidImportRow, ValidImportRow } from '@orada/domain';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { BranchList } from '../../hooks/useBranchList';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { BranchList } from '../../services/jobs/branchList';
 import {
   Card,
   Column,
@@ -40,6 +40,7 @@ function groupRows(
 
 interface ImportPreviewListProps {
   branchList: BranchList;
+  notice: ReactNode;
   includesDoubtfulRows: boolean;
   onIncludeDoubtfulRows: (isIncluded: boolean) => void;
   onSelectSheet: (sheetName: string) => void;
@@ -47,7 +48,8 @@ interface ImportPreviewListProps {
 
 /** Every row of the list, with those that need attention first. */
 export function ImportPreviewList({
-  branchList: { fileName, preview },
+  branchList: { origin, fileName, preview },
+  notice,
   includesDoubtfulRows,
   onIncludeDoubtfulRows,
   onSelectSheet,
@@ -64,6 +66,7 @@ export function ImportPreviewList({
   const summary = (
     <Column gap="md">
       <PageIntro title={t('jobImport.preview.title')} />
+      {notice}
       {preview.sheetNames.length > 1 && (
         <Field label={t('jobImport.preview.sheet')}>
           <FilterChips
@@ -84,7 +87,7 @@ export function ImportPreviewList({
         <Divider />
         <Column gap="xs">
           <DetailLine icon={FileSpreadsheet}>
-            {fileName ?? t('jobImport.preview.pasted')}
+            {origin === 'file' ? fileName : t(`jobImport.preview.origins.${origin}`)}
           </DetailLine>
           {preview.ignoredHeaders.length > 0 && (
             <DetailLine icon={Columns3}>

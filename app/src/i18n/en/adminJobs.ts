@@ -20,6 +20,7 @@ export const adminJobs = {
   stages: {
     not_sent: 'Not sent',
     offered: 'Offers sent',
+    unmatched: 'No inspector',
     no_active_offers: 'No active offers',
     reopened: 'Reopened',
     window_ended: 'Dates passed',
@@ -77,14 +78,17 @@ export const adminJobs = {
     action: 'Send all',
     title_one: 'Send offers for {{count}} job',
     title_other: 'Send offers for {{count}} jobs',
-    message: 'Each inspector gets one notification, however many jobs match them.',
+    message:
+      'This covers the unsent and unanswered jobs of every company. Each inspector gets one notification.',
     label: 'Jobs sent',
-    progress: '{{done}} of {{total}}',
     offerCount: 'Offers',
     unmatchedCount: 'Jobs without offers',
+    unmatchedHint: 'No inspector covers those sites, or all of them declined.',
     resume: 'Resume',
   },
   notices: {
+    unmatched:
+      'No inspector matches this job. Check its pin, type and expertise, or send it again once you have approved someone nearby.',
     window_ended: 'The visit window has passed. Set new dates to offer this job again.',
     overdue: 'The window ended over 24 hours ago, and the form has not arrived.',
     expired: 'Nobody accepted in time. Send again, or edit the fee or the dates first.',
@@ -117,6 +121,33 @@ export const adminJobs = {
       declined: 'Declined',
       expired: 'Expired',
       withdrawn: 'Withdrawn',
+    },
+  },
+  campaign: {
+    title: 'Campaign',
+    size: 'Campaign of {{total}} jobs',
+    hint: 'Repeat, change or cancel together',
+    message: 'All jobs with the same company, form and start as this one.',
+    repeat: 'Repeat on new dates',
+    edit: {
+      action: 'Change dates or fee',
+      title_one: 'Change {{count}} open job',
+      title_other: 'Change {{count}} open jobs',
+      changeFee: 'Set a new fee',
+      progress: 'Jobs changed',
+      done_one: '{{count}} job is saved. Send its offers from Jobs.',
+      done_other: '{{count}} jobs are saved. Send their offers from Jobs.',
+    },
+    cancel: {
+      action: 'Cancel the open jobs',
+      title_one: 'Cancel {{count}} open job?',
+      title_other: 'Cancel {{count}} open jobs?',
+      message:
+        'Their offers are withdrawn. Jobs that an inspector has accepted stay. This cannot be undone, but you can import the list again.',
+      confirm: 'Cancel jobs',
+      progress: 'Jobs cancelled',
+      done_one: '{{count}} job is cancelled.',
+      done_other: '{{count}} jobs are cancelled.',
     },
   },
   offlineForm: {

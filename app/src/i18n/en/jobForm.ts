@@ -18,6 +18,10 @@ export const jobForm = {
   saveJob: 'Save job',
   paste: 'Paste',
   clipboardEmpty: 'There is nothing to paste. Copy it first.',
+  draft: {
+    restored: 'What you entered last time is restored.',
+    notSaved: 'This phone could not save what you entered. Keep Orada open until you finish.',
+  },
   company: {
     label: 'Company',
     required: 'Choose the company.',
@@ -56,7 +60,7 @@ export const jobForm = {
     },
   },
   radius: {
-    label: 'Submit within',
+    label: 'Allowed distance',
     other: 'Other',
     metres: 'Distance in metres',
     outOfRange: 'Enter a whole number from {{min}} to {{max}}.',

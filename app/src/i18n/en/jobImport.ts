@@ -26,7 +26,10 @@ export const jobImport = {
   preview: {
     title: 'Check the rows',
     sheet: 'Sheet to import',
-    pasted: 'Pasted rows',
+    origins: {
+      text: 'Pasted rows',
+      jobs: 'The branches of the earlier jobs, with their current pins',
+    },
     ignoredColumns: 'Columns not used: {{names}}',
     row: 'Row {{rowNumber}}',
     groups: {

@@ -7,8 +7,8 @@ export const adminJobs: typeof en.adminJobs = {
   ended: 'Bitiş: {{day}}',
   timeLeft: '{{duration}} kaldı',
   released: 'Bırakıldı',
-  expiredOffers_one: '{{count}} yanıtsız',
-  expiredOffers_other: '{{count}} yanıtsız',
+  expiredOffers_one: '{{count}} teklifin süresi doldu',
+  expiredOffers_other: '{{count}} teklifin süresi doldu',
   reasonLabel: 'Denetçiye gösterilecek neden',
   keep: 'Vazgeç',
   filters: {
@@ -22,6 +22,7 @@ export const adminJobs: typeof en.adminJobs = {
   stages: {
     not_sent: 'Gönderilmedi',
     offered: 'Teklifler gönderildi',
+    unmatched: 'Denetçi yok',
     no_active_offers: 'Açık teklif yok',
     reopened: 'Yeniden açıldı',
     window_ended: 'Tarihi geçti',
@@ -37,7 +38,7 @@ export const adminJobs: typeof en.adminJobs = {
     changeDates: 'Tarihi değiştir',
     reassign: 'Yeniden ata',
     review: 'İncele',
-    duplicate: 'İşi çoğalt',
+    duplicate: 'Kopyasını oluştur',
     unassign: 'Atamayı kaldır',
     cancel: 'İşi iptal et',
   },
@@ -66,7 +67,7 @@ export const adminJobs: typeof en.adminJobs = {
   send: {
     sent_one: '{{count}} teklif gönderildi.',
     sent_other: '{{count}} teklif gönderildi.',
-    noMatch: 'Teklif gönderilmedi: bu işe uyan denetçi yok.',
+    noMatch: 'Teklif gönderilmedi: bu işe uygun denetçi yok.',
     allSkipped:
       'Yeni teklif yok: uygun denetçilerin hepsi teklifi zaten aldı, reddetti veya işi daha önce üstlendi.',
     job_not_open: 'Teklif gönderilmedi: bu iş artık açık değil.',
@@ -74,19 +75,22 @@ export const adminJobs: typeof en.adminJobs = {
     window_ended: 'Teklif gönderilmedi: işin tarihi geçti.',
   },
   bulkSend: {
-    sendable_one: '{{count}} iş bekliyor',
-    sendable_other: '{{count}} iş bekliyor',
+    sendable_one: '{{count}} iş teklif bekliyor',
+    sendable_other: '{{count}} iş teklif bekliyor',
     action: 'Tümünü gönder',
     title_one: '{{count}} iş için teklif gönder',
     title_other: '{{count}} iş için teklif gönder',
-    message: 'Kaç işle eşleşirse eşleşsin, her denetçiye tek bildirim gider.',
+    message:
+      'Tüm şirketlerin gönderilmemiş ve yanıtsız kalmış işlerini kapsar. Her denetçiye tek bildirim gider.',
     label: 'Gönderilen işler',
-    progress: '{{done}}/{{total}}',
     offerCount: 'Teklif',
     unmatchedCount: 'Teklifsiz kalan iş',
+    unmatchedHint: 'Bu şubelere gidebilecek denetçi yok veya hepsi teklifi reddetmiş.',
     resume: 'Devam et',
   },
   notices: {
+    unmatched:
+      'Bu işe uygun denetçi yok. Konumu, iş türünü ve uzmanlığı kontrol edin ya da bölgeden bir denetçi onayladıktan sonra tekrar gönderin.',
     window_ended: 'Ziyaret aralığı geçti. Yeniden teklif göndermek için yeni tarih belirleyin.',
     overdue: 'Ziyaret aralığı biteli 24 saatten fazla oldu ve form gelmedi.',
     expired:
@@ -122,6 +126,33 @@ export const adminJobs: typeof en.adminJobs = {
       withdrawn: 'Geri çekilen',
     },
   },
+  campaign: {
+    title: 'Proje',
+    size: 'Projede {{total}} iş var',
+    hint: 'Toplu tekrar, değişiklik ve iptal',
+    message: 'Şirketi, formu ve başlangıcı bu işle aynı olan tüm işler.',
+    repeat: 'Yeni tarihlerle tekrarla',
+    edit: {
+      action: 'Tarihi veya ücreti değiştir',
+      title_one: '{{count}} açık işi değiştir',
+      title_other: '{{count}} açık işi değiştir',
+      changeFee: 'Yeni ücret belirle',
+      progress: 'Değiştirilen işler',
+      done_one: '{{count}} iş kaydedildi. Teklifleri İşler sekmesinden gönderin.',
+      done_other: '{{count}} iş kaydedildi. Teklifleri İşler sekmesinden gönderin.',
+    },
+    cancel: {
+      action: 'Açık işleri iptal et',
+      title_one: '{{count}} açık iş iptal edilsin mi?',
+      title_other: '{{count}} açık iş iptal edilsin mi?',
+      message:
+        'Teklifler geri çekilir; kabul edilmiş işler etkilenmez. Bu işlem geri alınamaz, ancak listeyi yeniden aktarabilirsiniz.',
+      confirm: 'İşleri iptal et',
+      progress: 'İptal edilen işler',
+      done_one: '{{count}} iş iptal edildi.',
+      done_other: '{{count}} iş iptal edildi.',
+    },
+  },
   offlineForm: {
     title: 'Çevrimdışı bekleyen bir form olabilir',
     message:
@@ -142,10 +173,10 @@ export const adminJobs: typeof en.adminJobs = {
   },
   firstRun: {
     title: 'Ajansınızı kurun',
-    message: 'Üç adımda ilk teklifleriniz yola çıksın.',
+    message: 'İlk tekliflerinizi üç adımda gönderin.',
     done: 'Tamamlandı',
     company: {
-      title: 'Müşteri ekleyin',
+      title: 'Müşteri şirket ekleyin',
       message: 'Şubelerini denetleyeceğiniz şirket.',
       action: 'Şirket ekle',
     },
@@ -184,11 +215,11 @@ export const jobRefusals: typeof en.jobRefusals = {
     'Dosya bozuk veya bir Excel çalışma kitabı değil. Dosyayı .xlsx veya CSV UTF-8 olarak kaydedip tekrar deneyin.',
   job_not_assigned: 'Bu iş artık bir denetçide değil. Son durumu görmek için geri dönün.',
   job_not_open: 'İş bu arada kabul veya iptal edildi. Son durumu görmek için geri dönün.',
-  radius_narrowed: 'Kabulden sonra mesafe yalnızca artırılabilir.',
+  radius_narrowed: 'Kabulden sonra izin verilen uzaklık yalnızca artırılabilir.',
   tags_required: 'En az bir uzmanlık alanı seçin.',
   window_in_past: 'Bu aralık geçmişte kaldı. Daha ileri bir bitiş seçin.',
   window_reversed: 'Bitiş, başlangıçtan sonra olmalı.',
   window_shortened: 'Kabulden sonra ziyaret aralığı yalnızca uzatılabilir.',
   work_submitted:
-    'Form gönderildiği için atama kaldırılamaz ve iş iptal edilemez. Kararı incelemede verin.',
+    'Form gönderildiği için atama kaldırılamaz ve iş iptal edilemez. Formu inceleyerek karar verin.',
 };

@@ -18,5 +18,5 @@ export const companies: typeof en.companies = {
 };
 
 export const companyRefusals: typeof en.companyRefusals = {
-  company_name_taken: '{{name}} adında bir şirketiniz zaten var.',
+  company_name_taken: '{{name}} adında bir şirket zaten kayıtlı.',
 };

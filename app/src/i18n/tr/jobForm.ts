@@ -20,6 +20,10 @@ export const jobForm: typeof en.jobForm = {
   saveJob: 'İşi kaydet',
   paste: 'Yapıştır',
   clipboardEmpty: 'Yapıştırılacak bir şey yok. Önce kopyalayın.',
+  draft: {
+    restored: 'Son girdiğiniz bilgiler geri yüklendi.',
+    notSaved: 'Girdikleriniz bu telefona kaydedilemedi. Bitirene kadar Orada’yı açık tutun.',
+  },
   company: {
     label: 'Şirket',
     required: 'Şirketi seçin.',
@@ -55,13 +59,14 @@ export const jobForm: typeof en.jobForm = {
     errors: {
       empty: 'Devam etmek için konumu belirleyin.',
       invalid_format: 'Önce enlemi, sonra boylamı girin. Örnek: 40.98412, 29.02631.',
-      out_of_range: 'Enlem en fazla 90, boylam en fazla 180 olabilir. Ondalıkları kontrol edin.',
+      out_of_range:
+        'Enlem en fazla 90, boylam en fazla 180 olabilir. Ondalık ayırıcıları kontrol edin.',
     },
   },
   radius: {
-    label: 'Form gönderme mesafesi',
+    label: 'İzin verilen uzaklık',
     other: 'Diğer',
-    metres: 'Metre cinsinden mesafe',
+    metres: 'Uzaklık (metre)',
     outOfRange: '{{min}} ile {{max}} arasında bir tam sayı girin.',
   },
   window: {
@@ -89,8 +94,8 @@ export const jobForm: typeof en.jobForm = {
     requiredHint: 'Teklifler yalnızca bunlardan birine sahip denetçilere gider.',
   },
   matches: {
-    counting: 'Denetçiler sayılıyor…',
-    failed: 'Denetçiler sayılamadı.',
+    counting: 'Uygun denetçiler aranıyor…',
+    failed: 'Denetçi sayısı alınamadı.',
     mystery_one: 'Bu konuma {{count}} gizli müşteri gidebilir.',
     mystery_other: 'Bu konuma {{count}} gizli müşteri gidebilir.',
     technical_one: 'Bu konuma {{count}} teknik denetçi gidebilir.',
@@ -110,6 +115,6 @@ export const jobForm: typeof en.jobForm = {
     withdrawsOffers:
       'Değişikliği kaydedince mevcut teklifler geri çekilir. Ardından yenilerini gönderebilirsiniz.',
     accepted:
-      'İş kabul edildiği için yalnızca ziyaret aralığını uzatabilir, konumu düzeltebilir ve mesafeyi artırabilirsiniz. Denetçiye bildirim gider.',
+      'İş kabul edildiği için yalnızca ziyaret aralığını uzatabilir, konumu düzeltebilir ve izin verilen uzaklığı artırabilirsiniz. Denetçiye bildirim gider.',
   },
 };

@@ -28,7 +28,10 @@ export const jobImport: typeof en.jobImport = {
   preview: {
     title: 'Satırları kontrol edin',
     sheet: 'Aktarılacak sayfa',
-    pasted: 'Yapıştırılan satırlar',
+    origins: {
+      text: 'Yapıştırılan satırlar',
+      jobs: 'Önceki işlerin şubeleri, güncel konumlarıyla',
+    },
     ignoredColumns: 'Kullanılmayan sütunlar: {{names}}',
     row: 'Satır {{rowNumber}}',
     groups: {

@@ -1,7 +1,7 @@
 import { getDayEnd, getDayStart, jobInputSchema, LANGUAGES } from '@orada/domain';
 
 import { buildJob } from '../../../../dev/seed/builders';
-import { createDuplicateValues, toFormValues, toJobInput } from './jobFormValues';
+import { createDuplicateValues, createNextWindow, toFormValues, toJobInput } from './jobFormValues';
 
 test.each(LANGUAGES)('an unedited form in %s gives back the stored values exactly', (language) => {
   const job = buildJob({
@@ -39,4 +39,12 @@ describe('createDuplicateValues', () => {
   test('a duplicate of a past job gets future dates', () => {
     expect(duplicateJob(job.windowEnd).windowStart).toBeGreaterThan(job.windowEnd);
   });
+});
+
+test.each([
+  ['follows a current one', '2027-01-12', '2027-01-16', '2027-01-20'],
+  ['of a past one starts the day after tomorrow', '2027-02-01', '2027-02-03', '2027-02-07'],
+])('the next window %s', (_description, today, startDate, endDate) => {
+  const jobWindow = { windowStart: getDayStart('2027-01-11'), windowEnd: getDayEnd('2027-01-15') };
+  expect(createNextWindow(jobWindow, getDayStart(today))).toMatchObject({ startDate, endDate });
 });

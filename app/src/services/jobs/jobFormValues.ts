@@ -1,5 +1,6 @@
 import {
-  type Company,
+  companySchema,
+  dateSchema,
   DAY_MS,
   DEFAULT_SITE_RADIUS_M,
   fromTurkiyeDateTime,
@@ -8,9 +9,9 @@ import {
   type Job,
   type JobInput,
   jobInputSchema,
+  jobSchema,
   type JobSettings,
   jobSettingsSchema,
-  type JobType,
   type Language,
   MINUTE_MS,
   parseCoordinates,
@@ -19,37 +20,46 @@ import {
   toTurkiyeDate,
   toTurkiyeTime,
 } from '@orada/domain';
+import { z } from 'zod/v3';
 
 const DEFAULT_TIMES = { startTime: '09:00', endTime: '18:00' };
 const DEFAULT_START_DELAY_MS = 2 * DAY_MS;
 const DEFAULT_END_DELAY_MS = 8 * DAY_MS;
 
 type JobWindow = Pick<Job, 'windowStart' | 'windowEnd'>;
-type TemplateSelection = Pick<Job, 'templateId' | 'templateVersion' | 'form'>;
+
+const templateSelectionSchema = jobSchema.pick({
+  templateId: true,
+  templateVersion: true,
+  form: true,
+});
+type TemplateSelection = z.infer<typeof templateSelectionSchema>;
 
 /** Dates and times of day in Türkiye. The times count only if `hasTimes`. */
-export interface WindowValue {
-  startDate: string;
-  endDate: string;
-  hasTimes: boolean;
-  startTime: string;
-  endTime: string;
-}
+const windowValueSchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema,
+  hasTimes: z.boolean(),
+  startTime: z.string(),
+  endTime: z.string(),
+});
+export type WindowValue = z.infer<typeof windowValueSchema>;
 
-/** Typed fields hold their text as typed. */
-export interface JobFormValues {
-  company: Pick<Company, 'id' | 'name'> | null;
-  type: JobType;
-  title: string;
-  template: TemplateSelection | null;
-  brief: string;
-  address: string;
-  coordinates: string;
-  radius: string;
-  window: WindowValue;
-  fee: string;
-  expertise: Pick<Job, 'tags' | 'requiresExpertise'>;
-}
+/** The shape of the form and its stored draft. Typed fields hold their text as typed. */
+export const jobFormValuesSchema = z.object({
+  company: companySchema.pick({ id: true, name: true }).nullable(),
+  type: jobSchema.shape.type,
+  title: z.string(),
+  template: templateSelectionSchema.nullable(),
+  brief: z.string(),
+  address: z.string(),
+  coordinates: z.string(),
+  radius: z.string(),
+  window: windowValueSchema,
+  fee: z.string(),
+  expertise: jobSchema.pick({ tags: true, requiresExpertise: true }),
+});
+export type JobFormValues = z.infer<typeof jobFormValuesSchema>;
 
 export type JobFieldName = keyof JobFormValues;
 
@@ -116,6 +126,18 @@ export function createDuplicateValues(
     ...values,
     template: entry ? selectLatestVersion(entry) : null,
     window: job.windowEnd > now ? values.window : createEmptyValues(now).window,
+  };
+}
+
+/** Returns a window of the same length and times that follows `jobWindow` and is in the future. */
+export function createNextWindow(jobWindow: JobWindow, now: number): WindowValue {
+  const value = toWindowValue(jobWindow);
+  const lastDayStart = getDayStart(value.endDate);
+  const nextStart = Math.max(lastDayStart + DAY_MS, now + DEFAULT_START_DELAY_MS);
+  return {
+    ...value,
+    startDate: toTurkiyeDate(nextStart),
+    endDate: toTurkiyeDate(nextStart + lastDayStart - getDayStart(value.startDate)),
   };
 }
 

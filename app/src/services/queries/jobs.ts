@@ -12,6 +12,7 @@ import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore
 
 import { fetchCount, fetchDocuments, getCollection } from '../firestore/documents';
 import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+import { fetchAllJobs } from './fetchAllJobs';
 
 export type JobFilter = 'all' | 'needs_action' | JobStatus;
 
@@ -48,36 +49,25 @@ export function fetchNeedsActionCount(firestore: Firestore, now: number): Promis
 }
 
 /**
- * Counts the open jobs that have no active offers and can still be visited. A job with a cancelled
+ * Selects the open jobs that have no active offers and can still be visited. A job with a cancelled
  * assignment is left out, because the cause, such as a wrong pin, may need an edit first.
  */
-export function fetchSendableJobCount(firestore: Firestore, now: number): Promise<number> {
-  return fetchCount(
-    query(
-      createFilterQuery(firestore, 'needs_action', now),
-      where('status', '==', 'open'),
-      where('cancelledAssignmentId', '==', null),
-      where('windowEnd', '>', now),
-    ),
+function createSendableQuery(firestore: Firestore, now: number) {
+  return query(
+    createFilterQuery(firestore, 'needs_action', now),
+    where('status', '==', 'open'),
+    where('cancelledAssignmentId', '==', null),
+    where('windowEnd', '>', now),
   );
 }
 
-/** Resolves to the ids of the jobs that `fetchSendableJobCount` counts. */
+export function fetchSendableJobCount(firestore: Firestore, now: number): Promise<number> {
+  return fetchCount(createSendableQuery(firestore, now));
+}
+
 export async function fetchSendableJobIds(firestore: Firestore, now: number): Promise<string[]> {
-  const isSendable = (job: Job) =>
-    job.status === 'open' && job.cancelledAssignmentId === null && job.windowEnd > now;
-  const jobIds: string[] = [];
-  let cursor: PageCursor | null = null;
-  do {
-    const page: Page<Job> = await fetchJobPage(
-      firestore,
-      { filter: 'needs_action', searchText: '', now },
-      cursor,
-    );
-    jobIds.push(...page.items.filter(isSendable).map((job) => job.id));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return jobIds;
+  const jobs = await fetchAllJobs(createSendableQuery(firestore, now));
+  return jobs.map((job) => job.id);
 }
 
 export async function fetchHasDocuments(

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAdmin, buildJob } from '../../../../../dev/seed/builders';
+import type { TestApp } from '../../../../../tests/support/phone/launchApp';
 import { renderApp } from '../../../../../tests/support/phone/renderApp';
 
 /** Opens the form as a duplicate, so that every field starts valid. */
@@ -14,6 +15,7 @@ async function openFilledForm() {
     [{ id: job.templateId, latestVersion: 1, form: job.form }],
   );
   await act(async () => app.navigationRef.navigate('JobCreate', { sourceJobId: job.id }));
+  await screen.findByLabelText('Title');
   return app;
 }
 
@@ -58,6 +60,53 @@ test('leaving asks before discarding the input of a later step', async () => {
   await act(async () => app.navigationRef.goBack());
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('the draft of a new job', () => {
+  async function openEmptyForm(app: TestApp) {
+    await act(async () => app.navigationRef.navigate('JobCreate'));
+    return screen.findByLabelText('Title');
+  }
+
+  async function typeTitle(app: TestApp) {
+    const titleField = await openEmptyForm(app);
+    await act(async () => fireEvent.changeText(titleField, 'Pendik'));
+  }
+
+  test('survives a kill', async () => {
+    const app = await renderApp({ user: buildAdmin() });
+    await typeTitle(app);
+
+    expect(await openEmptyForm(await app.restart())).toHaveDisplayValue('Pendik');
+  });
+
+  test('is gone once it is discarded', async () => {
+    const app = await renderApp({ user: buildAdmin() });
+    await typeTitle(app);
+    await act(async () => app.navigationRef.goBack());
+    await act(async () => pressButton('Discard'));
+
+    expect(await openEmptyForm(await app.restart())).toHaveDisplayValue('');
+  });
+
+  test('is gone once the job is created', async () => {
+    const app = await openLastStep();
+    app.adapters.backend.handleCalls('createJob', () => ({ isReplay: false }));
+    app.adapters.backend.stallCalls('sendOffers');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Fee'), '900'));
+    pressButton('Send offers');
+    await waitFor(() => expect(app.navigationRef.getCurrentRoute()?.name).toBe('AdminJobDetail'));
+
+    expect((await app.adapters.storage.getAllKeys()).join()).not.toContain('jobDrafts');
+  });
+
+  test('warns when it cannot be saved', async () => {
+    const app = await renderApp({ user: buildAdmin() });
+    app.adapters.storage.capacityBytes = 0;
+    await typeTitle(app);
+
+    expect(await screen.findByText(/^This phone could not save/)).toBeOnTheScreen();
+  });
 });
 
 test('a retry after a lost response saves later edits to the same job', async () => {
