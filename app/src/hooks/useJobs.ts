@@ -10,7 +10,6 @@ import {
   fetchJobPage,
   fetchNeedsActionCount,
   fetchSendableJobCount,
-  fetchTemplateEntries,
   type JobFilter,
 } from '../services/queries/jobs';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache/UserQueryCache';
@@ -87,15 +86,6 @@ export function useHasDocuments(name: 'companies' | 'templates' | 'jobs') {
   return useQuery({
     queryKey: [name, 'hasDocuments'],
     queryFn: () => fetchHasDocuments(firestore, name),
-  });
-}
-
-export function useTemplateEntries() {
-  const { firestore } = useServices().firebase;
-  return useQuery({
-    queryKey: ['templates', 'entries'],
-    queryFn: () => fetchTemplateEntries(firestore),
-    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

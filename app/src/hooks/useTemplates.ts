@@ -1,16 +1,46 @@
 import { createTemplateEntry, type FormTemplate, type TemplateEntry } from '@orada/domain';
 import { useFocusEffect } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useServices, useUserServices } from '../contexts/ServicesContext';
 import type { ApiError } from '../services/api/ApiError';
-import { fetchLatestTemplate } from '../services/queries/templates';
+import { fetchDocument } from '../services/firestore/documents';
+import type { Page } from '../services/firestore/pages';
+import { fetchLatestTemplate, fetchTemplateEntryPage } from '../services/queries/templates';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache/UserQueryCache';
 import { toTemplateContent } from '../services/templates/draftContent';
 import { listTemplateItems } from '../services/templates/listTemplateItems';
 import { type TemplateDraft, TemplateDrafts } from '../services/templates/TemplateDrafts';
-import { useTemplateEntries } from './useJobs';
+import { usePagedQuery } from './usePagedQuery';
+
+function getEntryListKey(searchText = '') {
+  return ['templates', 'list', searchText];
+}
+
+export function useTemplateEntries(searchText = '') {
+  const { firestore } = useServices().firebase;
+  return usePagedQuery({
+    queryKey: getEntryListKey(searchText),
+    fetchPage: (cursor) => fetchTemplateEntryPage(firestore, searchText, cursor),
+    isPersisted: searchText === '',
+  });
+}
+
+/** `data` is null if the template has never been published. */
+export function useTemplateEntry(templateId: string | undefined) {
+  const { firestore } = useServices().firebase;
+  return useQuery({
+    queryKey: ['templates', 'entry', templateId],
+    queryFn: templateId ? () => fetchDocument(firestore, 'templates', templateId) : skipToken,
+  });
+}
 
 /** Loads once per signed-in user, so that every screen shares one writer of the drafts. */
 export function useTemplateDrafts() {
@@ -25,8 +55,8 @@ export function useTemplateDrafts() {
 }
 
 /** Follows the drafts only on a focused screen, so that typing in the editor renders no list. */
-export function useTemplateItems({ store }: TemplateDrafts) {
-  const query = useTemplateEntries();
+export function useTemplateItems({ store }: TemplateDrafts, searchText: string) {
+  const query = useTemplateEntries(searchText);
   const [drafts, setDrafts] = useState(store.getState().drafts);
   useFocusEffect(
     useCallback(() => {
@@ -47,6 +77,13 @@ export function useLatestTemplate(templateId: string) {
   });
 }
 
+function moveEntryToTop(pages: Page<TemplateEntry>[], entry: TemplateEntry) {
+  return pages.map((page, index) => {
+    const otherEntries = page.items.filter(({ id }) => id !== entry.id);
+    return { ...page, items: index === 0 ? [entry, ...otherEntries] : otherEntries };
+  });
+}
+
 export function usePublishTemplate(drafts: TemplateDrafts) {
   const { api } = useUserServices();
   const queryClient = useQueryClient();
@@ -56,13 +93,10 @@ export function usePublishTemplate(drafts: TemplateDrafts) {
     onSuccess: (template, draft) => {
       // The caches take over from the draft at once, or the form would revert until the refetch.
       queryClient.setQueryData(['templates', 'latest', template.id], template);
-      queryClient.setQueryData<TemplateEntry[]>(
-        ['templates', 'entries'],
-        (entries) =>
-          entries && [
-            createTemplateEntry(template),
-            ...entries.filter(({ id }) => id !== template.id),
-          ],
+      queryClient.setQueryData<InfiniteData<Page<TemplateEntry>>>(
+        getEntryListKey(),
+        (list) =>
+          list && { ...list, pages: moveEntryToTop(list.pages, createTemplateEntry(template)) },
       );
       drafts.markPublished(draft, template.version);
     },

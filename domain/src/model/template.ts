@@ -64,6 +64,7 @@ export const templateEntrySchema = z.object({
   id: idSchema,
   latestVersion: z.number().int().positive(),
   form: formSummarySchema,
+  searchTokens: z.array(z.string()),
   updatedAt: instantSchema,
 });
 export type TemplateEntry = z.infer<typeof templateEntrySchema>;

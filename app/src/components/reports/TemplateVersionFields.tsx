@@ -45,12 +45,11 @@ function VersionField({ value: { entry, version }, onChange }: VersionFieldProps
 }
 
 interface TemplateVersionFieldsProps extends Pick<VersionFieldProps, 'onChange'> {
-  entries: TemplateEntry[];
   value: TemplateSelection | null;
 }
 
 /** Chooses a template and, if it has several, one of its versions. */
-export function TemplateVersionFields({ entries, value, onChange }: TemplateVersionFieldsProps) {
+export function TemplateVersionFields({ value, onChange }: TemplateVersionFieldsProps) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -65,7 +64,6 @@ export function TemplateVersionFields({ entries, value, onChange }: TemplateVers
       {isPickerOpen && (
         <TemplatePickerSheet
           title={t('reports.csv.template')}
-          entries={entries}
           selectedId={value?.entry.id}
           onSelect={(entry) => onChange({ entry, version: entry.latestVersion })}
           onClose={() => setIsPickerOpen(false)}

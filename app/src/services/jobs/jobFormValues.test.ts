@@ -26,10 +26,10 @@ test('a window of whole days opens without times', () => {
 
 describe('createDuplicateValues', () => {
   const job = buildJob();
-  const entries = [{ id: job.templateId, latestVersion: 3, form: job.form, updatedAt: 0 }];
+  const entry = { id: job.templateId, latestVersion: 3, form: job.form };
 
   function duplicateJob(now: number) {
-    return toJobInput(createDuplicateValues(job, { language: 'en', now, entries }));
+    return toJobInput(createDuplicateValues(job, { language: 'en', now, entry }));
   }
 
   test('a duplicate uses the latest version of the template', () => {

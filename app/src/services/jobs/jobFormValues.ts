@@ -118,10 +118,9 @@ export function toFormValues(job: Job, language: Language): JobFormValues {
 /** A duplicate takes the latest version of the template, and new dates if the old ones are over. */
 export function createDuplicateValues(
   job: Job,
-  { language, now, entries }: { language: Language; now: number; entries: TemplateEntry[] },
+  { language, now, entry }: { language: Language; now: number; entry: TemplateEntry | null },
 ): JobFormValues {
   const values = toFormValues(job, language);
-  const entry = entries.find(({ id }) => id === job.templateId);
   return {
     ...values,
     template: entry ? selectLatestVersion(entry) : null,

@@ -6,7 +6,6 @@ import {
   listJobSearchTexts,
   matchesSearch,
   selectSearchToken,
-  type TemplateEntry,
 } from '@orada/domain';
 import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
 
@@ -75,8 +74,4 @@ export async function fetchHasDocuments(
   name: CollectionName,
 ): Promise<boolean> {
   return (await fetchCount(query(getCollection(firestore, name), limit(1)))) > 0;
-}
-
-export function fetchTemplateEntries(firestore: Firestore): Promise<TemplateEntry[]> {
-  return fetchDocuments(query(getCollection(firestore, 'templates'), orderBy('updatedAt', 'desc')));
 }

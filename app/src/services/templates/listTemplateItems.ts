@@ -4,7 +4,7 @@ import { toTemplateContent } from './draftContent';
 import type { TemplateDraft } from './TemplateDrafts';
 
 /** `latestVersion` is 0 for a template that has never been published. */
-export interface TemplateItem extends TemplateEntry {
+export interface TemplateItem extends Omit<TemplateEntry, 'searchTokens'> {
   hasEdits: boolean;
 }
 
@@ -13,7 +13,9 @@ export function listTemplateItems(
   entries: TemplateEntry[],
   drafts: TemplateDraft[],
 ): TemplateItem[] {
-  const itemsById = new Map(entries.map((entry) => [entry.id, { ...entry, hasEdits: false }]));
+  const itemsById = new Map<string, TemplateItem>(
+    entries.map((entry) => [entry.id, { ...entry, hasEdits: false }]),
+  );
   for (const { templateId: id, baseVersion, content, updatedAt } of drafts) {
     const latestVersion = itemsById.get(id)?.latestVersion ?? baseVersion;
     const form = summarizeTemplate(toTemplateContent(content));

@@ -10,10 +10,11 @@ async function openFilledForm() {
   const app = await renderApp({ user: buildAdmin() });
   const { queryClient } = app.userServices.queryCache;
   queryClient.setQueryData(['jobs', 'snapshot', job.id], job);
-  queryClient.setQueryData(
-    ['templates', 'entries'],
-    [{ id: job.templateId, latestVersion: 1, form: job.form }],
-  );
+  queryClient.setQueryData(['templates', 'entry', job.templateId], {
+    id: job.templateId,
+    latestVersion: 1,
+    form: job.form,
+  });
   await act(async () => app.navigationRef.navigate('JobCreate', { sourceJobId: job.id }));
   await screen.findByLabelText('Title');
   return app;

@@ -21,8 +21,8 @@ import {
   ScreenHeader,
   StateMessage,
 } from '../../../components/ui';
-import { useTemplateEntries } from '../../../hooks/useJobs';
 import { useNow } from '../../../hooks/useNow';
+import { useTemplateEntries } from '../../../hooks/useTemplates';
 import { getPeriodRange } from '../../../services/reports/reportPeriods';
 import type { ScreenProps } from '../../../types/navigation';
 
@@ -73,11 +73,7 @@ export function ClientReportScreen({ navigation }: ScreenProps<'ClientReport'>) 
         />
       </ListCard>
       <ReportCompanyField value={company} onChange={setCompany} />
-      <TemplateVersionFields
-        entries={templatesQuery.data}
-        value={template}
-        onChange={setTemplate}
-      />
+      <TemplateVersionFields value={template} onChange={setTemplate} />
       <DateRangeFields value={dateRange} today={today} onChange={setDateRange} />
       <Divider />
       <DetailLine icon={FileText}>{t('reports.csv.pdfHint')}</DetailLine>

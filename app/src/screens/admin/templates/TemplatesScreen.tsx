@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '../../../components/common/ConnectionBanner';
 import { NoMatchesMessage } from '../../../components/common/NoMatchesMessage';
+import { PagedList } from '../../../components/common/PagedList';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { StarterList } from '../../../components/templates/StarterList';
 import { TemplateCard } from '../../../components/templates/TemplateCard';
@@ -15,7 +16,6 @@ import { DraftsLoader } from '../../../components/templates/TemplateLoaders';
 import {
   Button,
   Card,
-  List,
   ListSkeleton,
   Screen,
   ScreenHeader,
@@ -24,6 +24,7 @@ import {
   StateMessage,
 } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useTemplateItems } from '../../../hooks/useTemplates';
 import type { DraftContent } from '../../../services/templates/draftContent';
 import type { TemplateDrafts } from '../../../services/templates/TemplateDrafts';
@@ -37,31 +38,30 @@ export function TemplatesScreen() {
 function LoadedTemplatesScreen({ drafts }: { drafts: TemplateDrafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { query, items } = useTemplateItems(drafts);
-  const [searchText, setSearchText] = useState('');
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText.trim());
+  const { query, items } = useTemplateItems(drafts, searchText);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const matchingItems = items.filter(({ form }) => matchesSearch(searchText, form.name));
+  const isSearching = typedText !== '' || searchText !== '';
 
   function createTemplate(content: DraftContent) {
     setIsSheetOpen(false);
-    setSearchText('');
+    setTypedText('');
     navigation.navigate('TemplateEditor', { templateId: drafts.createDraft(content) });
   }
 
   const header = (
     <>
       <ScreenHeader title={t('templates.title')} onBack={() => navigation.goBack()} />
-      {(items.length > MAX_UNSEARCHED_ITEM_COUNT || searchText !== '') && (
-        <SearchField
-          label={t('templates.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      {(items.length > MAX_UNSEARCHED_ITEM_COUNT || isSearching) && (
+        <SearchField label={t('templates.search')} value={typedText} onChangeText={setTypedText} />
       )}
       <ConnectionBanner query={query} />
     </>
   );
 
-  if (query.data && items.length === 0) {
+  if (query.data && items.length === 0 && !isSearching) {
     return (
       <Screen header={header} onRefresh={query.refetch}>
         <StateMessage
@@ -76,6 +76,15 @@ function LoadedTemplatesScreen({ drafts }: { drafts: TemplateDrafts }) {
       </Screen>
     );
   }
+  const skeleton = <ListSkeleton lineCount={1} />;
+  // Drafts are on this phone, so they are listed even while the published forms are not.
+  const hasOnlyDrafts = !query.data && matchingItems.length > 0;
+  const fallbackFooter = (
+    <View style={styles.fallback}>
+      <QueryFallback query={query} skeleton={skeleton} />
+    </View>
+  );
+
   return (
     <Screen
       isScrollable={false}
@@ -84,8 +93,9 @@ function LoadedTemplatesScreen({ drafts }: { drafts: TemplateDrafts }) {
         <Button icon={Plus} label={t('templates.new')} onPress={() => setIsSheetOpen(true)} />
       }
     >
-      <List
-        data={items.filter(({ form }) => matchesSearch(searchText, form.name))}
+      <PagedList
+        query={query}
+        data={matchingItems}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <TemplateCard
@@ -93,16 +103,9 @@ function LoadedTemplatesScreen({ drafts }: { drafts: TemplateDrafts }) {
             onPress={() => navigation.navigate('TemplateEditor', { templateId: item.id })}
           />
         )}
-        ListEmptyComponent={items.length > 0 ? <NoMatchesMessage /> : null}
-        // Drafts are on this phone, so they are listed even while the published forms are not.
-        ListFooterComponent={
-          query.data ? null : (
-            <View style={items.length > 0 && styles.fallback}>
-              <QueryFallback query={query} skeleton={<ListSkeleton lineCount={1} />} />
-            </View>
-          )
-        }
-        onRefresh={query.refetch}
+        skeleton={skeleton}
+        emptyState={<NoMatchesMessage />}
+        {...(hasOnlyDrafts && { ListFooterComponent: fallbackFooter })}
       />
       {isSheetOpen && (
         <Sheet title={t('templates.new')} onClose={() => setIsSheetOpen(false)}>
