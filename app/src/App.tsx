@@ -40,7 +40,6 @@ function AppContent(props: RootNavigatorProps) {
       FallbackComponent={CrashScreen}
       onError={(error) => services.crashReporter.reportError(error)}
     >
-      <StatusBar style="auto" />
       <RootNavigator {...props} />
       <ToastHost />
     </ErrorBoundary>
@@ -54,6 +53,7 @@ export function App({ services, ...props }: RootNavigatorProps & { services: Ser
         <KeyboardProvider>
           <ServicesContext value={services}>
             <ThemeProvider>
+              <StatusBar style="auto" />
               <AppContent {...props} />
             </ThemeProvider>
           </ServicesContext>

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@orada/domain';
+import { DAY_MS, getTemplateVersionId } from '@orada/domain';
 
 import { toTemplateContent } from '../../app/src/services/templates/draftContent';
 import { createStarterContent } from '../../app/src/services/templates/starterTemplates';
@@ -63,6 +63,10 @@ test('pasting and deleting questions', async ({ capture, t }) => {
   await editor.pasteField.fill(labels.map((label, index) => `${index + 1}. ${label}`).join('\n'));
   await capture('templates-paste');
 
+  await phone.getButton(t('common.cancel')).click();
+  await capture('templates-paste-discard');
+  await phone.getButton(t('common.discardChanges.dismiss')).click();
+
   await phone.getButton(t('templates.paste.confirm', { count: labels.length })).click();
   await editor.getSummary(labels[1]).click();
   await editor.setCondition(labels[0], t('form.answer.yes'));
@@ -118,6 +122,7 @@ test('the list of forms', async ({ seeder, capture, t }) => {
   await capture('templates-editor-large');
   await editor.goBack();
 
+  await templatesPage.newFormButton.click();
   await templatesPage.createForm(t('templates.starters.storeVisit.name'));
   await expect(editor.nameField).toBeVisible();
   await editor.goBack();
@@ -139,9 +144,34 @@ test('the list of forms without a connection', async ({ capture, t }) => {
   await capture('templates-offline');
 
   await phone.updateSettings({ isDiskFull: true });
+  await templatesPage.newFormButton.click();
   await templatesPage.createForm(t('templates.starters.fireSafety.name'));
   await expect(phone.getText(t('form.save.errorMessage'))).toBeVisible();
   await capture('templates-editor-not-saved');
+});
+
+test('the list of forms that cannot be loaded', async ({ seeder, capture, t }) => {
+  // The app refuses to parse this form, which fails the query while the phone stays online.
+  await seeder.addTemplate({ version: 0 });
+  await templatesPage.open();
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('templates-error');
+});
+
+test('a form that cannot be loaded', async ({ seeder, collections, capture, t }) => {
+  const { id, name, version } = await seeder.addTemplate();
+  // The entry in the list stays valid, and the app refuses to parse the version.
+  await collections.templateVersions.doc(getTemplateVersionId(id, version)).update({ version: 0 });
+  await templatesPage.open();
+  await expect(templatesPage.getCard(name)).toBeVisible();
+  await phone.setNetwork('stalled');
+  await templatesPage.getCard(name).click();
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await capture('templates-editor-loading');
+
+  await phone.setNetwork('online');
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('templates-editor-error');
 });
 
 test('searching forms', async ({ seeder, capture, t }) => {

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../../app/src/types/adapters';
 import { FakeKeyValueStorage } from '../FakeKeyValueStorage';
-import { requireDiskSpace } from './deviceSettingsStore';
+import { deviceSettingsStore, requireDiskSpace } from './deviceSettingsStore';
 
 const KEY_PREFIX = 'app/';
 
@@ -13,9 +13,14 @@ export function createBrowserStorage(): KeyValueStorage {
       .map(([key, value]) => storage.setItem(key.slice(KEY_PREFIX.length), value)),
   );
 
+  async function beginRead(): Promise<void> {
+    await rowsRestored;
+    if (!deviceSettingsStore.getState().isStorageReadable) throw new Error('storage is unreadable');
+  }
+
   return {
-    getItem: (key) => rowsRestored.then(() => storage.getItem(key)),
-    getAllKeys: () => rowsRestored.then(() => storage.getAllKeys()),
+    getItem: (key) => beginRead().then(() => storage.getItem(key)),
+    getAllKeys: () => beginRead().then(() => storage.getAllKeys()),
 
     async setItem(key, value) {
       await rowsRestored;

@@ -33,6 +33,8 @@ export interface DeviceSettings {
   notificationPermission: NotificationPermission;
   showsNotificationBanners: boolean;
   isDiskFull: boolean;
+  /** While false, every read of the key-value storage fails. */
+  isStorageReadable: boolean;
   /** Read at launch. */
   hasMapsKey: boolean;
   /** Read at launch. */
@@ -49,6 +51,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   notificationPermission: 'granted',
   showsNotificationBanners: true,
   isDiskFull: false,
+  isStorageReadable: true,
   hasMapsKey: true,
   fontScale: 1,
 };

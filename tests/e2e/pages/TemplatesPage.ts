@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, type Phone } from '../support';
+import type { Phone } from '../support';
 
 /** The administrator's list of forms. */
 export class TemplatesPage {
@@ -24,11 +24,11 @@ export class TemplatesPage {
     await this.phone.getButton(new RegExp(`^${this.phone.t('templates.title')}`)).click();
   }
 
-  /** Ends in the editor. An empty list shows the starters itself, in place of a button. */
-  async createForm(starterName = this.phone.t('templates.blank')): Promise<void> {
-    await expect(this.newFormButton.or(this.emptyTitle)).toBeVisible();
-    await expect(this.phone.page.getByRole('progressbar')).toBeHidden();
-    if (await this.newFormButton.isVisible()) await this.newFormButton.click();
-    await this.phone.page.getByRole('button', { name: starterName }).last().click();
+  /** Starts where the starters are shown: on the empty list, or in the sheet of `newFormButton`. */
+  createForm(starterName = this.phone.t('templates.blank')): Promise<void> {
+    return this.phone.page
+      .getByTestId('starters')
+      .getByRole('button', { name: starterName })
+      .click();
   }
 }

@@ -19,7 +19,7 @@ const STARTER_ICONS = { storeVisit: Store, fireSafety: Flame, lift: ArrowUpDown 
 export function StarterList({ onSelect }: { onSelect: (content: DraftContent) => void }) {
   const { t } = useTranslation();
   return (
-    <Column>
+    <Column testID="starters">
       {STARTER_NAMES.map((name) => (
         <Fragment key={name}>
           <InfoRow

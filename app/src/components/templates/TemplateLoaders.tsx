@@ -44,7 +44,7 @@ function ContentLoader({
   if (openTemplate) return children(openTemplate);
   return (
     <DocumentFallbackScreen
-      title={t('templates.title')}
+      title={t('templates.editor.title')}
       query={query}
       skeleton={<ListSkeleton lineCount={3} />}
       missingState={{

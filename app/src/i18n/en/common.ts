@@ -63,11 +63,11 @@ export const errors = {
   signed_out: 'Sign in again to do this.',
   unexpected: 'Something went wrong. Please try again.',
   crashTitle: 'Something went wrong',
-  crashMessage: 'Your saved answers and photos are safe on this phone.',
+  crashMessage: 'This screen had to close. Everything you saved is safe.',
   crashAction: 'Back to start',
   storageTitle: 'Your data could not be opened',
   storageMessage:
-    'The phone’s storage did not respond. Nothing was deleted. Unlock the phone, free some space and try again.',
+    'The phone’s storage could not be read. Nothing was deleted. Free some space or restart the phone, then try again.',
 };
 
 export const commonRefusals = {

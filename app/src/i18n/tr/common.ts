@@ -36,7 +36,7 @@ export const common: typeof en.common = {
   },
   language: {
     label: 'Dil',
-    device: 'Telefonla aynı',
+    device: 'Telefonun dili',
     en: 'English',
     tr: 'Türkçe',
   },
@@ -62,15 +62,15 @@ export const connection: typeof en.connection = {
 
 export const errors: typeof en.errors = {
   timeout: 'İşlem çok uzun sürdü. Bağlantınızı kontrol edip tekrar deneyin.',
-  unreachable: 'Orada’ya ulaşılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
+  unreachable: 'Sunucuya ulaşılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
   signed_out: 'Bunun için yeniden giriş yapın.',
   unexpected: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   crashTitle: 'Bir sorun oluştu',
-  crashMessage: 'Kaydedilen yanıtlarınız ve fotoğraflarınız bu telefonda güvende.',
+  crashMessage: 'Bu ekran beklenmedik şekilde kapandı. Kaydettiğiniz her şey güvende.',
   crashAction: 'Başa dön',
   storageTitle: 'Verileriniz açılamadı',
   storageMessage:
-    'Telefonun depolama alanı yanıt vermedi. Hiçbir şey silinmedi. Ekran kilidini açın, biraz yer boşaltıp tekrar deneyin.',
+    'Telefonun depolama alanı okunamadı. Hiçbir şey silinmedi. Biraz yer açın veya telefonu yeniden başlatıp tekrar deneyin.',
 };
 
 export const commonRefusals: typeof en.commonRefusals = {

@@ -13,7 +13,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         tone="warning"
         title={t('errors.crashTitle')}
         message={t('errors.crashMessage')}
-        action={{ label: t('errors.crashAction'), onPress: resetErrorBoundary }}
+        action={{ variant: 'primary', label: t('errors.crashAction'), onPress: resetErrorBoundary }}
       />
     </Screen>
   );
