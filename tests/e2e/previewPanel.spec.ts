@@ -27,6 +27,8 @@ test.describe('beside the phone frame', () => {
     await app.getByRole('button', { name: t('signIn.continueWithEmail') }).click();
 
     await page.getByRole('button', { name: 'Offline' }).click();
+    // The setting reaches the frame in a storage event.
+    await expect(app.locator('.status-bar').first()).toHaveAttribute('data-network', 'offline');
     await app.getByRole('textbox').fill(email);
     await app.getByRole('button', { name: t('signIn.sendCode') }).click();
 

@@ -16,14 +16,15 @@ function subscribeToClock(onTick: () => void) {
 }
 
 export function SystemBars() {
-  const NetworkIcon = NETWORK_ICONS[useStore(deviceSettingsStore, ({ network }) => network)];
+  const network = useStore(deviceSettingsStore, (settings) => settings.network);
+  const NetworkIcon = NETWORK_ICONS[network];
   const time = useSyncExternalStore(subscribeToClock, () => toTurkiyeTime(Date.now()));
 
   // expo-status-bar does nothing in a browser. To contrast with any screen, one layer inverts the
   // colour behind it and a second removes the hue from the result.
   return (['difference', 'saturation'] as const).map((mixBlendMode) => (
     <div key={mixBlendMode} className="system-bars" style={{ mixBlendMode }} aria-hidden>
-      <div className="status-bar" data-time={time}>
+      <div className="status-bar" data-time={time} data-network={network}>
         <NetworkIcon size={17} color="white" />
         <BatteryFull size={22} color="white" />
       </div>
