@@ -40,6 +40,7 @@ test('there are jobs in every stage', async () => {
     new Set([
       'not_sent',
       'offered',
+      'unmatched',
       'no_active_offers',
       'reopened',
       'window_ended',

@@ -23,7 +23,7 @@ export async function seedOpenJobs(seeder: Seeder): Promise<void> {
       ...plan.job,
       sendCount: 1,
       offersExpireAt: expiresAt,
-      actionDueAt: recipients.length === 0 ? sentAt : offersCloseAt,
+      ...(recipients.length > 0 && { actionDueAt: offersCloseAt }),
     });
     const offer: Partial<Offer> = {
       sentAt,
