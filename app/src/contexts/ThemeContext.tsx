@@ -10,6 +10,12 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   return <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>;
 }
 
+/** Gives its children the opposite colour scheme, so that they stand out from any screen. */
+export function InverseThemeProvider({ children }: PropsWithChildren) {
+  const scheme = useThemeScheme() === 'dark' ? 'light' : 'dark';
+  return <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>;
+}
+
 export function useThemeScheme(): ColorScheme {
   return use(ColorSchemeContext);
 }

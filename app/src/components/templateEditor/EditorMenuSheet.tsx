@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OpenTemplate } from '../../hooks/useOpenTemplate';
 import { formatItemName } from '../../i18n/templateTexts';
-import { Column, MenuRow, Sheet, showToast } from '../ui';
+import { Column, MenuAction, Sheet, showToast } from '../ui';
 
 interface EditorMenuSheetProps {
   openTemplate: OpenTemplate;
@@ -31,9 +31,9 @@ export function EditorMenuSheet({ openTemplate, onDiscard, onClose }: EditorMenu
   return (
     <Sheet title={t('common.moreActions')} onClose={onClose}>
       <Column>
-        <MenuRow icon={Copy} label={t('templates.editor.duplicate')} onPress={openCopy} />
+        <MenuAction icon={Copy} label={t('templates.editor.duplicate')} onPress={openCopy} />
         {hasEdits && (
-          <MenuRow
+          <MenuAction
             isDestructive
             icon={Trash}
             label={t(

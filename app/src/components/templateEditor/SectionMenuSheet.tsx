@@ -14,7 +14,7 @@ import {
   removeSection,
 } from '../../services/templates/sectionEdits';
 import { showUndoToast } from '../common/showUndoToast';
-import { Column, MenuRow, Sheet } from '../ui';
+import { Column, MenuAction, Sheet } from '../ui';
 
 interface SectionMenuSheetProps {
   editor: Editor;
@@ -53,22 +53,26 @@ export function SectionMenuSheet({ editor, section, index, onClose }: SectionMen
     <Sheet title={formatItemName(t, 'section', section.title)} onClose={onClose}>
       <Column>
         {index > 0 && (
-          <MenuRow
+          <MenuAction
             icon={ArrowUp}
             label={t('templates.section.moveUp')}
             onPress={() => moveByOffset(-1)}
           />
         )}
         {index < sectionCount - 1 && (
-          <MenuRow
+          <MenuAction
             icon={ArrowDown}
             label={t('templates.section.moveDown')}
             onPress={() => moveByOffset(1)}
           />
         )}
-        <MenuRow icon={Copy} label={t('templates.section.duplicate')} onPress={duplicateSection} />
+        <MenuAction
+          icon={Copy}
+          label={t('templates.section.duplicate')}
+          onPress={duplicateSection}
+        />
         {sectionCount > 1 && (
-          <MenuRow
+          <MenuAction
             isDestructive
             icon={Trash}
             label={t('templates.section.delete')}

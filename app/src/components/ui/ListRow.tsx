@@ -47,7 +47,7 @@ interface MenuRowProps {
   onPress: () => void;
 }
 
-/** A settings or menu entry, for a `ListCard` or a `Sheet`. */
+/** A settings entry that opens a screen or a sheet, for a `ListCard`. */
 export function MenuRow({ icon, label, value, isDestructive = false, onPress }: MenuRowProps) {
   const isLargeText = useIsLargeText();
   return (
@@ -74,7 +74,22 @@ export function MenuRow({ icon, label, value, isDestructive = false, onPress }: 
   );
 }
 
+/** One action in the menu of a `Sheet`. */
+export function MenuAction({ icon, label, isDestructive, onPress }: Omit<MenuRowProps, 'value'>) {
+  return (
+    <Pressable onPress={onPress}>
+      <Row gap="md" style={styles.action}>
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+        <Text weight="medium" color={isDestructive ? 'danger' : 'text'} fill>
+          {label}
+        </Text>
+      </Row>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
+  action: { paddingVertical: 6 },
   labelAndValue: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -42,6 +42,9 @@ export function Sheet({
   useEffect(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })), [offset]);
   // A field under the sheet that keeps its focus reopens the keyboard when the sheet closes.
   useEffect(() => Keyboard.dismiss(), []);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = !isScrollable || contentHeight > viewportHeight + SPACING.sm;
 
   function requestClose() {
     if (!isBusy) onClose();
@@ -81,13 +84,20 @@ export function Sheet({
             />
           </Row>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
+            >
               {children}
             </ScrollView>
           ) : (
             <View style={styles.fullHeight}>{children}</View>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </SheetModal>
@@ -106,4 +116,13 @@ const useStyles = createStyleHook((colors) => ({
   fullHeight: { flex: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
+  footer: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
+  },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme';
-import { createStyleHook } from '../../contexts/ThemeContext';
+import { createStyleHook, InverseThemeProvider } from '../../contexts/ThemeContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -62,7 +62,11 @@ function ToastCard({ message, tone = 'success', action }: ToastContent) {
 const TOAST_CONFIG = {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   message: ({ isVisible, props }: ToastConfigParams<{ content: ToastContent }>) =>
-    isVisible && <ToastCard {...props.content} />,
+    isVisible && (
+      <InverseThemeProvider>
+        <ToastCard {...props.content} />
+      </InverseThemeProvider>
+    ),
 };
 
 export function ToastHost() {
@@ -77,8 +81,6 @@ const useStyles = createStyleHook((colors) => ({
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
