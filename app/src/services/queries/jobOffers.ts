@@ -20,7 +20,10 @@ function createOfferQuery(firestore: Firestore, jobId: string, ...constraints: Q
   return query(getCollection(firestore, 'offers'), where('jobId', '==', jobId), ...constraints);
 }
 
-/** Makes 11 count queries, each of which costs one read per 1,000 matching offers. */
+/**
+ * Makes up to 11 count queries, each of which costs one read per 1,000 matching offers.
+ * A stored `sent` lags behind the offer's expiry and the job's status and round, which decide.
+ */
 export async function fetchOfferSummary(
   firestore: Firestore,
   job: Job,
@@ -28,31 +31,29 @@ export async function fetchOfferSummary(
 ): Promise<OfferSummary> {
   const countOffers = (status: OfferStatus, ...constraints: QueryConstraint[]) =>
     fetchCount(createOfferQuery(firestore, job.id, where('status', '==', status), ...constraints));
+  const countCurrentOffers = (expiry: QueryConstraint) =>
+    job.status === 'open' ? countOffers('sent', where('round', '==', job.offerRound), expiry) : 0;
+  const countDeclines = async (reason: DeclineReason) => ({
+    reason,
+    count: await countOffers('declined', where('declineReason', '==', reason)),
+  });
 
-  const [sent, unexpired, accepted, declined, expired, withdrawn, reasonCounts] = await Promise.all(
-    [
-      countOffers('sent'),
-      countOffers('sent', where('round', '==', job.offerRound), where('expiresAt', '>', now)),
+  const [total, sent, justExpired, storedExpired, accepted, declined, reasonCounts] =
+    await Promise.all([
+      fetchCount(createOfferQuery(firestore, job.id)),
+      countCurrentOffers(where('expiresAt', '>', now)),
+      countCurrentOffers(where('expiresAt', '<=', now)),
+      countOffers('expired'),
       countOffers('accepted'),
       countOffers('declined'),
-      countOffers('expired'),
-      countOffers('withdrawn'),
-      Promise.all(
-        DECLINE_REASONS.map(async (reason) => ({
-          reason,
-          count: await countOffers('declined', where('declineReason', '==', reason)),
-        })),
-      ),
-    ],
-  );
+      Promise.all(DECLINE_REASONS.map(countDeclines)),
+    ]);
 
-  // A stored `sent` lags behind the offer's expiry and the job's status, which are authoritative.
-  const unansweredCounts =
-    job.status === 'open'
-      ? { sent: unexpired, expired: expired + Math.max(0, sent - unexpired), withdrawn }
-      : { sent: 0, expired, withdrawn: withdrawn + sent };
+  const expired = justExpired + storedExpired;
+  // The remainder is exact while a withdrawal is running, which a count of its own would not be.
+  const withdrawn = Math.max(0, total - sent - expired - accepted - declined);
   return {
-    countsByStatus: { accepted, declined, ...unansweredCounts },
+    countsByStatus: { sent, accepted, declined, expired, withdrawn },
     declineReasons: reasonCounts
       .filter(({ count }) => count > 0)
       .sort((left, right) => right.count - left.count),
