@@ -10,7 +10,9 @@ export interface StoredDraft<Draft> {
   isLoading: boolean;
   /** The draft that was stored at mount. Null if there was none, or if it cannot be read. */
   initialDraft: Draft | null;
+  hasReadError: boolean;
   hasSaveError: boolean;
+  retryRead: () => void;
   saveDraft: (draft: Draft) => void;
   removeDraft: () => void;
 }
@@ -25,7 +27,12 @@ export function useStoredDraft<Draft>(
   const [storedValue] = useState(() => new StoredValue(storage, getUserKey(userId, name), schema));
   const [hasSaveError, setHasSaveError] = useState(false);
 
-  const { data: initialDraft = null, isFetched } = useQuery({
+  const {
+    data: initialDraft = null,
+    isFetched,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey: ['storedDraft', name],
     queryFn: async () => (await readReplaceableValue(storedValue)) ?? null,
     staleTime: 'static',
@@ -45,5 +52,13 @@ export function useStoredDraft<Draft>(
     storedValue.remove().catch((error) => crashReporter.reportError(error));
   }, [crashReporter, storedValue]);
 
-  return { isLoading: !isFetched, initialDraft, hasSaveError, saveDraft, removeDraft };
+  return {
+    isLoading: !isFetched,
+    initialDraft,
+    hasReadError: isError,
+    hasSaveError,
+    retryRead: () => void refetch(),
+    saveDraft,
+    removeDraft,
+  };
 }

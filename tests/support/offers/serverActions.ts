@@ -15,8 +15,9 @@ export function createHome(distanceKm: number, bearingDegrees = 90) {
 export async function addInspectors(inspectorCount: number): Promise<Inspector[]> {
   const inspectors = Array.from({ length: inspectorCount }, () => buildInspector());
   const batch = server.firestore.batch();
-  for (const inspector of inspectors)
+  for (const inspector of inspectors) {
     batch.set(server.collections.users.doc(inspector.id), inspector);
+  }
   await batch.commit();
   return inspectors;
 }

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { CampaignCounts } from '../../services/queries/campaigns';
 import { EditCampaignSheet } from '../jobForm/EditCampaignSheet';
-import { Column, Divider, MenuRow, Sheet, StatRow, Text } from '../ui';
+import { Column, Divider, MenuAction, Sheet, StatRow, Text } from '../ui';
 import { CancelCampaignSheet } from './CancelCampaignSheet';
 
 const STATUSES = ['open', 'assigned', 'completed'] as const;
@@ -47,15 +47,15 @@ export function CampaignSheet({ job, counts, onClose }: CampaignSheetProps) {
       />
       <Divider />
       <Column>
-        <MenuRow icon={Copy} label={t('adminJobs.campaign.repeat')} onPress={repeatCampaign} />
+        <MenuAction icon={Copy} label={t('adminJobs.campaign.repeat')} onPress={repeatCampaign} />
         {counts.open > 0 && (
           <>
-            <MenuRow
+            <MenuAction
               icon={Calendar}
               label={t('adminJobs.campaign.edit.action')}
               onPress={() => setAction('edit')}
             />
-            <MenuRow
+            <MenuAction
               isDestructive
               icon={Ban}
               label={t('adminJobs.campaign.cancel.action')}

@@ -8,7 +8,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '../../hooks/useConnection';
-import { Banner, Column, MenuRow, Sheet } from '../ui';
+import { Banner, Column, MenuAction, Sheet } from '../ui';
 import { useSendJobOffers } from './useSendJobOffers';
 
 interface JobMenuSheetProps {
@@ -45,13 +45,13 @@ export function JobMenuSheet({
     <Sheet title={t('common.moreActions')} onClose={onClose}>
       <Column>
         {isEditable && (
-          <MenuRow
+          <MenuAction
             icon={Pencil}
             label={t('jobForm.edit.title')}
             onPress={() => closeAndRun(() => navigation.navigate('JobEdit', { jobId: job.id }))}
           />
         )}
-        <MenuRow
+        <MenuAction
           icon={Copy}
           label={t('adminJobs.actions.duplicate')}
           onPress={() =>
@@ -59,21 +59,21 @@ export function JobMenuSheet({
           }
         />
         {stage === 'offered' && !offlineReason && (
-          <MenuRow
+          <MenuAction
             icon={Send}
             label={t('adminJobs.actions.sendAgain')}
             onPress={() => closeAndRun(() => sendJobOffers(job.id))}
           />
         )}
         {canEndAssignment && (
-          <MenuRow
+          <MenuAction
             icon={UserMinus}
             label={t('adminJobs.actions.unassign')}
             onPress={() => onUnassign(assignment)}
           />
         )}
         {(job.status === 'open' || canEndAssignment) && (
-          <MenuRow
+          <MenuAction
             isDestructive
             icon={Ban}
             label={t('adminJobs.actions.cancel')}

@@ -9,15 +9,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInspectorNames } from '../../hooks/useInspectorNames';
-import { Banner } from '../ui';
+import { Banner, type ButtonProps } from '../ui';
 
-function CancellationNotice({
-  assignment,
-  reason,
-}: {
+interface CancellationNoticeProps {
   assignment: Assignment;
   reason: CancelReason;
-}) {
+  actions: ButtonProps[];
+}
+
+function CancellationNotice({ assignment, reason, actions }: CancellationNoticeProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { inspectorId, releaseReason, cancelNote, updatedAt } = assignment;
@@ -28,6 +28,7 @@ function CancellationNotice({
       tone={reason === 'job_cancelled' ? 'neutral' : 'warning'}
       title={t(`adminJobs.cancellations.${reason}`, { name })}
       message={[explanation, formatDateTime(updatedAt)].filter(Boolean).join(' · ')}
+      actions={actions}
     />
   );
 }
@@ -39,25 +40,35 @@ interface JobNoticeProps {
   now: number;
 }
 
+function getNoticeName(job: Job, stage: JobStage, now: number) {
+  if (stage === 'no_active_offers') return isSendExpired(job, now) ? 'expired' : 'noRecipients';
+  return stage === 'unmatched' || stage === 'window_ended' || stage === 'overdue' ? stage : null;
+}
+
 /** Says why the job's last assignment ended, and why the job needs action. */
 export function JobNotice({ job, stage, assignment, now }: JobNoticeProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const noticeName = getNoticeName(job, stage, now);
+  const editAction = {
+    label: t('jobForm.edit.title'),
+    onPress: () => navigation.navigate('JobEdit', { jobId: job.id }),
+  };
   return (
     <>
       {assignment?.cancelReason && (
-        <CancellationNotice assignment={assignment} reason={assignment.cancelReason} />
+        <CancellationNotice
+          assignment={assignment}
+          reason={assignment.cancelReason}
+          actions={stage === 'reopened' ? [editAction] : []}
+        />
       )}
-      {(stage === 'unmatched' || stage === 'window_ended' || stage === 'overdue') && (
-        <Banner tone="warning" message={t(`adminJobs.notices.${stage}`)} />
-      )}
-      {stage === 'no_active_offers' && (
+      {noticeName && (
         <Banner
           tone="warning"
-          message={t(
-            isSendExpired(job, now)
-              ? 'adminJobs.notices.expired'
-              : 'adminJobs.notices.noRecipients',
-          )}
+          message={t(`adminJobs.notices.${noticeName}`)}
+          // After the window, editing is the screen's primary action.
+          actions={stage === 'window_ended' ? [] : [editAction]}
         />
       )}
     </>

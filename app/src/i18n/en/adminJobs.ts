@@ -90,7 +90,8 @@ export const adminJobs = {
     unmatched:
       'No inspector matches this job. Check its pin, type and expertise, or send it again once you have approved someone nearby.',
     window_ended: 'The visit window has passed. Set new dates to offer this job again.',
-    overdue: 'The window ended over 24 hours ago, and the form has not arrived.',
+    overdue:
+      'The window ended over 24 hours ago, and the form has not arrived. Extend the window or reassign the job.',
     expired: 'Nobody accepted in time. Send again, or edit the fee or the dates first.',
     noRecipients:
       'No inspector has an open offer for this job. Check its pin, expertise and fee, then send again.',

@@ -92,7 +92,8 @@ export const adminJobs: typeof en.adminJobs = {
     unmatched:
       'Bu işe uygun denetçi yok. Konumu, iş türünü ve uzmanlığı kontrol edin ya da bölgeden bir denetçi onayladıktan sonra tekrar gönderin.',
     window_ended: 'Ziyaret aralığı geçti. Yeniden teklif göndermek için yeni tarih belirleyin.',
-    overdue: 'Ziyaret aralığı biteli 24 saatten fazla oldu ve form gelmedi.',
+    overdue:
+      'Ziyaret aralığı biteli 24 saatten fazla oldu ve form gelmedi. Süreyi uzatın veya işi yeniden atayın.',
     expired:
       'Süresi içinde kabul eden olmadı. Tekrar gönderin veya önce ücreti ya da tarihi değiştirin.',
     noRecipients:

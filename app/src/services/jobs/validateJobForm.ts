@@ -43,8 +43,9 @@ export function validateJobForm(
   }
   // Each field's `maxLength` prevents the schemas' other failure.
   for (const name of ['title', 'brief', 'address'] as const) {
-    if (!shape[name].safeParse(values[name]).success)
+    if (!shape[name].safeParse(values[name]).success) {
       messages[name] = t(`jobForm.${name}.required`);
+    }
   }
 
   const coordinates = parseCoordinates(values.coordinates);
