@@ -1,5 +1,5 @@
 /** Plain ES modules, which SWC transforms much faster than Babel. */
-const ES_MODULE_PACKAGES = '@?firebase|lucide-react-native';
+const ES_MODULE_PACKAGES = '@?firebase|lucide-react-native|uuid';
 /** Name prefixes of the packages that need Expo's Babel preset. */
 const REACT_NATIVE_PACKAGES =
   '@?react-native|@?expo|@react-navigation|standard-navigation|@notifee|@bugsnag';

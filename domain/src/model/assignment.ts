@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { deriveId } from './deriveId';
 import { type Job, jobSnapshotSchema, siteSchema } from './job';
 import { countSchema, idSchema, instantSchema } from './primitives';
 
@@ -66,7 +67,7 @@ export function getSiteVersion(assignment: Pick<Assignment, 'sites'>): number {
 
 /** A job has at most one assignment per offer round. */
 export function getAssignmentId(jobId: string, offerRound: number): string {
-  return `${jobId}_${offerRound}`;
+  return deriveId([jobId, offerRound]);
 }
 
 export function createAssignment(job: Job, inspectorId: string, acceptedAt: number): Assignment {

@@ -2,6 +2,7 @@ export * from './assignment';
 export * from './auditEntry';
 export * from './collections';
 export * from './company';
+export * from './deriveId';
 export * from './earning';
 export * from './job';
 export * from './notification';

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { deriveId } from './deriveId';
 import { jobTermsSchema } from './job';
 import { idSchema, instantSchema } from './primitives';
 
@@ -35,5 +36,5 @@ export type Offer = z.infer<typeof offerSchema>;
 
 /** The id is deterministic, so an interrupted send can be repeated without duplicates. */
 export function getOfferId(jobId: string, inspectorId: string, sendNumber: number): string {
-  return `${jobId}_${inspectorId}_${sendNumber}`;
+  return deriveId([jobId, inspectorId, sendNumber]);
 }
