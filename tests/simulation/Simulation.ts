@@ -120,6 +120,7 @@ export class Simulation {
     for (const faults of [storage.faults, connection.requestFaults, connection.responseFaults]) {
       faults.clearFaults();
     }
+    phone.documentFiles.faults.clearFaults();
     storage.capacityBytes = Infinity;
     server.isStoreRefusing = false;
     connection.isListenerConnected = true;

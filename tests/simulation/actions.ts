@@ -57,6 +57,7 @@ const ENVIRONMENT_ACTIONS = {
   setStorageCapacity({ phone }, selector) {
     phone.storage.capacityBytes = selectItem([Infinity, Infinity, 0], selector);
   },
+  failNextPhotoImport: ({ phone }) => phone.documentFiles.faults.failNextCall('importFile'),
   failNextRead({ phone }, selector) {
     const keyPatterns = [/drafts/, /attempts/, /uploads/, /captures/, /assignments/, /templates/];
     phone.storage.faults.failNextCall('getItem', selectItem(keyPatterns, selector));

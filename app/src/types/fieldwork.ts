@@ -25,8 +25,10 @@ export type SaveState = 'saved' | 'saving' | 'error';
 export type FormStatus = 'ready' | 'downloading' | 'read_failed' | 'damaged';
 
 export interface FormPhoto extends Omit<PhotoMetadata, 'sha256'> {
-  /** The picked file, while the photo is being compressed. Afterwards, use `getPhotoUri`. */
+  /** The picked file, until the photo is stored. Afterwards, use `getPhotoUri`. */
   previewUri: string | null;
+  /** Whether it is being compressed. If not, a photo with a `previewUri` waits for disk space. */
+  isProcessing: boolean;
   uploadState: UploadState;
   /** Why a `failed` photo waits for `retryPhoto`. Without one, it is retried automatically. */
   refusal: Refusal | null;

@@ -21,7 +21,7 @@ import {
 } from '@orada/domain';
 
 import { ApiError } from '../../../app/src/services/api/ApiError';
-import { getTemplateKey } from '../../../app/src/services/fieldwork/records/Records';
+import { getAssignmentTemplateVersionId } from '../../../app/src/services/fieldwork/records/Records';
 import { ListenerSet } from '../../../dev/fakes/ListenerSet';
 import { buildAssignment, buildJob } from '../../../dev/seed/builders';
 
@@ -50,7 +50,7 @@ export class ModelServer {
 
   addAssignment(inspectorId: string, template: FormTemplate, job: Partial<Job> = {}): string {
     const assignment = buildAssignment(buildJob({ ...job, template }), inspectorId);
-    this.templates.set(getTemplateKey(assignment), template);
+    this.templates.set(getAssignmentTemplateVersionId(assignment), template);
     this.saveAssignment(assignment);
     return assignment.id;
   }
@@ -96,7 +96,7 @@ export class ModelServer {
     const evaluation = evaluateSubmission(form, {
       assignment,
       inspector,
-      template: this.templates.get(getTemplateKey(assignment))!,
+      template: this.templates.get(getAssignmentTemplateVersionId(assignment))!,
       previousFixTime: this.findSubmission(assignment.latestSubmissionId)?.fixTime ?? null,
       receivedAt: Date.now(),
     });

@@ -1,6 +1,9 @@
 import type { Answers, Assignment, FormTemplate } from '@orada/domain';
 
-import { getTemplateKey, Records } from '../../../app/src/services/fieldwork/records/Records';
+import {
+  getAssignmentTemplateVersionId,
+  Records,
+} from '../../../app/src/services/fieldwork/records/Records';
 import { EMPTY_DRAFT } from '../../../app/src/services/fieldwork/records/schemas';
 import type { Adapters } from '../../../app/src/types/adapters';
 
@@ -19,7 +22,7 @@ export async function storeWork(
 ): Promise<void> {
   const records = new Records(adapters, assignment.inspectorId, () => {});
   records.assignments.set(assignment.id, assignment);
-  if (template) records.templates.set(getTemplateKey(assignment), template);
+  if (template) records.templates.set(getAssignmentTemplateVersionId(assignment), template);
   if (answers) {
     const editedAt = adapters.clock.now();
     records.drafts.set(assignment.id, { ...EMPTY_DRAFT, answers, sectionIndex, editedAt });

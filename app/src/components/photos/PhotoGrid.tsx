@@ -31,7 +31,7 @@ export function PhotoGrid<Photo extends DisplayPhoto>({
             onPress={() => setOpenPhotoId(photo.id)}
           />
           {badge && <ThumbnailBadge {...badge} />}
-          {onDelete && !photo.previewUri && (
+          {onDelete && !photo.isProcessing && (
             <ThumbnailDeleteButton
               label={t('photos.delete', { number: index + 1 })}
               onPress={() => onDelete(photo)}

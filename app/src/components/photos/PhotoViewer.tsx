@@ -21,7 +21,7 @@ export interface PhotoCollectionProps<Photo> {
   photos: Photo[];
   loadUri: PhotoUriLoader;
   getBadge?: (photo: Photo) => PhotoBadge | null;
-  /** Offered for every photo without a `previewUri`. */
+  /** Offered for every photo that is not being compressed. */
   onDelete?: (photo: Photo) => void;
 }
 
@@ -70,10 +70,10 @@ export function PhotoViewer<Photo extends DisplayPhoto>({
         <Row style={styles.bar}>
           <IconButton icon={X} color="onBrand" label={t('common.close')} onPress={onClose} />
           <Text role="heading" weight="bold" color="onBrand" align="center" fill>
-            {t('photos.viewer.position', { number: index + 1, total: photos.length })}
+            {t('common.fraction', { number: index + 1, total: photos.length })}
           </Text>
           <View style={styles.buttonSlot}>
-            {onDelete && !photo.previewUri && (
+            {onDelete && !photo.isProcessing && (
               <IconButton
                 icon={Trash}
                 color="onBrand"

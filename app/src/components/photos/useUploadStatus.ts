@@ -17,6 +17,7 @@ const UPLOAD_STATUSES = [
   'offline',
   'retrying',
   'processing',
+  'unsaved',
   'refused',
 ] as const;
 type UploadStatus = (typeof UPLOAD_STATUSES)[number];
@@ -28,11 +29,12 @@ const BADGE_STYLES: Record<UploadStatus, Omit<PhotoBadge, 'label'>> = {
   offline: { icon: Clock, color: 'primary' },
   retrying: { icon: RefreshCw, color: 'warning' },
   processing: { color: 'primary' },
+  unsaved: { icon: CircleAlert, color: 'danger' },
   refused: { icon: CircleAlert, color: 'danger' },
 };
 
 function getUploadStatus(photo: FormPhoto, isOffline: boolean): UploadStatus {
-  if (photo.previewUri) return 'processing';
+  if (photo.previewUri) return photo.isProcessing ? 'processing' : 'unsaved';
   if (photo.refusal) return 'refused';
   if (photo.uploadState === 'done') return 'sent';
   if (isOffline) return 'offline';

@@ -9,6 +9,7 @@ export const photos = {
   useLibrary: 'Use the library',
   status: {
     processing: 'Preparing',
+    unsaved: 'Not saved',
     waiting: 'Waiting to send',
     offline: 'Waiting for a connection',
     uploading: 'Sending',
@@ -18,6 +19,7 @@ export const photos = {
   },
   summary: {
     processing: '{{count}} being prepared',
+    unsaved: '{{count}} will be saved once there is space',
     waiting: '{{count}} waiting to send',
     offline: '{{count}} waiting for a connection',
     uploading: '{{count}} sending',
@@ -36,7 +38,6 @@ export const photos = {
   } satisfies Record<CaptureFailure, string>,
   viewer: {
     title: 'Photos',
-    position: '{{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
     source: { camera: 'Taken with the camera', library: 'Chosen from the library' },

@@ -9,6 +9,7 @@ export const photos: typeof en.photos = {
   useLibrary: 'Galeriden seç',
   status: {
     processing: 'Hazırlanıyor',
+    unsaved: 'Kaydedilmedi',
     waiting: 'Gönderilmeyi bekliyor',
     offline: 'Bağlantı bekliyor',
     uploading: 'Gönderiliyor',
@@ -17,13 +18,14 @@ export const photos: typeof en.photos = {
     refused: 'Gönderilemedi',
   },
   summary: {
-    processing: '{{count}} hazırlanıyor',
-    waiting: '{{count}} sırada',
-    offline: '{{count}} bağlantı bekliyor',
-    uploading: '{{count}} gönderiliyor',
-    sent: '{{count}} gönderildi',
-    retrying: '{{count}} tekrar denenecek',
-    refused: '{{count}} gönderilemedi',
+    processing: '{{count}} fotoğraf hazırlanıyor',
+    unsaved: '{{count}} fotoğraf yer açılınca kaydedilecek',
+    waiting: '{{count}} fotoğraf sırada',
+    offline: '{{count}} fotoğraf bağlantı bekliyor',
+    uploading: '{{count}} fotoğraf gönderiliyor',
+    sent: '{{count}} fotoğraf gönderildi',
+    retrying: '{{count}} fotoğraf tekrar denenecek',
+    refused: '{{count}} fotoğraf gönderilemedi',
   },
   captureFailure: {
     camera_denied:
@@ -33,11 +35,10 @@ export const photos: typeof en.photos = {
     storage_full: 'Fotoğraf için yer kalmadı. Telefonda yer açıp tekrar deneyin.',
     form_photo_limit:
       'Bir forma en fazla {{limit}} fotoğraf eklenebilir. Yenisini eklemek için birini silin.',
-    interrupted: 'Fotoğraf kaydedilmeden telefon Orada’yı kapattı. Lütfen yeniden ekleyin.',
+    interrupted: 'Uygulama, fotoğraf kaydedilmeden kapandı. Lütfen fotoğrafı yeniden ekleyin.',
   },
   viewer: {
     title: 'Fotoğraflar',
-    position: '{{number}} / {{total}}',
     previous: 'Önceki fotoğraf',
     next: 'Sonraki fotoğraf',
     source: { camera: 'Kamerayla çekildi', library: 'Galeriden seçildi' },

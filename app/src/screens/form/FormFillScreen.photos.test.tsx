@@ -51,6 +51,15 @@ describe('capture', () => {
     expect(screen.getByText(/An image could not be read/)).toBeOnTheScreen();
   });
 
+  test('Retry attaches a photo that did not fit on the disk', async () => {
+    const app = await openOfflineForm();
+    app.adapters.documentFiles.faults.failNextCall('importFile');
+    await pressButton('Camera');
+    expect(screen.getByRole('button', { name: 'Photo 1, Not saved' })).toBeOnTheScreen();
+    await pressButton('Retry');
+    expect(screen.getByText('1 waiting for a connection')).toBeOnTheScreen();
+  });
+
   test('a photo question with the id constructor works', async () => {
     await openOfflineForm([[{ ...SHELF, id: 'constructor' }]]);
     await pressButton('Camera');

@@ -25,7 +25,7 @@ export interface Fieldwork {
   /** A `number` answer is the typed text. Undefined clears the answer. Not for photo questions. */
   setAnswer: (assignmentId: string, questionId: string, value: AnswerValue | undefined) => void;
   setSectionIndex: (assignmentId: string, sectionIndex: number) => void;
-  /** Repeats every failed read and write. */
+  /** Repeats every failed read and write, and stores the photos that waited for disk space. */
   retryStorage: () => Promise<void>;
   /** Continues from the latest submitted copy, or from an empty form. Rejects if storage fails. */
   resetDamagedDraft: (assignmentId: string) => Promise<void>;
@@ -34,7 +34,7 @@ export interface Fieldwork {
   capturePhotos: (target: CaptureTarget, source: PhotoMetadata['source']) => Promise<void>;
   /** Call it after opening the question of `interruptedCapture`. */
   dismissInterruptedCapture: () => void;
-  /** Returns a function that undoes the removal. Ignores a photo that has a `previewUri`. */
+  /** Returns a function that undoes the removal. Ignores a photo while `isProcessing`. */
   removePhoto: (assignmentId: string, photoId: string) => () => void;
   retryPhoto: (assignmentId: string, photoId: string) => void;
   /**
@@ -46,7 +46,7 @@ export interface Fieldwork {
   /**
    * Freezes the form with its proof, and resolves when both are stored. `Work.delivery` then shows
    * the progress. Rejects with `ApiError` if a rule fails, and with `Error` if storage does or a
-   * photo is still being compressed.
+   * picked photo is not stored yet.
    */
   submitForm: (assignmentId: string, fix: PositionFix, language: Language) => Promise<void>;
   /** Takes a form out of the queue, so that it can be edited. Rejects if storage fails. */

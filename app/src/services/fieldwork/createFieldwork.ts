@@ -18,7 +18,7 @@ export function createFieldwork(
   const context = { ...adapters, userId, account, server, records, view };
   const modules = createModules(context);
   const lifecycle = new FieldworkLifecycle(context, modules);
-  const { capture, drafts, submissions, sync, uploads } = modules;
+  const { capture, drafts, processor, submissions, sync, uploads } = modules;
 
   return {
     store: view.store,
@@ -38,7 +38,15 @@ export function createFieldwork(
 
     capturePhotos: (target, source) => capture.capturePhotos(target, source),
     dismissInterruptedCapture: () => capture.dismissInterruptedCapture(),
-    removePhoto: (id, photoId) => drafts.removePhoto(id, photoId),
+    removePhoto(id, photoId) {
+      // On a full disk a photo can be pending, in the unwritten draft, or both.
+      const restorePendingPhoto = processor.removePendingPhoto(id, photoId);
+      const restoreDraftPhoto = drafts.removePhoto(id, photoId);
+      return () => {
+        restoreDraftPhoto();
+        restorePendingPhoto();
+      };
+    },
     retryPhoto: (id, photoId) => uploads.retryPhoto(id, photoId),
     getPhotoUri: (id, photoId) => modules.photoUris.getPhotoUri(id, photoId),
 
@@ -52,7 +60,7 @@ export function createFieldwork(
     async drainQueues() {
       // Forms go first: a background task can be ended at any time, and only proofs expire.
       await submissions.worker.drain();
-      await modules.processor.processPendingPhotos();
+      await processor.processPendingPhotos();
       await uploads.worker.drain();
       await records.retry();
     },

@@ -6,7 +6,7 @@ import type { DraftRecovery } from '../drafts/DraftRecovery';
 import type { PhotoFiles } from '../photos/PhotoFiles';
 import { type QueueTask, QueueWorker } from '../queues/QueueWorker';
 import { isWorkObsolete } from '../records/isWorkObsolete';
-import { getTemplateKey } from '../records/Records';
+import { getAssignmentTemplateVersionId } from '../records/Records';
 
 /** Keeps the stored assignments, and the forms that they need, in step with the server. */
 export class AssignmentSync {
@@ -39,8 +39,8 @@ export class AssignmentSync {
   /** Stores the result of a callable, unless the listener has delivered a later state. */
   applyResponse(assignment: Assignment, template?: FormTemplate): void {
     const { assignments, templates } = this.context.records;
-    const templateKey = getTemplateKey(assignment);
-    if (template && !templates.get(templateKey)) templates.set(templateKey, template);
+    const templateVersionId = getAssignmentTemplateVersionId(assignment);
+    if (template && !templates.get(templateVersionId)) templates.set(templateVersionId, template);
     const stored = assignments.get(assignment.id);
     const isNewer =
       !stored ||
@@ -55,17 +55,18 @@ export class AssignmentSync {
     const { records } = this.context;
     await this.files.deleteAssignmentFiles(assignmentId);
     for (const collection of records.listWorkCollections()) await collection.remove(assignmentId);
-    for (const templateKey of records.templates.listIds()) {
-      if (!this.isTemplateNeeded(templateKey)) await records.templates.remove(templateKey);
+    for (const templateVersionId of records.templates.listIds()) {
+      if (!this.isTemplateNeeded(templateVersionId))
+        await records.templates.remove(templateVersionId);
     }
   }
 
   /** An unreadable assignment may need any template. */
-  private isTemplateNeeded(templateKey: string): boolean {
+  private isTemplateNeeded(templateVersionId: string): boolean {
     const { assignments } = this.context.records;
     return assignments.listIds().some((id) => {
       const assignment = assignments.get(id);
-      return !assignment || getTemplateKey(assignment) === templateKey;
+      return !assignment || getAssignmentTemplateVersionId(assignment) === templateVersionId;
     });
   }
 
@@ -112,12 +113,12 @@ export class AssignmentSync {
   private async downloadForm(assignment: Assignment): Promise<void> {
     const { records, server, view } = this.context;
     const { id, latestSubmissionId } = assignment;
-    const templateKey = getTemplateKey(assignment);
+    const templateVersionId = getAssignmentTemplateVersionId(assignment);
     try {
-      let template = records.templates.get(templateKey);
+      let template = records.templates.get(templateVersionId);
       if (!template) {
-        template = await server.fetchTemplate(templateKey);
-        records.templates.set(templateKey, template);
+        template = await server.fetchTemplate(templateVersionId);
+        records.templates.set(templateVersionId, template);
       }
       if (latestSubmissionId && view.getWork(id)?.formStatus === 'downloading') {
         await this.draftRecovery.downloadDraft(latestSubmissionId, template);

@@ -2,7 +2,7 @@ import type { FormTemplate, Language } from '@orada/domain';
 
 import type { FieldworkContext } from '../context';
 import { EMPTY_DRAFT } from '../records/schemas';
-import { rebuildDraft, toDraftContent } from './rebuildDraft';
+import { rebuildDraft, toDraftFields } from './rebuildDraft';
 
 /** Recreates a draft from a submitted copy of its form. */
 export class DraftRecovery {
@@ -36,7 +36,7 @@ export class DraftRecovery {
     if (!attempt) return records.drafts.remove(assignmentId);
     records.drafts.set(assignmentId, {
       ...EMPTY_DRAFT,
-      ...toDraftContent(work.template, attempt.form, this.getLanguage()),
+      ...toDraftFields(work.template, attempt.form, this.getLanguage()),
       editedAt: attempt.draftEditedAt,
     });
     await this.onRecovered(assignmentId);

@@ -2,17 +2,21 @@ import { type FormTemplate, type Language, type Submission, toDraftAnswers } fro
 
 import { type Draft, EMPTY_DRAFT } from '../records/schemas';
 
-type Content = Pick<Draft, 'answers' | 'photos'>;
+type FormFields = Pick<Draft, 'answers' | 'photos'>;
 
 /** Converts the answers and photos of a submitted form back to their draft form. */
-export function toDraftContent(template: FormTemplate, form: Content, language: Language): Content {
+export function toDraftFields(
+  template: FormTemplate,
+  form: FormFields,
+  language: Language,
+): FormFields {
   const answers = toDraftAnswers(template, form.answers, language);
   for (const { questionId } of form.photos) delete answers[questionId];
   return { answers, photos: form.photos };
 }
 
 /** Prefers the answers of `newer`. Keeps the photos of both, since one may exist nowhere else. */
-function mergeContent(older: Content, newer: Content): Content {
+function mergeFields(older: FormFields, newer: FormFields): FormFields {
   const newerPhotoIds = new Set(newer.photos.map((photo) => photo.id));
   const olderPhotos = older.photos.filter((photo) => !newerPhotoIds.has(photo.id));
   return {
@@ -28,10 +32,10 @@ export function rebuildDraft(
   localDraft: Draft,
   language: Language,
 ): Draft {
-  const submitted = toDraftContent(template, submission, language);
+  const submitted = toDraftFields(template, submission, language);
   const isDraftNewer = (localDraft.editedAt ?? 0) > submission.submittedAt;
   const draft = isDraftNewer
-    ? { ...localDraft, ...mergeContent(submitted, localDraft) }
-    : { ...EMPTY_DRAFT, ...mergeContent(localDraft, submitted) };
+    ? { ...localDraft, ...mergeFields(submitted, localDraft) }
+    : { ...EMPTY_DRAFT, ...mergeFields(localDraft, submitted) };
   return { ...draft, baseSubmissionId: submission.id };
 }

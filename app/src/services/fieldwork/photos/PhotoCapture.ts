@@ -9,7 +9,6 @@ import {
 import type { PickedPhoto } from '../../../types/adapters';
 import type { CaptureFailure, CaptureTarget } from '../../../types/fieldwork';
 import type { FieldworkContext } from '../context';
-import { type Capture, EMPTY_CAPTURE } from '../records/schemas';
 import type { PhotoProcessor } from './PhotoProcessor';
 
 type CaptureRequest = CaptureTarget & Pick<PhotoMetadata, 'source'>;
@@ -46,7 +45,7 @@ export class PhotoCapture {
   async recoverInterruptedCapture(): Promise<void> {
     const { records, view } = this.context;
     for (const assignmentId of records.captures.listIds()) {
-      const openPicker = records.captures.get(assignmentId)?.openPicker;
+      const { openPicker } = records.getCapture(assignmentId);
       if (!openPicker || !view.getWork(assignmentId)?.isEditable) continue;
       const target = { assignmentId, questionId: openPicker.questionId };
       this.openRequest = { ...target, source: openPicker.source };
@@ -62,7 +61,7 @@ export class PhotoCapture {
     const target = store.getState().interruptedCapture;
     if (!target) return;
     store.setState({ interruptedCapture: null });
-    this.updateCapture(target.assignmentId, { openPicker: null });
+    this.context.records.updateCapture(target.assignmentId, { openPicker: null });
   }
 
   /** If Android destroyed only the activity, the picker's promise never settles. */
@@ -120,9 +119,9 @@ export class PhotoCapture {
 
   /** Resolves to whether the marker and the draft are both stored. */
   private async storeMarker({ assignmentId, ...openPicker }: CaptureRequest): Promise<boolean> {
-    const { captures, drafts } = this.context.records;
-    this.updateCapture(assignmentId, { openPicker });
-    return (await captures.flush(assignmentId)) && drafts.flush(assignmentId);
+    const { records } = this.context;
+    records.updateCapture(assignmentId, { openPicker });
+    return (await records.captures.flush(assignmentId)) && records.drafts.flush(assignmentId);
   }
 
   /** Replaces the marker with the picked files in one write. */
@@ -137,16 +136,11 @@ export class PhotoCapture {
       // EXIF can hold any date.
       takenAt: instantSchema.safeParse(takenAt).data ?? clock.now(),
     }));
-    const { pendingPhotos } = records.captures.get(assignmentId) ?? EMPTY_CAPTURE;
+    const { pendingPhotos } = records.getCapture(assignmentId);
     this.openRequest = null;
-    this.updateCapture(assignmentId, {
+    records.updateCapture(assignmentId, {
       openPicker: null,
       pendingPhotos: [...pendingPhotos, ...newPhotos],
     });
-  }
-
-  private updateCapture(assignmentId: string, changes: Partial<Capture>): void {
-    const { captures } = this.context.records;
-    captures.set(assignmentId, { ...(captures.get(assignmentId) ?? EMPTY_CAPTURE), ...changes });
   }
 }

@@ -23,23 +23,43 @@ export class PhotoProcessor {
     private readonly drafts: Drafts,
   ) {}
 
-  /** Includes the photos that an earlier process left unfinished. Never rejects. */
+  /** Includes the photos that a kill or a full disk left unfinished. Never rejects. */
   processPendingPhotos(): Promise<void> {
     const { captures } = this.context.records;
     return this.mutex.runExclusive(async () => {
-      for (const assignmentId of captures.listIds()) {
-        for (const photo of captures.get(assignmentId)?.pendingPhotos ?? []) {
-          const isFormReady = this.context.view.getWork(assignmentId)?.formStatus === 'ready';
-          if (isFormReady && !this.isStopped) await this.processPhoto(assignmentId, photo);
-        }
-      }
+      for (const assignmentId of captures.listIds()) await this.processAssignment(assignmentId);
     });
+  }
+
+  /** Removes a photo that waits for disk space. Returns a function that restores it. */
+  removePendingPhoto(assignmentId: string, photoId: string): () => void {
+    const { records, view } = this.context;
+    const { pendingPhotos } = records.getCapture(assignmentId);
+    const photo = pendingPhotos.find(({ id }) => id === photoId);
+    if (!photo || !view.getActivity(assignmentId).isDiskFull) return () => {};
+    this.deletePendingEntry(assignmentId, photoId);
+    return () => {
+      const currentPhotos = records.getCapture(assignmentId).pendingPhotos;
+      if (currentPhotos.includes(photo) || !view.getWork(assignmentId)?.isEditable) return;
+      records.updateCapture(assignmentId, { pendingPhotos: [...currentPhotos, photo] });
+      void this.processPendingPhotos();
+    };
   }
 
   /** Finishes the picked photos first, because the system may purge their temporary files. */
   async stop(): Promise<void> {
     await this.mutex.waitForUnlock();
     this.isStopped = true;
+  }
+
+  private async processAssignment(assignmentId: string): Promise<void> {
+    const { records, view } = this.context;
+    view.updateActivity(assignmentId, { isDiskFull: false });
+    for (const photo of records.getCapture(assignmentId).pendingPhotos) {
+      const isFormReady = view.getWork(assignmentId)?.formStatus === 'ready';
+      if (!isFormReady || this.isStopped || view.getActivity(assignmentId).isDiskFull) return;
+      await this.processPhoto(assignmentId, photo);
+    }
   }
 
   private async processPhoto(assignmentId: string, photo: PendingPhoto): Promise<void> {
@@ -49,15 +69,18 @@ export class PhotoProcessor {
     const failure = isRecorded() ? null : await this.attachPhoto(assignmentId, photo);
     // A draft that began to be rebuilt during compression takes no photo, so it stays pending.
     if (!failure && !isRecorded()) return;
-    if (failure) view.setCaptureFailure({ assignmentId, questionId: photo.questionId }, failure);
 
-    // Until the draft is written, only the pending entry leads to the photo after a kill.
-    await records.drafts.flush(assignmentId);
-    const capture = records.captures.get(assignmentId);
-    if (capture) {
-      const pendingPhotos = capture.pendingPhotos.filter(({ id }) => id !== photo.id);
-      records.captures.set(assignmentId, { ...capture, pendingPhotos, compressionAttemptCount: 0 });
+    const isDiskFull = failure
+      ? failure === 'storage_full'
+      : !(await records.drafts.flush(assignmentId));
+    if (isDiskFull) {
+      // The pending entry and the picked file stay: only they lead to the photo after a kill.
+      records.updateCapture(assignmentId, { compressionAttemptCount: 0 });
+      view.updateActivity(assignmentId, { isDiskFull });
+      return;
     }
+    if (failure) view.setCaptureFailure({ assignmentId, questionId: photo.questionId }, failure);
+    this.deletePendingEntry(assignmentId, photo.id);
     await this.deleteTemporaryFile(photo.uri);
   }
 
@@ -91,13 +114,20 @@ export class PhotoProcessor {
 
   /** Resolves to the number of attempts, this one included, once a kill cannot reset it. */
   private async recordCompressionAttempt(assignmentId: string): Promise<number> {
-    const { captures } = this.context.records;
-    const capture = captures.get(assignmentId);
-    if (!capture) return 1;
-    const compressionAttemptCount = capture.compressionAttemptCount + 1;
-    captures.set(assignmentId, { ...capture, compressionAttemptCount });
-    await captures.flush(assignmentId);
+    const { records } = this.context;
+    const compressionAttemptCount = records.getCapture(assignmentId).compressionAttemptCount + 1;
+    records.updateCapture(assignmentId, { compressionAttemptCount });
+    await records.captures.flush(assignmentId);
     return compressionAttemptCount;
+  }
+
+  private deletePendingEntry(assignmentId: string, photoId: string): void {
+    const { records } = this.context;
+    const { pendingPhotos } = records.getCapture(assignmentId);
+    records.updateCapture(assignmentId, {
+      pendingPhotos: pendingPhotos.filter(({ id }) => id !== photoId),
+      compressionAttemptCount: 0,
+    });
   }
 
   private deleteTemporaryFile(uri: string): Promise<void> {

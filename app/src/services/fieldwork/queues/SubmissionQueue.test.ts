@@ -57,7 +57,13 @@ describe('Submit', () => {
   test('fails at once while a photo is being compressed', async () => {
     phone.imageCompressor.faults.stallCalls('compressImage');
     await attachPhotos(1);
-    await expect(completeAndSubmit()).rejects.toThrow('still being compressed');
+    await expect(completeAndSubmit()).rejects.toThrow('is not stored yet');
+  });
+
+  test('fails while a photo waits for disk space', async () => {
+    phone.documentFiles.faults.failCalls('importFile');
+    await attachPhotos(1);
+    await expect(completeAndSubmit()).rejects.toThrow('is not stored yet');
   });
 
   test('does not wait for the photos of another form', async () => {
@@ -135,11 +141,19 @@ describe('a form submitted offline', () => {
 });
 
 describe('a refused form', () => {
-  test('keeps its answers and its reason, and does not block the next form', async () => {
+  test('does not block the next form', async () => {
     const nextId = await addAssignment();
     phone.setOnline(false);
     await completeAndSubmit();
     await completeAndSubmit(nextId);
+    server.cancelAssignment(assignmentId);
+    await reconnectPhone();
+    expect(server.earnings).toMatchObject([{ assignmentId: nextId }]);
+  });
+
+  test('keeps its answers and its reason after a restart', async () => {
+    phone.setOnline(false);
+    await completeAndSubmit();
     server.cancelAssignment(assignmentId);
     await reconnectPhone();
     await phone.restart();
@@ -147,7 +161,6 @@ describe('a refused form', () => {
       answers: { greeted: true },
       delivery: { status: 'refused', refusal: { reason: 'assignment_closed' } },
     });
-    expect(server.earnings).toMatchObject([{ assignmentId: nextId }]);
   });
 
   test('is accepted by the single retry if a delay was taken for a wrong clock', async () => {

@@ -11,7 +11,6 @@ import { ApiError } from '../../api/ApiError';
 import type { FieldworkContext } from '../context';
 import type { PhotoFiles } from '../photos/PhotoFiles';
 import { type Attempt, EMPTY_DRAFT } from '../records/schemas';
-import { hasPendingPhoto } from '../view/describePhotos';
 import { freezeForm } from './freezeForm';
 import { type QueueTask, QueueWorker } from './QueueWorker';
 import { requireRefusal } from './requireRefusal';
@@ -82,8 +81,8 @@ export class SubmissionQueue {
       throw new Error(`formStatus must be ready, is ${formStatus}`);
     }
     // Waiting for the compression would leave the proof in memory only, where a kill loses it.
-    if (hasPendingPhoto(work.photos)) {
-      throw new Error(`a photo of assignmentId ${assignmentId} is still being compressed`);
+    if (work.photos.some((photo) => photo.previewUri !== null)) {
+      throw new Error(`a photo of assignmentId ${assignmentId} is not stored yet`);
     }
 
     const { photos, editedAt } = records.drafts.get(assignmentId) ?? EMPTY_DRAFT;

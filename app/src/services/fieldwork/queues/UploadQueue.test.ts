@@ -121,8 +121,9 @@ describe('a refused photo', () => {
 describe('with 60 photos and every upload stalled', () => {
   beforeEach(async () => {
     phone.setOnline(false);
-    for (const questionId of ['shelves', 'entrance', 'checkout'])
+    for (const questionId of ['shelves', 'entrance', 'checkout']) {
       await attachPhotos(20, questionId);
+    }
     phone.connection.requestFaults.stallCalls('uploadPhoto');
   });
 

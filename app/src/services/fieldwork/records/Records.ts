@@ -18,12 +18,13 @@ import {
   captureSchema,
   type Draft,
   draftSchema,
+  EMPTY_CAPTURE,
   type UploadOutcomes,
   uploadOutcomesSchema,
 } from './schemas';
 
 /** Returns the id of an assignment's template in `Records.templates`. */
-export function getTemplateKey({ job }: Assignment): string {
+export function getAssignmentTemplateVersionId({ job }: Assignment): string {
   return getTemplateVersionId(job.templateId, job.templateVersion);
 }
 
@@ -54,15 +55,26 @@ export class Records {
       return new StoredCollection(options);
     };
     this.assignments = createCollection('assignments', assignmentSchema);
-    this.templates = createCollection('templates', formTemplateSchema, (templateKey) => {
+    this.templates = createCollection('templates', formTemplateSchema, (templateVersionId) => {
       for (const assignment of this.assignments.listValues()) {
-        if (getTemplateKey(assignment) === templateKey) onWorkChange(assignment.id);
+        if (getAssignmentTemplateVersionId(assignment) === templateVersionId)
+          onWorkChange(assignment.id);
       }
     });
     this.drafts = createCollection('drafts', draftSchema);
     this.attempts = createCollection('attempts', z.array(attemptSchema));
     this.uploads = createCollection('uploads', uploadOutcomesSchema);
     this.captures = createCollection('captures', captureSchema);
+  }
+
+  getCapture(assignmentId: string): Capture {
+    return this.captures.get(assignmentId) ?? EMPTY_CAPTURE;
+  }
+
+  /** Ignores an assignment whose records have been removed. */
+  updateCapture(assignmentId: string, changes: Partial<Capture>): void {
+    if (!this.assignments.get(assignmentId)) return;
+    this.captures.set(assignmentId, { ...this.getCapture(assignmentId), ...changes });
   }
 
   /** The assignment is last, so that an interrupted removal is found and repeated. */

@@ -1,12 +1,13 @@
 import type { Assignment } from '@orada/domain';
 
 import type { Records } from './Records';
-import { EMPTY_CAPTURE, EMPTY_DRAFT } from './schemas';
+import { EMPTY_DRAFT } from './schemas';
 
 /** Includes content on its way: an open picker, and a Submit tap that is being written. */
-function hasContent({ drafts, attempts, captures }: Records, assignmentId: string): boolean {
+function hasContent(records: Records, assignmentId: string): boolean {
+  const { drafts, attempts } = records;
   const { answers, photos } = drafts.get(assignmentId) ?? EMPTY_DRAFT;
-  const { openPicker, pendingPhotos } = captures.get(assignmentId) ?? EMPTY_CAPTURE;
+  const { openPicker, pendingPhotos } = records.getCapture(assignmentId);
   return (
     Object.keys(answers).length + photos.length + pendingPhotos.length > 0 ||
     drafts.getFault(assignmentId) !== undefined ||

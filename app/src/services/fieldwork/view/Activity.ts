@@ -9,6 +9,8 @@ export interface Activity {
   failedPhotoIds: string[];
   /** Photos of the draft that have no file on this phone. */
   photoIdsWithoutFile: string[];
+  /** Whether the pending photos wait for free disk space. */
+  isDiskFull: boolean;
   captureFailures: Record<string, CaptureFailure>;
 }
 
@@ -18,5 +20,6 @@ export const INITIAL_ACTIVITY: Activity = {
   uploadingPhotoId: null,
   failedPhotoIds: [],
   photoIdsWithoutFile: [],
+  isDiskFull: false,
   captureFailures: {},
 };

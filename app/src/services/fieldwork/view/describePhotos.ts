@@ -30,18 +30,15 @@ export function describePhotos(
     ...photo,
     ...describeUpload(photo.id, outcomes, activity),
     previewUri: null,
+    isProcessing: false,
   }));
   for (const { uri, ...photo } of pendingPhotos) {
     const isRecorded = photos.some(({ id }) => id === photo.id);
-    if (!isRecorded)
-      photos.push({ ...photo, uploadState: 'local', refusal: null, previewUri: uri });
+    if (isRecorded) continue;
+    const isProcessing = !activity.isDiskFull;
+    photos.push({ ...photo, uploadState: 'local', refusal: null, previewUri: uri, isProcessing });
   }
   return photos;
-}
-
-/** Whether a picked photo has yet to be compressed and added to the draft. */
-export function hasPendingPhoto(photos: FormPhoto[]): boolean {
-  return photos.some((photo) => photo.previewUri !== null);
 }
 
 /** A photo counts if its bytes are on this phone or on the server. */
