@@ -82,8 +82,9 @@ export function FormEditor({
   function getPrimaryAction(): ButtonProps {
     if (!nextSection || (isFormValidated && form.progress.issueCount === 0)) return finishAction;
     const openNextSection = () => openSection(nextSection.index);
-    if (issueCount > 0 && areErrorsShown)
+    if (issueCount > 0 && areErrorsShown) {
       return { label: t('form.skip'), onPress: openNextSection };
+    }
     const fullLabel = t('common.nextStep', { step: nextSection.title });
     const fitsButton = !isLargeText && nextSection.title.length <= MAX_BUTTON_TITLE_LENGTH;
     return {
@@ -103,10 +104,7 @@ export function FormEditor({
             title={section?.title ?? ''}
             sectionIndex={sectionIndex}
             progress={form.progress}
-            onPress={() => {
-              Keyboard.dismiss();
-              setOpenSheet('sections');
-            }}
+            onPress={() => setOpenSheet('sections')}
           />
         </>
       }

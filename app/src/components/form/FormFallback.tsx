@@ -48,7 +48,7 @@ export function FormFallback({ assignmentId }: { assignmentId: string }) {
   const { t } = useTranslation();
   const { fieldwork } = useUserServices();
   const work = useWork(assignmentId);
-  const isOffline = useConnectionStatus() === 'offline';
+  const connectionStatus = useConnectionStatus();
   const retryLabel = t('common.retry');
 
   if (work?.formStatus === 'damaged') return <DamagedDraftMessage assignmentId={assignmentId} />;
@@ -63,20 +63,26 @@ export function FormFallback({ assignmentId }: { assignmentId: string }) {
       />
     );
   }
-  if (isOffline) {
+  const hasDownloadFailed = connectionStatus === 'online' && work?.hasDownloadFailed;
+  if (connectionStatus === 'offline' || hasDownloadFailed) {
     return (
       <StateMessage
         icon={CloudDownload}
-        tone="neutral"
-        title={t('form.unavailable.downloadTitle')}
+        tone={hasDownloadFailed ? 'danger' : 'neutral'}
+        title={t(
+          hasDownloadFailed
+            ? 'form.unavailable.downloadFailedTitle'
+            : 'form.unavailable.downloadTitle',
+        )}
         message={t('form.unavailable.downloadMessage')}
         action={{ label: retryLabel, onPress: () => void fieldwork.refreshAssignments() }}
       />
     );
   }
+  // It shows the skeleton, or asks a signed-out user to sign in.
   return (
     <QueryFallback
-      query={{ isError: work?.hasDownloadFailed ?? false, refetch: fieldwork.refreshAssignments }}
+      query={{ isError: false, refetch: fieldwork.refreshAssignments }}
       skeleton={<FormSkeleton />}
     />
   );

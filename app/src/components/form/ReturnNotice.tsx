@@ -1,11 +1,12 @@
 import { type Assignment, type FormSections, getVisibleQuestionIds } from '@orada/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftState } from '../../hooks/useOpenDraft';
 import type { OpenDraft } from '../../store/openDraft';
-import { Banner } from '../ui';
+import { Banner, DetailLine } from '../ui';
 import { QuestionLinkSheet } from './QuestionLinkSheet';
 
 export interface ReturnNoticeProps {
@@ -41,6 +42,7 @@ export function ReturnNotice({ assignment, template, draft, onOpenQuestion }: Re
         message={note}
         actions={questionIds.length > 0 ? [showAction] : []}
       />
+      <DetailLine icon={MapPin}>{t('form.returned.submitAtSite')}</DetailLine>
       {isSheetOpen && (
         <QuestionLinkSheet
           title={t('form.returned.questions')}

@@ -62,6 +62,7 @@ export const form = {
   },
   returned: {
     title: 'The reviewer asks for changes',
+    submitAtSite: 'You must be at the site to submit again.',
     questions: 'Questions to fix',
     showQuestions_one: 'Show the question to fix',
     showQuestions_other: 'Show {{count}} questions to fix',
@@ -85,7 +86,8 @@ export const form = {
   },
   unavailable: {
     downloadTitle: 'The form is not on this phone yet',
-    downloadMessage: 'Connect once to download it. After that, it works without a connection.',
+    downloadFailedTitle: 'The form could not be downloaded',
+    downloadMessage: 'Find a connection and try again. Once downloaded, the form works offline.',
     readFailedTitle: 'Your answers could not be opened',
     damagedTitle: 'These answers are damaged',
     damagedMessage:

@@ -4,7 +4,7 @@ export const form: typeof en.form = {
   finish: 'Kontrol et ve gönder',
   skip: 'Şimdilik geç',
   save: {
-    saved: 'Kayıtlı',
+    saved: 'Kaydedildi',
     saving: 'Kaydediliyor',
     error: 'Kaydedilmedi',
     errorMessage: 'Son değişiklikler kaydedilmedi. Telefonda yer açın.',
@@ -18,9 +18,9 @@ export const form: typeof en.form = {
     answered: '{{answered}}/{{total}} yanıtlandı',
     remaining: '{{count}} eksik',
     noQuestions: 'Yanıtlanacak soru yok',
-    noQuestionsMessage: 'Önceki yanıtlarınıza göre bu bölümdeki sorular gerekmiyor.',
-    issues_one: 'Burada {{count}} soru eksik',
-    issues_other: 'Burada {{count}} soru eksik',
+    noQuestionsMessage: 'Önceki yanıtlarınıza göre bu bölümü doldurmanız gerekmiyor.',
+    issues_one: 'Bu bölümde {{count}} soru eksik',
+    issues_other: 'Bu bölümde {{count}} soru eksik',
     showIssue: 'Göster',
   },
   question: {
@@ -64,6 +64,7 @@ export const form: typeof en.form = {
   },
   returned: {
     title: 'Formda düzeltme istendi',
+    submitAtSite: 'Yeniden göndermek için işletmede olmalısınız.',
     questions: 'Düzeltilecek sorular',
     showQuestions_one: 'İlgili soruyu göster',
     showQuestions_other: 'İlgili {{count}} soruyu göster',
@@ -86,8 +87,10 @@ export const form: typeof en.form = {
     message: 'Yanıtlarınızı okuyabilirsiniz, ancak değiştiremez veya gönderemezsiniz.',
   },
   unavailable: {
-    downloadTitle: 'Form henüz bu telefonda değil',
-    downloadMessage: 'İndirmek için bir kez bağlanın. Sonrasında bağlantı olmadan da çalışır.',
+    downloadTitle: 'Form henüz indirilmedi',
+    downloadFailedTitle: 'Form indirilemedi',
+    downloadMessage:
+      'Bağlantınızı kontrol edip tekrar deneyin. Form bir kez indirildikten sonra internetsiz de çalışır.',
     readFailedTitle: 'Yanıtlarınız açılamadı',
     damagedTitle: 'Bu yanıtlar bozulmuş',
     damagedMessage:

@@ -18,7 +18,8 @@ export const submissionRefusals: typeof en.submissionRefusals = {
   mocked_fix:
     'Telefonunuz sahte bir konum bildirdi. Sahte konum uygulamalarını kapatıp yeniden gönderin.',
   photo_file_missing: 'Bu fotoğraf gönderilmedi ve artık bu telefonda yok. Yeniden çekin.',
-  photo_has_metadata: 'Bu fotoğrafta saklanamayacak gizli bilgiler var. Silip yeniden çekin.',
+  photo_has_metadata:
+    'Bu fotoğrafın dosyasında saklanamayacak ek bilgiler var. Silip yeniden çekin.',
   photo_mismatch: 'Bir fotoğraf dosyası bozulmuş. Fotoğrafı silip yeniden çekin.',
   photo_not_jpeg: 'Bu dosya desteklenen bir fotoğraf değil. Silip yeniden çekin.',
   photo_store_refused: 'Bu fotoğraf yüklenemedi. Telefonunuzda duruyor, tekrar deneyebilirsiniz.',

@@ -5,12 +5,13 @@ import { Keyboard } from 'react-native';
 import { useDraftState } from '../../../hooks/useOpenDraft';
 import { getQuestionEntry, type OpenDraft } from '../../../store/openDraft';
 import type { FormPhoto } from '../../../types/fieldwork';
+import { showUndoToast } from '../../common/showUndoToast';
 import { CaptureFailureBanner } from '../../photos/CaptureFailureBanner';
 import { CaptureTile } from '../../photos/CaptureTile';
 import { PhotoGrid } from '../../photos/PhotoGrid';
 import { RefusedPhotoBanner } from '../../photos/RefusedPhotoBanner';
 import { useUploadStatus } from '../../photos/useUploadStatus';
-import { Column, Row, showToast, Text } from '../../ui';
+import { Column, Row, Text } from '../../ui';
 import type { QuestionInputProps } from './QuestionInputProps';
 
 export function PhotoInput({ question, value, draft }: QuestionInputProps & { draft: OpenDraft }) {
@@ -31,16 +32,18 @@ export function PhotoInput({ question, value, draft }: QuestionInputProps & { dr
   }
 
   function deletePhoto(photo: FormPhoto) {
-    const undoRemoval = draft.removePhoto(photo.id);
-    showToast({
-      tone: 'primary',
-      message: t('photos.deleted'),
-      action: { label: t('common.undo'), onPress: undoRemoval },
-    });
+    showUndoToast(t, t('photos.deleted'), draft.removePhoto(photo.id));
   }
 
   return (
     <Column gap="md">
+      {/* Below a tile at the edge of the screen, the banner would be out of view. */}
+      {captureFailure && (
+        <CaptureFailureBanner
+          failure={captureFailure}
+          onOpenLibrary={() => capturePhotos('library')}
+        />
+      )}
       {photos.length === 0 ? (
         <Row align="stretch">
           <CaptureTile source="camera" onPress={capturePhotos} />
@@ -61,12 +64,6 @@ export function PhotoInput({ question, value, draft }: QuestionInputProps & { dr
             {formatSummary(photos)}
           </Text>
         </>
-      )}
-      {captureFailure && (
-        <CaptureFailureBanner
-          failure={captureFailure}
-          onOpenLibrary={() => capturePhotos('library')}
-        />
       )}
       {photos.map(
         (photo, index) =>
