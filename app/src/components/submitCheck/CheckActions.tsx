@@ -31,7 +31,6 @@ export function CheckActions({
   switch (status) {
     case 'passed':
       return <ActionRow primary={{ ...submit, icon: Send, isLoading: isSubmitting }} />;
-    case 'searching':
     case 'preparing_photos':
       return <ActionRow primary={disabledSubmit} />;
     case 'permission_denied':
@@ -43,8 +42,6 @@ export function CheckActions({
         />
       );
     case 'incomplete_form':
-    case 'window_not_started':
-    case 'window_ended':
       return (
         <ActionRow
           secondary={{ label: t('submitCheck.backToForm'), onPress: onBackToForm }}

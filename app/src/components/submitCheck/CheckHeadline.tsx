@@ -28,33 +28,26 @@ const COMPASS_POINTS = [
 const MAX_WALKING_DISTANCE_M = 2_000;
 const WALKING_DISTANCE_STEP_M = 10;
 
-function describeDistance(
+function formatDirections(
   t: TFunction,
   formatters: Formatters,
   fix: PositionFix,
   job: JobSnapshot,
 ) {
-  const distanceM = calculateDistanceM(fix, job);
-  const stepCount = Math.max(1, Math.round((distanceM - job.radiusM) / WALKING_DISTANCE_STEP_M));
+  const excessM = calculateDistanceM(fix, job) - job.radiusM;
+  const stepCount = Math.max(1, Math.round(excessM / WALKING_DISTANCE_STEP_M));
   const remainingM = stepCount * WALKING_DISTANCE_STEP_M;
   // A bearing just below 360° rounds to an index past the last point.
   const compassPoint =
     COMPASS_POINTS[Math.round(calculateBearingDegrees(fix, job) / 45)] ?? 'north';
   const direction = t(`submitCheck.directions.${compassPoint}`);
   const remainingDistance = formatters.formatDistance(remainingM);
-  return {
-    title: t('submitCheck.states.too_far.title', {
-      distance: formatMeasurement(formatters, distanceM, job.radiusM),
-    }),
-    message:
-      remainingM <= MAX_WALKING_DISTANCE_M
-        ? t('submitCheck.states.too_far.message', { direction, remainingDistance })
-        : t('submitCheck.states.too_far.distantMessage', { direction, address: job.address }),
-  };
+  return remainingM <= MAX_WALKING_DISTANCE_M
+    ? t('submitCheck.states.too_far.message', { direction, remainingDistance })
+    : t('submitCheck.states.too_far.distantMessage', { direction, address: job.address });
 }
 
-function describeCheck(t: TFunction, formatters: Formatters, { status, fix, job }: SubmitCheck) {
-  if (status === 'too_far' && fix) return describeDistance(t, formatters, fix, job);
+function describeStatus(t: TFunction, formatters: Formatters, { status, job }: SubmitCheck) {
   const replace = {
     company: job.companyName,
     address: job.address,
@@ -66,6 +59,20 @@ function describeCheck(t: TFunction, formatters: Formatters, { status, fix, job 
     title: t(`submitCheck.states.${status}.title`),
     message: t(`submitCheck.states.${status}.message`, { replace }),
   };
+}
+
+/** Every failure of the location rule states the distance, in the title or before the advice. */
+function describeCheck(t: TFunction, formatters: Formatters, check: SubmitCheck) {
+  const { status, failures, fix, job } = check;
+  if (!fix || failures.length === 0) return describeStatus(t, formatters, check);
+  const distanceText = t('submitCheck.states.too_far.title', {
+    distance: formatMeasurement(formatters, calculateDistanceM(fix, job), job.radiusM),
+  });
+  if (status === 'too_far') {
+    return { title: distanceText, message: formatDirections(t, formatters, fix, job) };
+  }
+  const { title, message } = describeStatus(t, formatters, check);
+  return { title, message: `${distanceText}. ${message}` };
 }
 
 /** The outcome of the check, and what to do about it. */

@@ -22,7 +22,7 @@ export const submitCheck = {
     passed: { title: 'You are at the site', message: '{{company}} · {{address}}' },
     searching: {
       title: 'Finding your position',
-      message: 'This takes a few seconds. It is quicker outside or near a window.',
+      message: 'The search takes a few seconds. It is quicker outside or near a window.',
     },
     too_far: {
       title: 'You are {{distance}} from the site',
@@ -32,7 +32,7 @@ export const submitCheck = {
     inaccurate: {
       title: 'Your position is not precise enough',
       message:
-        'It must be accurate to {{maxAccuracy}}. Turn on Wi-Fi, go to an entrance or a window and wait a moment.',
+        'The position must be accurate to {{maxAccuracy}}. Turn on Wi-Fi, go to an entrance or a window and wait a moment.',
     },
     timed_out: {
       title: 'Your position was not found',
@@ -51,7 +51,7 @@ export const submitCheck = {
     window_ended: {
       title: 'The visit window has closed',
       message:
-        'It closed {{windowEnd}}. Your answers are saved. Ask the agency to extend the window.',
+        'The window closed {{windowEnd}}. Ask the agency to extend it. Your answers are saved.',
     },
     wrong_clock: {
       title: 'Your phone’s clock is wrong',

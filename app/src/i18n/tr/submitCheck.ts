@@ -25,7 +25,7 @@ export const submitCheck: typeof en.submitCheck = {
     passed: { title: 'İşletmedesiniz', message: '{{company}} · {{address}}' },
     searching: {
       title: 'Konumunuz aranıyor',
-      message: 'Birkaç saniye sürer. Dışarıda veya pencere yanında daha hızlı bulunur.',
+      message: 'Arama birkaç saniye sürer; dışarıda veya pencere yanında daha hızlıdır.',
     },
     too_far: {
       title: 'İşletmeden {{distance}} uzaktasınız',
@@ -122,7 +122,7 @@ export const submitCheck: typeof en.submitCheck = {
     sentTitle: 'Form gönderildi',
     sentMessage: 'Artık ayrılabilirsiniz. İnceleme bitince size haber vereceğiz.',
     locationConfirmed: 'Konum doğrulandı',
-    locationDetail: 'İşletmeye {{distance}} mesafede, {{time}}',
+    locationDetail: '{{distance}} mesafeden, {{time}}',
     form: {
       queued: 'Form gönderilmeyi bekliyor',
       sending: 'Form gönderiliyor',

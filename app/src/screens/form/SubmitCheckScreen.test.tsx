@@ -86,6 +86,19 @@ describe('with a fix that fails the rule', () => {
     expect(getSubmitButton()).toBeDisabled();
   });
 
+  it.each([
+    ['its accuracy', { fix: { accuracyM: 250 } }],
+    ['its age', { fix: { fixTime: Date.now() - HOUR_MS } }],
+    ['the window', { job: { windowEnd: Date.now() - HOUR_MS } }],
+  ])('gives the distance and Retry when the cause is %s', async (_cause, { fix, job }) => {
+    const visit = await openSubmitCheck({ job });
+
+    await visit.emitFix(80, fix);
+
+    expect(screen.getByText(/^You are 80 m from the site\./)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
   it('offers the contact of the agency, which can correct the site', async () => {
     const visit = await openSubmitCheck();
 
