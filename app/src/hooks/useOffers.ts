@@ -44,18 +44,18 @@ export function useDistanceOrigin() {
 
 /** The inspector's open offers, nearest first, and those lost to others in the last day. */
 export function useOffers() {
-  const { firestore } = useServices().firebase;
+  const { firebase, clock } = useServices();
   const queryClient = useQueryClient();
   const { id: inspectorId, expertise } = useInspector();
   const { origin, refreshOrigin } = useDistanceOrigin();
   const query = useLiveQuery({
     queryKey: OFFER_QUERY_KEYS.sent,
-    subscribe: watchSentOffers(firestore, inspectorId),
+    subscribe: watchSentOffers(firebase.firestore, inspectorId),
     isPersisted: true,
   });
   const { data: allLostOffers, refetch: refreshLostOffers } = useLiveQuery({
     queryKey: OFFER_QUERY_KEYS.lost,
-    subscribe: watchLostOffers(firestore, inspectorId),
+    subscribe: watchLostOffers(firebase.firestore, inspectorId, clock.now() - DAY_MS),
     isPersisted: true,
   });
   const unexpiredOffers = useCurrentOffers(query.data);

@@ -1,21 +1,16 @@
 import type { ListedOffer, Offer } from '@orada/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LayoutAnimation, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, SPACING } from '../../constants/theme';
 import { useSettledValue } from '../../hooks/useSettledValue';
-import { List } from '../ui';
-import { LostOfferGroup } from './LostOfferGroup';
+import { List, SectionHeader } from '../ui';
+import { listOfferRows, type OfferRow } from './listOfferRows';
+import { LostOfferCard } from './LostOfferCard';
 import { OfferCard } from './OfferCard';
-
-/**
- * The list keeps its first visible row in place when rows above it change. At the top that row is
- * this spacer, so a new nearest offer appears on screen instead of above it.
- */
-const TOP_SPACER = 'top_spacer';
-type OfferRow = ListedOffer | typeof TOP_SPACER;
 
 interface OfferListProps {
   offers: ListedOffer[];
@@ -37,6 +32,7 @@ export function OfferList({
   onOpen,
   onRefresh,
 }: OfferListProps) {
+  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<OfferRow>>(null);
   const isMotionReduced = useReducedMotion();
   const animateNextLayout = useCallback(() => {
@@ -48,34 +44,39 @@ export function OfferList({
     });
   }, [isMotionReduced]);
 
-  const content = useMemo(() => {
-    const rows: OfferRow[] = offers.length > 0 ? [TOP_SPACER, ...offers] : [];
-    return { rows, lostOffers };
-  }, [offers, lostOffers]);
-  const { settledValue: shownContent, touchHandlers } = useSettledValue(content, animateNextLayout);
+  const rows = useMemo(() => listOfferRows(offers, lostOffers), [offers, lostOffers]);
+  const { settledValue: shownRows, touchHandlers } = useSettledValue(rows, animateNextLayout);
 
-  function renderRow({ item }: { item: OfferRow }) {
-    if (item === TOP_SPACER) return <View style={styles.spacer} />;
-    const isLeaving = !offers.some(({ offer }) => offer.id === item.offer.id);
-    return (
-      <View style={styles.row}>
-        <OfferCard {...item} isLeaving={isLeaving} onOpen={onOpen} />
-      </View>
-    );
+  function renderRow(row: OfferRow) {
+    switch (row.type) {
+      case 'spacer':
+        return null;
+      case 'empty_state':
+        return emptyState;
+      case 'offer': {
+        const isLeaving = !offers.some(({ offer }) => offer.id === row.key);
+        return <OfferCard {...row.listedOffer} isLeaving={isLeaving} onOpen={onOpen} />;
+      }
+      case 'lost_header':
+        return <SectionHeader title={t('offers.lostTitle')} count={row.offerCount} />;
+      case 'lost_offer':
+        return <LostOfferCard job={row.offer.job} />;
+    }
   }
 
   return (
     <List
       ref={listRef}
       testID="offer-list"
-      data={shownContent.rows}
-      keyExtractor={(row) => (row === TOP_SPACER ? row : row.offer.id)}
-      getItemType={(row) => (row === TOP_SPACER ? row : 'offer')}
-      renderItem={renderRow}
+      data={shownRows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item: row }) => (
+        <View style={row.type === 'spacer' ? styles.spacer : styles.row}>{renderRow(row)}</View>
+      )}
       ItemSeparatorComponent={null}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={<LostOfferGroup offers={shownContent.lostOffers} />}
       maintainVisibleContentPosition={{ disabled: false }}
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.md + bottomInset }]}
       onRefresh={onRefresh}

@@ -11,7 +11,7 @@ export const offers: typeof en.offers = {
   previousOffer: 'Önceki teklif',
   nextOffer: 'Sonraki teklif',
 
-  emptyTitle: 'Henüz iş yok',
+  emptyTitle: 'Yeni iş yok',
   emptyMessage: 'Şu anda teklif yok; konumunuzu güncel tutun.',
   filteredOut: {
     near_me: {

@@ -146,6 +146,12 @@ describe('a lost offer', () => {
     );
   });
 
+  test('is rendered only near the visible part of a long list', async () => {
+    const lostOffers = Array.from({ length: 300 }, () => markAsLost(buildOfferAt(2)));
+    await renderOffers([], { lostOffers });
+    expect(screen.getAllByTestId('lost-offer').length).toBeLessThan(30);
+  });
+
   test('is gone after a day', async () => {
     await renderOffers([], { lostOffers: [markAsLost(buildOfferAt(2), Date.now() - DAY_MS)] });
     expect(screen.queryByTestId('lost-offer')).toBeNull();

@@ -1,12 +1,9 @@
-import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
+import { type Firestore, orderBy, query, where } from 'firebase/firestore';
 
 import { getCollection } from '../firestore/documents';
 import { watchDocuments } from '../firestore/listeners';
 
-const MAX_LOST_OFFER_COUNT = 20;
-
-// Neither query filters by the current time, because the device clock can be wrong.
-
+/** Does not filter by the current time, because the device clock can be wrong. */
 export function watchSentOffers(firestore: Firestore, inspectorId: string) {
   return watchDocuments(
     query(
@@ -17,14 +14,13 @@ export function watchSentOffers(firestore: Firestore, inspectorId: string) {
   );
 }
 
-export function watchLostOffers(firestore: Firestore, inspectorId: string) {
+export function watchLostOffers(firestore: Firestore, inspectorId: string, lostAfter: number) {
   return watchDocuments(
     query(
       getCollection(firestore, 'offers'),
       where('inspectorId', '==', inspectorId),
-      where('lostAt', '>', 0),
+      where('lostAt', '>', lostAfter),
       orderBy('lostAt', 'desc'),
-      limit(MAX_LOST_OFFER_COUNT),
     ),
   );
 }
