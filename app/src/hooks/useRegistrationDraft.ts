@@ -1,39 +1,47 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { countSchema, EXPERTISE_TAGS, JOB_TYPES, PROVINCES } from '@orada/domain';
+import { useCallback } from 'react';
+import { z } from 'zod/v3';
 
-import { useServices, useUserServices } from '../contexts/ServicesContext';
 import {
-  type RegistrationDraft,
-  RegistrationDraftStorage,
-} from '../services/registration/RegistrationDraftStorage';
+  type ApplicationValues,
+  EMPTY_APPLICATION,
+} from '../services/registration/applicationValues';
+import { useStoredDraft } from './useStoredDraft';
 
+export interface RegistrationDraft {
+  stepIndex: number;
+  values: ApplicationValues;
+}
+
+/** Parsing drops every other field, which keeps the IBAN and the consents out of storage. */
+const storedDraftSchema = z.object({
+  stepIndex: countSchema,
+  values: z.object({
+    fullName: z.string(),
+    phone: z.string(),
+    city: z.enum(PROVINCES).nullable(),
+    types: z.array(z.enum(JOB_TYPES)),
+    expertise: z.array(z.enum(EXPERTISE_TAGS)),
+    coordinates: z.string(),
+    radiusKm: z.number(),
+  }),
+});
+
+/** Keeps a half-filled registration across a restart. */
 export function useRegistrationDraft() {
-  const { storage, crashReporter } = useServices();
-  const { userId } = useUserServices();
-  const [draftStorage] = useState(() => new RegistrationDraftStorage(storage, userId));
-  const [hasSaveError, setHasSaveError] = useState(false);
-
-  // Read once per mount. From then on the form holds the current values.
-  const draftQuery = useQuery({
-    queryKey: ['registrationDraft'],
-    queryFn: () => draftStorage.readDraft(),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-
-  const saveDraft = useCallback(
-    (draft: RegistrationDraft) => {
-      draftStorage.writeDraft(draft).then(
-        () => setHasSaveError(false),
-        () => setHasSaveError(true),
-      );
-    },
-    [draftStorage],
+  const { initialDraft, saveDraft, ...draftState } = useStoredDraft(
+    'registration',
+    storedDraftSchema,
   );
-
-  function removeDraft() {
-    draftStorage.removeDraft().catch((error) => crashReporter.reportError(error));
-  }
-
-  return { draftQuery, hasSaveError, saveDraft, removeDraft };
+  return {
+    ...draftState,
+    initialDraft: {
+      stepIndex: initialDraft?.stepIndex ?? 0,
+      values: { ...EMPTY_APPLICATION, ...initialDraft?.values },
+    },
+    saveDraft: useCallback(
+      (draft: RegistrationDraft) => saveDraft(storedDraftSchema.parse(draft)),
+      [saveDraft],
+    ),
+  };
 }

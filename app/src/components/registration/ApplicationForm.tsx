@@ -6,11 +6,11 @@ import { Keyboard } from 'react-native';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useCallable } from '../../hooks/useCallable';
 import { useLanguage } from '../../hooks/useLanguage';
+import type { RegistrationDraft } from '../../hooks/useRegistrationDraft';
 import {
   type ApplicationValues,
   toApplicationInput,
 } from '../../services/registration/applicationValues';
-import type { RegistrationDraft } from '../../services/registration/RegistrationDraftStorage';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { SubmitFooter } from '../common/SubmitFooter';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';

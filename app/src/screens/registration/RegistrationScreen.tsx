@@ -10,14 +10,14 @@ import { useRegistrationDraft } from '../../hooks/useRegistrationDraft';
 
 export function RegistrationScreen() {
   const { t } = useTranslation();
-  const { draftQuery, hasSaveError, saveDraft, removeDraft } = useRegistrationDraft();
+  const draft = useRegistrationDraft();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
-  if (!draftQuery.data) {
+  if (draft.isLoading || draft.hasReadError) {
     return (
       <Screen header={<ScreenHeader title={t('registration.title')} />}>
-        {draftQuery.isError ? (
-          <StorageErrorMessage onRetry={() => void draftQuery.refetch()} />
+        {draft.hasReadError ? (
+          <StorageErrorMessage onRetry={draft.retryRead} />
         ) : (
           <Skeleton>
             <SkeletonBlock width="70%" height={32} />
@@ -30,13 +30,13 @@ export function RegistrationScreen() {
   }
   return (
     <ApplicationForm
-      initialDraft={draftQuery.data}
+      initialDraft={draft.initialDraft}
       submitLabel={t('registration.submit')}
       exitAction={{ label: t('profile.signOut.label'), onPress: () => setIsSignOutOpen(true) }}
-      onDraftChange={saveDraft}
-      onSubmitted={removeDraft}
+      onDraftChange={draft.saveDraft}
+      onSubmitted={draft.removeDraft}
     >
-      {hasSaveError && <Banner tone="warning" message={t('registration.draftNotSaved')} />}
+      {draft.hasSaveError && <Banner tone="warning" message={t('registration.draftNotSaved')} />}
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </ApplicationForm>
   );
