@@ -51,12 +51,26 @@ test('Pending changes to a matching offer as soon as the application is approved
   const applicant = await seeder.addInspector({ status: 'pending' });
   await seeder.addJob({ sendCount: 1, offersExpireAt: Date.now() + HOUR_MS, feeMinor: 48_000 });
   const phone = await openPhone(applicant);
+  await expect(new RegistrationPage(phone).pendingTitle).toBeVisible();
   const inspectorsPage = new InspectorsPage(await openPhone(await seeder.addAdmin()));
   await inspectorsPage.openTab();
 
   await inspectorsPage.approveApplications(applicant.fullName);
 
   await expect(phone.getText('₺480')).toBeVisible();
+});
+
+test('Pending shows the time of its last update after an offline restart', async ({
+  seeder,
+  openPhone,
+}) => {
+  const phone = await openPhone(await seeder.addInspector({ status: 'pending' }));
+  await expect(new RegistrationPage(phone).pendingTitle).toBeVisible();
+
+  await phone.setNetwork('offline');
+  await phone.restart();
+
+  await expect(phone.getText(/^Offline\. Updated .+ \d\d:\d\d\.$/)).toBeVisible();
 });
 
 test('the IBAN "TR00 1234" shows a validation error', async ({ openPhone }) => {

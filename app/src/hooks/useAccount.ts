@@ -8,6 +8,10 @@ export function useUser() {
   return useStore(useUserServices().account.store, (state) => state.user);
 }
 
+export function useAccountSyncTime(): number | undefined {
+  return useStore(useUserServices().account.store, (state) => state.syncedAt);
+}
+
 /** For screens that only a registered inspector can open. */
 export function useInspector(): Inspector {
   const user = useUser();

@@ -107,6 +107,5 @@ export const registration = {
       'A form that you submitted before the suspension is still delivered, with its photos.',
   },
   reason: 'Reason',
-  offlineStatus: 'This status may be out of date.',
   offlineForm: 'Fill this in now and send it later.',
 };

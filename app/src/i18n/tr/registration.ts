@@ -111,6 +111,5 @@ export const registration: typeof en.registration = {
       'Hesabınız askıya alınmadan önce gönderdiğiniz formlar fotoğraflarıyla birlikte yine de iletilir.',
   },
   reason: 'Neden',
-  offlineStatus: 'Bu durum güncel olmayabilir.',
   offlineForm: 'Şimdi doldurup sonra gönderebilirsiniz.',
 };

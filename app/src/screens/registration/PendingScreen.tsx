@@ -9,15 +9,21 @@ import { ApplicationProgress } from '../../components/registration/ApplicationPr
 import { DecisionNotice } from '../../components/registration/DecisionNotice';
 import { UnsentWorkCard } from '../../components/registration/UnsentWorkCard';
 import { Button, MenuRow, Screen } from '../../components/ui';
-import { useInspector } from '../../hooks/useAccount';
+import { useAccountSyncTime, useInspector } from '../../hooks/useAccount';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../types/navigation';
 
 /** The home screen of an inspector who is pending, rejected or suspended. */
 export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const syncedAt = useAccountSyncTime();
   const inspector = useInspector();
   const { status, rejectionReason, suspensionReason, ibanLast4 } = inspector;
   const openApplication = () => navigation.navigate('EditApplication');
+  const updateText = syncedAt
+    ? t('connection.updated', { time: formatDateTime(syncedAt, 'inline') })
+    : undefined;
   return (
     <Screen
       footer={
@@ -26,7 +32,7 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>) {
         )
       }
     >
-      <ConnectionBanner offlineMessage={t('registration.offlineStatus')} />
+      <ConnectionBanner offlineMessage={updateText} />
       {status === 'pending' && <ApplicationProgress inspector={inspector} />}
       {status === 'rejected' && <DecisionNotice status={status} reason={rejectionReason} />}
       {status === 'suspended' && <DecisionNotice status={status} reason={suspensionReason} />}

@@ -1,6 +1,7 @@
 import { type User, type UserPreferences, userSchema } from '@orada/domain';
 import { onAuthStateChanged } from 'firebase/auth';
 import { doc, updateDoc } from 'firebase/firestore';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters, Unsubscribe } from '../../types/adapters';
@@ -13,6 +14,8 @@ import { withTimeout } from '../withTimeout';
 export interface AccountState {
   /** Null if the user has not registered. Undefined until the server or the cache has answered. */
   user: User | null | undefined;
+  /** When the server last confirmed `user`. */
+  syncedAt?: number;
   /** `lost` means that Firebase has no session for this user. Local work continues. */
   authStatus: 'restoring' | 'active' | 'lost';
 }
@@ -21,20 +24,29 @@ export interface AccountState {
 export class Account {
   readonly store = createStore<AccountState>(() => ({ user: undefined, authStatus: 'restoring' }));
   private readonly storedUser: StoredValue<User | null>;
+  private readonly storedSyncTime: StoredValue<number>;
   private stopAuthListener?: Unsubscribe;
   private stopUserListener?: Unsubscribe;
 
   constructor(
-    private readonly adapters: Pick<Adapters, 'firebase' | 'storage' | 'crashReporter'>,
+    private readonly adapters: Pick<Adapters, 'firebase' | 'storage' | 'clock' | 'crashReporter'>,
     private readonly userId: string,
   ) {
     const key = getUserKey(userId, 'user');
     this.storedUser = new StoredValue(adapters.storage, key, userSchema.nullable());
+    this.storedSyncTime = new StoredValue(
+      adapters.storage,
+      getUserKey(userId, 'userSyncedAt'),
+      z.number(),
+    );
   }
 
   /** Awaits no network call. Calls `onDeleted` if the server no longer has a known user. */
   async start(onDeleted: () => void): Promise<void> {
-    this.store.setState({ user: await readReplaceableValue(this.storedUser) });
+    this.store.setState({
+      user: await readReplaceableValue(this.storedUser),
+      syncedAt: await readReplaceableValue(this.storedSyncTime),
+    });
     this.stopAuthListener = onAuthStateChanged(this.adapters.firebase.auth, (authUser) => {
       const isActive = authUser?.uid === this.userId;
       this.stopUserListener?.();
@@ -89,7 +101,9 @@ export class Account {
       const { claims } = await authUser.getIdTokenResult();
       if (claims.admin !== true) await authUser.getIdToken(true);
     }
-    this.store.setState({ user });
+    const syncedAt = this.adapters.clock.now();
+    this.store.setState({ user, syncedAt });
     await this.storedUser.write(user);
+    await this.storedSyncTime.write(syncedAt);
   }
 }
