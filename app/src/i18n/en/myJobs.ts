@@ -71,13 +71,13 @@ export const myJobs = {
       'It will be offered to other inspectors, and you will not be paid for it. Your answers and photos will be deleted.',
     reasonRequired: 'Choose a reason first.',
     confirm: 'Release',
-    done: 'Job released',
+    done: 'Job released.',
   },
   discard: {
     action: 'Delete my draft',
     title: 'Delete your draft?',
     message:
       'Your answers and photos for this job will be deleted from this phone. This cannot be undone.',
-    done: 'Draft deleted',
+    done: 'Draft deleted.',
   },
 };

@@ -22,6 +22,7 @@ export const signIn = {
   spamHint: 'No e-mail? Look in your spam folder.',
   changeEmail: 'Change e-mail',
   submit: 'Sign in',
+  openingAccount: 'Opening your account',
   useAnotherAccount: 'Use another account',
 };
 

@@ -2,7 +2,7 @@ import type * as en from '../en/earnings';
 
 export const earnings: typeof en.earnings = {
   totals: { approved: 'Onaylandı, ödenecek', pending: 'İnceleme bekleyen', paid: 'Ödenen' },
-  filters: { all: 'Tümü', pending: 'Bekleyen', approved: 'Onaylanan', paid: 'Ödenen' },
+  filters: { all: 'Tümü', pending: 'Bekleyen', approved: 'Onaylı', paid: 'Ödenen' },
   statuses: { pending: 'Bekliyor', approved: 'Onaylandı', paid: 'Ödendi' },
   dates: { pending: 'Gönderim: {{date}}', approved: 'Onay: {{date}}', paid: 'Ödeme: {{date}}' },
   empty: {

@@ -20,7 +20,7 @@ export const myJobs: typeof en.myJobs = {
   },
   downloadFailed:
     'Form henüz bu telefonda değil. Ziyarete gitmeden önce Orada’yı internete bağlıyken açın.',
-  returned: 'Düzeltip işletmedeyken yeniden gönderin',
+  returned: 'Düzeltip işletmedeyken gönderin',
   windowEnded: 'Ziyaret aralığı sona erdi. Gitmeden önce ajanstan süreyi uzatmasını isteyin.',
   actions: {
     startForm: 'Forma başla',
@@ -74,13 +74,13 @@ export const myJobs: typeof en.myJobs = {
       'İş başka denetçilere teklif edilir ve ücreti size ödenmez. Yanıtlarınız ve fotoğraflarınız silinir.',
     reasonRequired: 'Önce bir neden seçin.',
     confirm: 'İşi bırak',
-    done: 'İş bırakıldı',
+    done: 'İş bırakıldı.',
   },
   discard: {
     action: 'Taslağımı sil',
     title: 'Taslağınız silinsin mi?',
     message:
       'Bu işe ait yanıtlarınız ve fotoğraflarınız bu telefondan silinir. Bu işlem geri alınamaz.',
-    done: 'Taslak silindi',
+    done: 'Taslak silindi.',
   },
 };

@@ -15,16 +15,17 @@ export const signIn: typeof en.signIn = {
     invalid_format: 'Adresi kontrol edin. @ ve alan adı içermeli, Türkçe karakter içermemeli.',
   },
   sendCode: 'Kod gönder',
-  codeTitle: 'E-postanızı kontrol edin',
+  codeTitle: 'Kodu girin',
   codeMessage:
     '<bold>{{email}}</bold> adresine altı haneli bir kod gönderdik. Kod 10 dakika geçerli.',
   codeLabel: 'Altı haneli kod',
   resendIn: 'Yeni kod için {{time}} bekleyin',
   resend: 'Yeni kod gönder',
   resent: 'Yeni kod gönderildi.',
-  spamHint: 'E-posta gelmediyse gereksiz (spam) klasörüne bakın.',
+  spamHint: 'E-posta gelmediyse spam klasörüne bakın.',
   changeEmail: 'Adresi değiştir',
   submit: 'Giriş yap',
+  openingAccount: 'Hesabınız açılıyor',
   useAnotherAccount: 'Başka bir hesap kullan',
 };
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { Button, Column, LogoPin, Screen, Spinner } from '../../components/ui';
+import { Button, Column, LogoPin, Screen, Spinner, Text } from '../../components/ui';
 import { useServices, useUserServices } from '../../contexts/ServicesContext';
 
 /** Shown after a first sign-in on this phone, until the account's status is known. */
@@ -19,6 +19,9 @@ export function AccountLoadingScreen() {
           <Column fill gap="xl" align="center" justify="center">
             <LogoPin height={64} />
             <Spinner />
+            <Text color="textMuted" align="center">
+              {t('signIn.openingAccount')}
+            </Text>
           </Column>
         }
       />
