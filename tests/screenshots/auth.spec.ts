@@ -1,3 +1,5 @@
+import { SIGN_IN_CODE_RESEND_INTERVAL_MS } from '@orada/domain';
+
 import { SignInPage } from '../e2e/pages/SignInPage';
 import { expect, test } from './support';
 
@@ -35,6 +37,7 @@ test('e-mail screen', async ({ openPhone, capture, t }) => {
 test('code screen', async ({ openPhone, capture, t }) => {
   const phone = await openPhone();
   const signInPage = new SignInPage(phone);
+  await phone.page.clock.install();
   const code = await signInPage.requestCode(EMAIL);
   await signInPage.codeField.fill('4072');
   await capture('auth-code');
@@ -42,4 +45,14 @@ test('code screen', async ({ openPhone, capture, t }) => {
   await signInPage.enterWrongCode(code);
   await expect(phone.getText(t('refusals.code_incorrect', { count: 4 }))).toBeVisible();
   await capture('auth-code-incorrect');
+
+  await phone.page.clock.fastForward(SIGN_IN_CODE_RESEND_INTERVAL_MS);
+  await phone.setNetwork('stalled');
+  await signInPage.codeField.fill(code);
+  await expect(phone.getButton(t('signIn.resend'))).toBeVisible();
+  await capture('auth-code-verifying');
+
+  await phone.setNetwork('offline');
+  await expect(signInPage.retryButton).toBeVisible();
+  await capture('auth-code-unreachable');
 });

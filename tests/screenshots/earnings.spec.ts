@@ -66,3 +66,15 @@ test('no earnings', async ({ seeder, openPhone, capture, t }) => {
   await expect(phone.getText(t('earnings.empty.paid.title'))).toBeVisible();
   await capture('earnings-filtered-empty');
 });
+
+test('earnings that fail to load', async ({ seeder, collections, openPhone, capture, t }) => {
+  const inspector = await seeder.addInspector();
+  const { id } = await seeder.addAssignment(inspector.id, { status: 'submitted' });
+  // A document that fails its schema makes the query fail.
+  await collections.earnings.doc(id).update({ jobTitle: null });
+  const phone = await openPhone(inspector);
+
+  await new EarningsPage(phone).open();
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('earnings-error');
+});

@@ -7,6 +7,7 @@ import {
   planJob,
 } from '../../dev/seed/demo/jobPlan';
 import type { Seeder } from '../../dev/seed/Seeder';
+import { EarningsPage } from '../e2e/pages/EarningsPage';
 import { JobDetailPage } from '../e2e/pages/JobDetailPage';
 import { MyJobsPage } from '../e2e/pages/MyJobsPage';
 import { LONG_JOB } from '../support/visit/longJob';
@@ -48,6 +49,10 @@ test('open jobs', async ({ seeder, openPhone, capture, t }) => {
   await capture('job-detail-end');
   await jobDetail.chooseReleaseReason('site_closed');
   await capture('job-detail-release');
+  await phone.page.route('**/releaseAssignment', (route) => route.fulfill({ status: 503 }));
+  await phone.getButton(t('myJobs.release.confirm')).click();
+  await expect(phone.getText(t('errors.unreachable'))).toBeVisible();
+  await capture('job-detail-release-error');
   await phone.getButton(t('common.cancel')).click();
   await phone.getButton(t('common.goBack')).click();
 
@@ -123,6 +128,10 @@ test('long titles and fees', async ({ seeder, openPhone, capture, t }) => {
   });
   await expect(phone.getText(t('myJobs.readiness.ready'))).toBeVisible();
   await capture('my-jobs-long');
+
+  await phone.getText(t('myJobs.windowEnded')).click();
+  await phone.getText(t('profile.contact.write')).scrollIntoViewIfNeeded();
+  await capture('job-detail-window-ended');
 });
 
 test('no jobs', async ({ seeder, openPhone, capture, t }) => {
@@ -140,4 +149,23 @@ test('no jobs', async ({ seeder, openPhone, capture, t }) => {
   await phone.setNetwork('online');
   await expect(phone.getText(t('myJobs.empty.title'))).toBeVisible();
   await capture('my-jobs-empty');
+});
+
+test('jobs that fail to load', async ({ seeder, collections, openPhone, capture, t }) => {
+  const inspector = await seeder.addInspector();
+  const { id, job } = await seeder.addAssignment(inspector.id, { status: 'approved' });
+  // A document that fails its schema makes the query fail.
+  await collections.assignments.doc(id).update({ job: null });
+  const phone = await openPhone(inspector);
+  const earnings = new EarningsPage(phone);
+  const failureTitle = phone.getText(t('connection.loadFailedTitle'));
+
+  await new MyJobsPage(phone).open();
+  await expect(failureTitle).toBeVisible();
+  await capture('my-jobs-error');
+
+  await earnings.open();
+  await earnings.getRow(job.title).click();
+  await expect(failureTitle).toBeVisible();
+  await capture('job-detail-error');
 });

@@ -42,7 +42,7 @@ test('list, map and decline', async ({ openOffers, capture, t }) => {
 
   await offersPage.mapButton.click();
   await offersPage.nextOfferButton.click();
-  await expect(phone.getText(t('offers.selection', { number: 2, total: 4 }))).toBeVisible();
+  await expect(phone.getText(t('common.fraction', { number: 2, total: 4 }))).toBeVisible();
   await expect(offersPage.getCard(SITES.besiktas.address)).toBeInViewport();
   await capture('offers-map');
 
@@ -108,6 +108,7 @@ test('lost offers and an empty filter', async ({ openOffers, capture, t }) => {
     planLostOffer('restaurant', 'karakoy'),
     planLostOffer('clothingStore', 'suadiye'),
   ]);
+  await phone.getText(t('offers.lostTitle')).scrollIntoViewIfNeeded();
   await offersPage.lostOffers.last().scrollIntoViewIfNeeded();
   await capture('offers-lost');
 
@@ -121,6 +122,12 @@ test('far from home', async ({ openOffers, capture }) => {
   await expect(offersPage.updateLocationButton).toBeVisible();
   await expect(offersPage.getCard(address)).toContainText('km');
   await capture('offers-far-from-home');
+});
+
+test('on a phone that was never asked about notifications', async ({ openOffers, capture, t }) => {
+  const { phone } = await openOffers(planOpenOffers(), { notificationPermission: 'undetermined' });
+  await expect(phone.getButton(t('notifications.allow'))).toBeVisible();
+  await capture('offers-notification-permission');
 });
 
 test('a long address, a seven-digit fee and no map', async ({ openOffers, capture }) => {

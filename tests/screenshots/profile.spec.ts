@@ -21,6 +21,8 @@ test('profile and its edit screens', async ({ seeder, openPhone, capture, t }) =
   await profilePage.openTab();
   await expect(profilePage.updateLocationButton).toBeVisible();
   await capture('profile');
+  await profilePage.deleteAccountButton.scrollIntoViewIfNeeded();
+  await capture('profile-end');
 
   for (const [name, labelKey] of Object.entries(EDIT_SCREEN_LABELS)) {
     await profilePage.getRow(t(labelKey)).click();
@@ -32,6 +34,8 @@ test('profile and its edit screens', async ({ seeder, openPhone, capture, t }) =
   await profilePage.getRow(t('privacy.title')).click();
   await expect(phone.getText(t('privacy.heading'))).toBeVisible();
   await capture('profile-privacy');
+  await phone.getText(t('profile.contact.write')).scrollIntoViewIfNeeded();
+  await capture('profile-privacy-end');
 });
 
 test('profile with long values and location denied', async ({ seeder, openPhone, capture, t }) => {
@@ -59,6 +63,33 @@ test('profile offline, with unsent work', async ({ seeder, openPhone, capture, t
   await profilePage.signOutRow.click();
   await expect(phone.getText(t('profile.signOut.unsentTitle'))).toBeVisible();
   await capture('profile-sign-out-unsent');
+});
+
+test('account requests that fail', async ({ seeder, openPhone, capture, t }) => {
+  const phone = await openPhone(await seeder.addInspector());
+  const profilePage = new ProfilePage(phone);
+  await phone.page.route('**/{updateProfile,getDeletionSummary}', (route) =>
+    route.fulfill({ status: 503 }),
+  );
+  await profilePage.openTab();
+
+  await profilePage.getRow(t('profile.personalDetails')).click();
+  await profilePage.saveButton.click();
+  await expect(phone.getText(t('errors.unreachable'))).toBeVisible();
+  await capture('profile-edit-error');
+
+  await phone.getButton(t('common.goBack')).click();
+  await phone.setNetwork('stalled');
+  await profilePage.deleteAccountButton.click();
+  await capture('deletion-loading');
+
+  await phone.setNetwork('online');
+  await expect(phone.getText(t('connection.loadFailedTitle'))).toBeVisible();
+  await capture('deletion-error');
+
+  await phone.setNetwork('offline');
+  await expect(phone.getText(t('connection.offlineTitle'))).toBeVisible();
+  await capture('deletion-offline');
 });
 
 test('account deletion', async ({ seeder, openPhone, capture, t }) => {

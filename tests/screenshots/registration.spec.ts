@@ -100,6 +100,6 @@ test('suspended account', async ({ seeder, collections, openPhone, capture, t })
   await capture('pending-suspended');
 
   await phone.setNetwork('offline');
-  await phone.getButton(t('registration.suspended.sendNow')).scrollIntoViewIfNeeded();
+  await phone.getButton(t('myJobs.actions.sendNow')).scrollIntoViewIfNeeded();
   await capture('pending-suspended-offline');
 });

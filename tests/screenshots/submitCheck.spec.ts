@@ -29,7 +29,7 @@ const STATUSES_BY_SETTING = [
   ['no_signal', 'searching'],
 ] as const;
 
-test('Submit check with a position', async ({ seeder, collections, openPhone, capture }) => {
+test('Submit check with a position', async ({ seeder, collections, openPhone, capture, t }) => {
   const { inspector, assignment } = await seedStoreVisit(seeder);
   const assignmentReference = collections.assignments.doc(assignment.id);
   const phone = await openPhone(inspector);
@@ -45,6 +45,9 @@ test('Submit check with a position', async ({ seeder, collections, openPhone, ca
   await phone.setPosition(calculateDestination(assignment.job, 500_000, 80));
   await expect(submitCheck.getHeadline('too_far', '500 km')).toBeVisible();
   await capture('submit-check-distant');
+  await phone.getText(t('profile.contact.write')).scrollIntoViewIfNeeded();
+  await capture('submit-check-help');
+  await phone.page.getByRole('img', { name: /200/ }).scrollIntoViewIfNeeded();
 
   await phone.setPosition({ ...calculateDestination(assignment.job, 60, 10), ageMs: HOUR_MS });
   await expect(submitCheck.getHeadline('wrong_clock')).toBeVisible();
