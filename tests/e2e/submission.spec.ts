@@ -24,7 +24,7 @@ test('a form with one of two required photos is blocked with a message', async (
 
   await new FormPage(phone).finishForm();
 
-  await expect(phone.getText('Add 1 more photo.').last()).toBeVisible();
+  await expect(phone.page.getByRole('dialog')).toContainText('Add 1 more photo.');
   await expect(new SubmitCheckPage(phone).submitButton).toBeHidden();
 });
 
@@ -74,6 +74,8 @@ test('a submitted form can be read on another phone', async ({ seeder, openPhone
   await completeStoreVisit(firstPhone);
   await new SubmitCheckPage(firstPhone).submitForm();
   await new SubmitCheckPage(firstPhone).waitUntilSent();
+  await expect(firstPhone.getText('2 of 2 photos sent')).toBeVisible();
+  await expect(firstPhone.getText('2 of 2 photos sent')).toBeVisible();
   const secondPhone = await openPhone(inspector);
   const myJobs = new MyJobsPage(secondPhone);
 
@@ -83,5 +85,5 @@ test('a submitted form can be read on another phone', async ({ seeder, openPhone
 
   await expect(secondPhone.getText(GREETING_LABEL)).toBeVisible();
   await expect(secondPhone.getText('Raf boş')).toBeVisible();
-  await expect(secondPhone.page.getByTestId('thumbnail')).toHaveCount(2);
+  await expect(secondPhone.page.getByTestId('thumbnail').locator('img')).toHaveCount(2);
 });
