@@ -12,7 +12,6 @@ import {
   fetchSendableJobCount,
   type JobFilter,
 } from '../services/queries/jobs';
-import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache/UserQueryCache';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedQuery } from './usePagedQuery';
 

@@ -71,7 +71,7 @@ describe('a first snapshot that arrives after the list', () => {
     await openEarnings(app);
     await screen.findByText('Paid 5 Jan 2025');
     const [emitSnapshot] = subscribe.mock.lastCall;
-    act(() => emitSnapshot([latestChangedEarning]));
+    await act(async () => emitSnapshot([latestChangedEarning]));
     await app.advanceTime(SECOND_MS);
   }
 

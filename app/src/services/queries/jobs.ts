@@ -7,9 +7,9 @@ import {
   matchesSearch,
   selectSearchToken,
 } from '@orada/domain';
-import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
+import { type Firestore, limit, query, where } from 'firebase/firestore';
 
-import { fetchCount, fetchDocuments, getCollection } from '../firestore/documents';
+import { fetchCount, getCollection } from '../firestore/documents';
 import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
 import { fetchAllJobs } from './fetchAllJobs';
 
