@@ -1,16 +1,13 @@
 import type { DocumentPicker, PickedDocument } from '../../app/src/types/adapters';
 import type { FakeDisk } from './FakeDisk';
-import { FaultInjector } from './FaultInjector';
 
 export class FakeDocumentPicker implements DocumentPicker {
-  readonly faults = new FaultInjector<keyof DocumentPicker>();
   /** The file that the user selects. Null cancels. */
   selection: { name: string; content: string | Uint8Array } | null = null;
 
   constructor(private readonly disk: FakeDisk) {}
 
   async pickSpreadsheet(): Promise<PickedDocument | null> {
-    await this.faults.applyFaults('pickSpreadsheet');
     if (!this.selection) return null;
     const { name, content } = this.selection;
     const uri = this.disk.createTemporaryFile(content, name.split('.').at(-1));

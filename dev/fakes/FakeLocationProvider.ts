@@ -6,15 +6,11 @@ import type {
   PositionFix,
   Unsubscribe,
 } from '../../app/src/types/adapters';
-import { FaultInjector } from './FaultInjector';
 import { ListenerSet } from './ListenerSet';
 
 /** A watch receives nothing until `emitFix` or `emitError` is called. */
 export class FakeLocationProvider implements LocationProvider {
-  readonly faults = new FaultInjector<Exclude<keyof LocationProvider, 'watchPosition'>>();
   permission: LocationPermission = 'precise';
-  /** The user's answer to the prompt, which appears only while `permission` is undetermined. */
-  promptResult: LocationPermission = 'precise';
   areServicesEnabled = true;
   private readonly watches = new ListenerSet<PositionFix | Error>();
 
@@ -25,18 +21,15 @@ export class FakeLocationProvider implements LocationProvider {
   }
 
   async getPermission(): Promise<LocationPermission> {
-    await this.faults.applyFaults('getPermission');
     return this.permission;
   }
 
   async requestPermission(): Promise<LocationPermission> {
-    await this.faults.applyFaults('requestPermission');
-    if (this.permission === 'undetermined') this.permission = this.promptResult;
+    if (this.permission === 'undetermined') this.permission = 'precise';
     return this.permission;
   }
 
   async hasServicesEnabled(): Promise<boolean> {
-    await this.faults.applyFaults('hasServicesEnabled');
     return this.areServicesEnabled;
   }
 

@@ -1,28 +1,23 @@
 import type { TemporaryFiles } from '../../app/src/types/adapters';
 import type { FakeDisk } from './FakeDisk';
-import { FaultInjector } from './FaultInjector';
 
 export class FakeTemporaryFiles implements TemporaryFiles {
-  readonly faults = new FaultInjector<keyof TemporaryFiles>();
   /** The content that `downloadFile` receives, by URL. */
   readonly remoteFiles = new Map<string, string | Uint8Array>();
 
   constructor(private readonly disk: FakeDisk) {}
 
   async downloadFile(url: string): Promise<string> {
-    await this.faults.applyFaults('downloadFile', url);
     const content = this.remoteFiles.get(url);
     if (content === undefined) throw new Error(`download of ${url} failed with status 404`);
     return this.disk.createTemporaryFile(content);
   }
 
   async readBase64(uri: string): Promise<string> {
-    await this.faults.applyFaults('readBase64', uri);
     return this.disk.readBase64(uri);
   }
 
   async deleteFile(uri: string): Promise<void> {
-    await this.faults.applyFaults('deleteFile', uri);
     this.disk.deleteFile(uri);
   }
 }

@@ -7,7 +7,6 @@ import { FakeCryptoProvider } from '../../../dev/fakes/FakeCryptoProvider';
 import { FakeDisk } from '../../../dev/fakes/FakeDisk';
 import { FakeDocumentFiles } from '../../../dev/fakes/FakeDocumentFiles';
 import { FakeDocumentPicker } from '../../../dev/fakes/FakeDocumentPicker';
-import { FakeFileSharer } from '../../../dev/fakes/FakeFileSharer';
 import { FakeImageCompressor } from '../../../dev/fakes/FakeImageCompressor';
 import { FakeKeyValueStorage } from '../../../dev/fakes/FakeKeyValueStorage';
 import { FakeLocationProvider } from '../../../dev/fakes/FakeLocationProvider';
@@ -42,7 +41,7 @@ export function createFakeAdapters({
     documentFiles: new FakeDocumentFiles(disk),
     temporaryFiles: new FakeTemporaryFiles(disk),
     documentPicker: new FakeDocumentPicker(disk),
-    fileSharer: new FakeFileSharer(),
+    fileSharer: { shareCsv: async () => {}, sharePdf: async () => {} },
     notificationCenter: new FakeNotificationCenter(clock),
     crashReporter: new FakeCrashReporter(),
     systemSettings: new FakeSystemSettings(),
