@@ -5,6 +5,7 @@ import {
   type Job,
   type JobStage,
 } from '@orada/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
