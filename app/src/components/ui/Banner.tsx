@@ -39,6 +39,7 @@ export function Banner({
 }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const actionColor = tone === 'neutral' ? 'primary' : foreground;
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row align="flex-start" style={[styles.banner, { backgroundColor: colors[background] }]}>
@@ -55,7 +56,7 @@ export function Banner({
         {actions.length > 0 && (
           <Row wrap gap="xl" lineGap="none" style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="link" {...action} />
+              <Button key={action.label} variant="link" labelColor={actionColor} {...action} />
             ))}
           </Row>
         )}

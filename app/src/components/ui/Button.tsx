@@ -24,6 +24,8 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;
+  /** Defaults to the colour of `variant`. */
+  labelColor?: ColorName;
   icon?: LucideIcon;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -36,6 +38,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  labelColor = LABEL_COLORS[variant],
   icon,
   isLoading = false,
   isDisabled = false,
@@ -44,7 +47,7 @@ export function Button({
 }: ButtonProps) {
   const variantStyles = useVariantStyles();
   const isLink = variant === 'link' || variant === 'dangerLink';
-  const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
+  const color = isDisabled ? 'textMuted' : labelColor;
   return (
     <Pressable
       aria-label={accessibilityLabel}
