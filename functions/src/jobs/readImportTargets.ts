@@ -1,6 +1,4 @@
-import { createHash } from 'node:crypto';
-
-import type { Branch, Job, JobSettings } from '@orada/domain';
+import { type Branch, deriveId, type Job, type JobSettings } from '@orada/domain';
 import { keyBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -8,17 +6,11 @@ import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/readDocuments';
 import { getBranchKey } from './getBranchKey';
 
-const JOB_ID_LENGTH = 32;
-
 interface ImportTarget {
   jobId: string;
   branch: Branch;
   /** The job that an earlier import stored under `jobId`. It is never cancelled. */
   storedJob?: Job;
-}
-
-function createJobId(key: (string | number)[]): string {
-  return createHash('sha256').update(JSON.stringify(key)).digest('hex').slice(0, JOB_ID_LENGTH);
 }
 
 /** A cancelled job keeps its history, so its branch moves on to an id derived from that job's. */
@@ -29,7 +21,7 @@ async function skipCancelledJobs(
 ): Promise<ImportTarget> {
   let { jobId, storedJob } = target;
   while (storedJob?.status === 'cancelled') {
-    jobId = createJobId([jobId]);
+    jobId = deriveId(['job', jobId]);
     storedJob = (await transaction.get(context.collections.jobs.doc(jobId))).data();
   }
   return { jobId, branch: target.branch, storedJob };
@@ -47,7 +39,7 @@ export async function readImportTargets(
 ): Promise<ImportTarget[]> {
   const visitKey = [companyId, type, templateId, windowStart, windowEnd];
   const branchesByJobId = keyBy(branches, (branch) =>
-    createJobId([...visitKey, getBranchKey(branch)]),
+    deriveId(['job', ...visitKey, getBranchKey(branch)]),
   );
   const { jobs } = context.collections;
   const storedJobs = await readDocuments(transaction, jobs, Object.keys(branchesByJobId));
