@@ -29,7 +29,7 @@ export function useStoredDraft<Draft>(
 
   const {
     data: initialDraft = null,
-    isFetched,
+    isPending,
     isError,
     refetch,
   } = useQuery({
@@ -53,7 +53,7 @@ export function useStoredDraft<Draft>(
   }, [crashReporter, storedValue]);
 
   return {
-    isLoading: !isFetched,
+    isLoading: isPending,
     initialDraft,
     hasReadError: isError,
     hasSaveError,

@@ -2,8 +2,8 @@ import type { Job } from '@orada/domain';
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import { useCampaignCounts } from '../../hooks/useCampaign';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { CampaignCounts } from '../../services/queries/campaigns';
 import { InfoRow, ListCard } from '../ui';
 

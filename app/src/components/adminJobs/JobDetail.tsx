@@ -23,10 +23,10 @@ import {
   SheetSequence,
 } from '../ui';
 import { AssignmentCard } from './AssignmentCard';
-import { CancelJobSheet } from './CancelJobSheet';
-import { JobDescription } from './JobDescription';
 import { CampaignCard } from './CampaignCard';
 import { CampaignSheet } from './CampaignSheet';
+import { CancelJobSheet } from './CancelJobSheet';
+import { JobDescription } from './JobDescription';
 import { JobMenuSheet } from './JobMenuSheet';
 import { JobNotice } from './JobNotice';
 import { JobStageBadge } from './JobStageBadge';

@@ -4,8 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUserServices } from '../../contexts/ServicesContext';
-import { useJobForm } from '../../hooks/useJobForm';
 import { useCampaignChange } from '../../hooks/useCampaign';
+import { useJobForm } from '../../hooks/useJobForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { toFormValues, toJobSettings } from '../../services/jobs/jobFormValues';
 import { BatchProgress } from '../common/BatchProgress';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { JobFallbackScreen } from '../../../components/adminJobs/JobFallbackScreen';
 import { ImportForm } from '../../../components/jobImport/ImportForm';
-import { useDefaultJobValues } from '../../../hooks/useDefaultJobValues';
 import { useCampaignBranchList } from '../../../hooks/useCampaign';
+import { useDefaultJobValues } from '../../../hooks/useDefaultJobValues';
 import { useNow } from '../../../hooks/useNow';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
 import { branchListSchema } from '../../../services/jobs/branchList';
