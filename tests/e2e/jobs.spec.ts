@@ -43,7 +43,7 @@ test.describe('Job create', () => {
     await seeder.addInspector({ types: ['technical'] });
     const phone = await openPhone(admin);
     const jobsPage = new AdminJobsPage(phone);
-    await jobsPage.newJobButton.click();
+    await jobsPage.openNewJob();
     await jobsPage.form.fillJob(NEW_JOB);
     await expect(phone.getText('1 mystery shopper covers this location.')).toBeVisible();
 
@@ -73,8 +73,9 @@ test.describe('Job create', () => {
 
   test('a company added in the form is selected', async ({ openPhone, t }) => {
     const phone = await openPhone(admin);
-    const { form, newJobButton } = new AdminJobsPage(phone);
-    await newJobButton.click();
+    const jobsPage = new AdminJobsPage(phone);
+    const { form } = jobsPage;
+    await jobsPage.openNewJob();
     await form.getSelectField('Company').click();
     await phone.getButton(t('companies.new')).click();
     await form.addCompany('Çınar Eczanesi', 'pharmacy');

@@ -1,11 +1,11 @@
 import { HOUR_MS } from '@orada/domain';
 
 import { AdminJobsPage } from '../e2e/pages/AdminJobsPage';
+import { createDayWindow } from '../support/jobs/createDayWindow';
 import {
   addReleasedJob,
   addSentJob,
-  createDayWindow,
-  describeJob,
+  createJobOverrides,
   LONG_TITLE,
   SEVEN_DIGIT_FEE_MINOR,
 } from './jobFixtures';
@@ -30,7 +30,7 @@ test('Jobs tab', async ({ seeder, openPhone, capture, t }) => {
   await addSentJob(seeder, TITLE, Date.now() + 21 * HOUR_MS, [{}]);
   await addReleasedJob(seeder, 'Telve Kahve, Şişli', inspector.id);
   await seeder.addAssignment(inspector.id, {
-    job: describeJob({
+    job: createJobOverrides({
       title: 'Poyraz Petrol, Gebze',
       companyCategory: 'fuel_station',
       feeMinor: 900_00,
@@ -38,7 +38,7 @@ test('Jobs tab', async ({ seeder, openPhone, capture, t }) => {
     }),
   });
   await seeder.addJob(
-    describeJob({
+    createJobOverrides({
       title: 'Meltem AVM, İzmir',
       companyCategory: 'shopping_centre',
       feeMinor: 2_400_00,
@@ -46,7 +46,7 @@ test('Jobs tab', async ({ seeder, openPhone, capture, t }) => {
   );
   await seeder.addAssignment(inspector.id, { status: 'submitted' });
   await seeder.addAssignment(inspector.id, {
-    job: describeJob({ title: LONG_TITLE, feeMinor: SEVEN_DIGIT_FEE_MINOR }),
+    job: createJobOverrides({ title: LONG_TITLE, feeMinor: SEVEN_DIGIT_FEE_MINOR }),
   });
   const phone = await openPhone(await seeder.addAdmin());
   const jobsPage = new AdminJobsPage(phone);
@@ -89,7 +89,7 @@ test('Jobs tab', async ({ seeder, openPhone, capture, t }) => {
 test('Send all', async ({ seeder, openPhone, capture, t }) => {
   await seeder.addInspector();
   for (const name of ['Moda', 'Erenköy', 'Üsküdar']) {
-    await seeder.addJob(describeJob({ title: `Lale Market, ${name}` }));
+    await seeder.addJob(createJobOverrides({ title: `Lale Market, ${name}` }));
   }
   const phone = await openPhone(await seeder.addAdmin());
   const sendAllButton = phone.getButton(t('adminJobs.bulkSend.action'));
@@ -98,7 +98,14 @@ test('Send all', async ({ seeder, openPhone, capture, t }) => {
   await capture('admin-jobs-list-unsent');
 
   await sendAllButton.click();
+  await phone.page.route('**/sendOffers', (route) => route.fulfill({ status: 503, body: '' }), {
+    times: 1,
+  });
   await phone.getButton(t('adminJobs.actions.send')).click();
+  await expect(phone.getText(t('errors.unreachable'))).toBeVisible();
+  await capture('admin-jobs-send-all-interrupted');
+
+  await phone.getButton(t('adminJobs.bulkSend.resume')).click();
   await expect(phone.getButton(t('common.done'))).toBeVisible();
   await capture('admin-jobs-send-all');
 
@@ -169,7 +176,7 @@ test('Job detail with an assignment', async ({ seeder, openPhone, capture, t }) 
   const inspector = await seeder.addInspector();
   await seeder.addAssignment(inspector.id, {
     status: 'in_progress',
-    job: describeJob(createDayWindow(0, 2)),
+    job: createJobOverrides(createDayWindow(0, 2)),
   });
   await seeder.addAssignment(inspector.id, {
     status: 'submitted',
@@ -195,6 +202,35 @@ test('Job detail with an assignment', async ({ seeder, openPhone, capture, t }) 
   await phone.getButton(t('common.edit')).click();
   await expect(jobsPage.form.saveChangesButton).toBeVisible();
   await capture('job-form-edit-assigned');
+});
+
+test('Job detail that needs action', async ({ seeder, collections, openPhone, capture, t }) => {
+  const pastWindow = createDayWindow(-5, -2);
+  await seeder.addAssignment((await seeder.addInspector()).id, {
+    job: createJobOverrides({ title: 'Gebze', ...pastWindow }),
+  });
+  await seeder.addJob(createJobOverrides({ title: 'Pendik', ...pastWindow }));
+  const unmatchedJob = await seeder.addJob(
+    createJobOverrides({ title: 'Artvin', sendCount: 1, offersExpireAt: Date.now() + HOUR_MS }),
+  );
+  const phone = await openPhone(await seeder.addAdmin());
+  const jobsPage = new AdminJobsPage(phone);
+  await jobsPage.openJob('Gebze');
+  await expect(phone.getButton(t('adminJobs.actions.reassign'))).toBeVisible();
+  await capture('admin-job-overdue');
+
+  await jobsPage.goBack();
+  await jobsPage.openJob('Pendik');
+  await capture('admin-job-window-ended');
+
+  await jobsPage.goBack();
+  await jobsPage.openJob('Artvin');
+  await expect(phone.getText(t('adminJobs.notices.unmatched'))).toBeVisible();
+  await capture('admin-job-unmatched');
+
+  await collections.jobs.doc(unmatchedJob.id).delete();
+  await expect(phone.getText(t('adminJobs.detail.notFound'))).toBeVisible();
+  await capture('admin-job-not-found');
 });
 
 test('Jobs tab that cannot be loaded', async ({ seeder, openPhone, capture, t }) => {

@@ -29,3 +29,16 @@ test('Companies', async ({ seeder, openPhone, capture, t }) => {
   ).toBeVisible();
   await capture('companies-name-taken');
 });
+
+test('Companies while they load', async ({ seeder, openPhone, capture, t }) => {
+  const phone = await openPhone(await seeder.addAdmin());
+  await expect(phone.getButton(t('adminJobs.firstRun.company.action'))).toBeVisible();
+  await phone.setNetwork('stalled');
+  await new CompaniesPage(phone).open();
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await capture('companies-loading');
+
+  await phone.setNetwork('offline');
+  await expect(phone.getText(t('connection.offlineTitle'))).toBeVisible();
+  await capture('companies-offline');
+});

@@ -1,29 +1,17 @@
-import {
-  DAY_MS,
-  getDayEnd,
-  getDayStart,
-  HOUR_MS,
-  type Job,
-  type Offer,
-  toTurkiyeDate,
-} from '@orada/domain';
+import { HOUR_MS, type Job, type Offer } from '@orada/domain';
 
 import { buildAssignment } from '../../dev/seed/builders';
 import { storeVisitForm } from '../../dev/seed/demo/forms/storeVisitForm';
 import type { Seeder } from '../../dev/seed/Seeder';
+import { createDayWindow } from '../support/jobs/createDayWindow';
 
 export const LONG_TITLE = 'Kahramanmaraşlıoğulları Alışveriş ve Yaşam Merkezi, Ataşehir';
 export const SEVEN_DIGIT_FEE_MINOR = 1_250_000_50;
 
-export function createDayWindow(firstDayOffset: number, lastDayOffset: number) {
-  return {
-    windowStart: getDayStart(toTurkiyeDate(Date.now() + firstDayOffset * DAY_MS)),
-    windowEnd: getDayEnd(toTurkiyeDate(Date.now() + lastDayOffset * DAY_MS)),
-  };
-}
-
-export function describeJob(overrides: Partial<Job> = {}) {
-  return { template: storeVisitForm.template, ...createDayWindow(2, 6), ...overrides };
+/** The part of a title before its comma is the company's name. */
+export function createJobOverrides(overrides: Partial<Job> = {}) {
+  const companyName = overrides.title?.match(/^(.+),/)?.[1] ?? 'Lale Market';
+  return { template: storeVisitForm.template, companyName, ...createDayWindow(2, 6), ...overrides };
 }
 
 /** Adds a job whose send expires at `expiresAt`, with one offer for each element of `offers`. */
@@ -34,7 +22,7 @@ export async function addSentJob(
   offers: Partial<Offer>[],
 ): Promise<void> {
   const job = await seeder.addJob(
-    describeJob({ title, sendCount: 1, offersExpireAt: expiresAt, actionDueAt: expiresAt }),
+    createJobOverrides({ title, sendCount: 1, offersExpireAt: expiresAt, actionDueAt: expiresAt }),
   );
   await Promise.all(
     offers.map((offer, index) => seeder.addOffer(job, `inspector-${index}`, offer)),
@@ -48,7 +36,7 @@ export async function addReleasedJob(
 ): Promise<void> {
   const releasedAt = Date.now() - 2 * HOUR_MS;
   const job = await seeder.addJob(
-    describeJob({
+    createJobOverrides({
       title,
       companyCategory: 'coffee_shop',
       sendCount: 1,

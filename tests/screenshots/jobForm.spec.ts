@@ -19,7 +19,7 @@ test('Job create', async ({ seeder, openPhone, capture, t }) => {
   const phone = await openPhone(await seeder.addAdmin());
   const jobsPage = new AdminJobsPage(phone);
   const { form } = jobsPage;
-  await jobsPage.newJobButton.click();
+  await jobsPage.openNewJob();
   await form.nextButton.click();
   await expect(phone.getText(t('jobForm.fixErrors'))).toBeVisible();
   await capture('job-form-1-errors');
@@ -59,6 +59,26 @@ test('Job create', async ({ seeder, openPhone, capture, t }) => {
   await capture('job-form-3-offline');
 });
 
+test('Job create draft', async ({ seeder, openPhone, capture, t }) => {
+  await seeder.addJob();
+  const phone = await openPhone(await seeder.addAdmin());
+  const jobsPage = new AdminJobsPage(phone);
+  const { form } = jobsPage;
+  await jobsPage.openNewJob();
+  await phone.updateSettings({ isDiskFull: true });
+  await form.getTextField('title').fill('Lale');
+  await phone.getText(t('jobForm.draft.notSaved')).scrollIntoViewIfNeeded();
+  await capture('job-form-1-not-saved');
+
+  await phone.updateSettings({ isDiskFull: false });
+  await form.getTextField('title').fill(TITLE);
+  await expect(phone.getText(t('jobForm.draft.notSaved'))).toBeHidden();
+  await phone.restart();
+  await jobsPage.openNewJob();
+  await expect(form.getTextField('title')).toHaveValue(TITLE);
+  await capture('job-form-1-restored');
+});
+
 test('Job create without a published form', async ({
   seeder,
   collections,
@@ -68,11 +88,27 @@ test('Job create without a published form', async ({
 }) => {
   await collections.templates.doc((await seeder.addJob()).templateId).delete();
   const phone = await openPhone(await seeder.addAdmin());
-  const { form, newJobButton } = new AdminJobsPage(phone);
-  await newJobButton.click();
+  const jobsPage = new AdminJobsPage(phone);
+  const { form } = jobsPage;
+  await jobsPage.openNewJob();
   await form.getSelectField(t('jobForm.template.label')).click();
   await expect(phone.getText(t('jobForm.template.emptyTitle'))).toBeVisible();
   await capture('job-form-1-no-forms');
+});
+
+test('Job edit while it loads', async ({ seeder, openPhone, capture, t }) => {
+  await seeder.addJob();
+  const phone = await openPhone(await seeder.addAdmin());
+  const jobsPage = new AdminJobsPage(phone);
+  await jobsPage.openJob(TITLE);
+  await phone.setNetwork('stalled');
+  await jobsPage.selectMenuAction(t('jobForm.edit.title'));
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await capture('job-form-edit-loading');
+
+  await phone.setNetwork('offline');
+  await expect(phone.getText(t('connection.offlineTitle'))).toBeVisible();
+  await capture('job-form-edit-offline');
 });
 
 test('Job edit', async ({ seeder, collections, openPhone, capture, t }) => {

@@ -32,6 +32,10 @@ export class AdminJobsPage {
     return this.phone.page.getByTestId('job-card');
   }
 
+  get campaignRow() {
+    return this.phone.getButton(new RegExp(`${this.phone.t('adminJobs.campaign.hint')}$`));
+  }
+
   getCard(title: string) {
     return this.cards.filter({ hasText: title });
   }
@@ -40,6 +44,19 @@ export class AdminJobsPage {
     return this.phone.getButton(
       new RegExp(`^${this.phone.t(`adminJobs.offers.statuses.${status}`)}`),
     );
+  }
+
+  /** Until then, the first-run guide can replace the header in the middle of a click. */
+  async waitUntilLoaded(): Promise<void> {
+    const { t } = this.phone;
+    const guide = this.phone.getText(t('adminJobs.firstRun.message'));
+    const emptyState = this.phone.getText(t('adminJobs.empty.needs_action.title'));
+    await expect(this.cards.first().or(guide).or(emptyState)).toBeVisible();
+  }
+
+  async openNewJob(): Promise<void> {
+    await this.waitUntilLoaded();
+    await this.newJobButton.click();
   }
 
   async selectFilter(filter: JobFilter): Promise<void> {
@@ -57,6 +74,12 @@ export class AdminJobsPage {
     await this.phone.page.getByRole('dialog').getByRole('button', { name: label }).click();
   }
 
+  /** Starts on Job detail. */
+  async selectCampaignAction(label: string): Promise<void> {
+    await this.campaignRow.click();
+    await this.phone.getButton(label).click();
+  }
+
   /** Starts on the Job detail of an assigned job. */
   async endAssignment(action: 'unassign' | 'cancel', reason: string): Promise<void> {
     const label = this.phone.t(`adminJobs.actions.${action}`);
@@ -68,7 +91,7 @@ export class AdminJobsPage {
 
   /** Starts on the Jobs tab, with a company and a template stored, and ends on Job detail. */
   async createAndSendJob(job: NewJob): Promise<void> {
-    await this.newJobButton.click();
+    await this.openNewJob();
     await this.form.fillJob(job);
     await this.form.sendOffersButton.click();
   }

@@ -1,4 +1,5 @@
 import type { Phone } from '../support';
+import { AdminJobsPage } from './AdminJobsPage';
 import { JobFormPage } from './JobFormPage';
 
 export class JobImportPage {
@@ -35,6 +36,7 @@ export class JobImportPage {
 
   /** Starts on the Jobs tab. */
   async open(): Promise<void> {
+    await new AdminJobsPage(this.phone).waitUntilLoaded();
     await this.phone.getButton(this.phone.t('jobImport.title')).click();
   }
 
@@ -57,6 +59,14 @@ export class JobImportPage {
     await this.form.fillDetails(names);
     await this.form.nextButton.click();
     await this.form.getTextField('fee').fill('650');
+    await this.phone.getButton(this.phone.t('jobImport.create', { count: jobCount })).click();
+  }
+
+  /** Starts on the preview of a repeated campaign and ends on the confirmation sheet. */
+  async keepSettings(jobCount: number): Promise<void> {
+    await this.form.nextButton.click();
+    await this.form.getTextField('brief').waitFor();
+    await this.form.nextButton.click();
     await this.phone.getButton(this.phone.t('jobImport.create', { count: jobCount })).click();
   }
 }
