@@ -56,9 +56,10 @@ export function useMyJobs() {
     () => listJobRows(workById, [...(cancelledQuery.data ?? []), ...(approvedQuery.data ?? [])]),
     [workById, cancelledQuery.data, approvedQuery.data],
   );
+  const hasContent = rows.length > 0 || approvedQuery.data !== undefined;
   /** The state of the whole list, in the shape of a query. */
   const listQuery = {
-    dataUpdatedAt: syncedAt ?? 0,
+    dataUpdatedAt: hasContent ? (syncedAt ?? 0) : 0,
     isError: hasSyncError || approvedQuery.isError,
     refetch: () =>
       Promise.all([

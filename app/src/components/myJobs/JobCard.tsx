@@ -29,7 +29,7 @@ function getKeyEvent({ assignment, work }: JobEntry, now: number) {
     case 'window_ended':
       return { name: 'closed', time: job.windowEnd } as const;
     case null:
-      return { name: status === 'returned' ? 'resubmitBy' : 'due', time: job.windowEnd } as const;
+      return { name: 'due', time: job.windowEnd } as const;
   }
 }
 

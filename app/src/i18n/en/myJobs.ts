@@ -3,7 +3,6 @@ export const myJobs = {
   events: {
     starts: 'Starts {{time}}',
     due: 'Due {{time}}',
-    resubmitBy: 'Resubmit by {{time}}',
     closed: 'Closed {{time}}',
     completed: 'Filled in {{time}}',
     submitted: 'Submitted {{time}}',

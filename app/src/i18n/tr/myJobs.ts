@@ -5,7 +5,6 @@ export const myJobs: typeof en.myJobs = {
   events: {
     starts: 'Başlangıç: {{time}}',
     due: 'Son teslim: {{time}}',
-    resubmitBy: 'Son teslim: {{time}}',
     closed: 'Süre doldu: {{time}}',
     completed: 'Dolduruldu: {{time}}',
     submitted: 'Gönderim: {{time}}',
