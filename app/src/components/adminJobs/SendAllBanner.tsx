@@ -5,6 +5,9 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../contexts/ThemeContext';
 import { Button, Row, Text } from '../ui';
 
+/** With less room than this for the message, the button moves to its own line. */
+const MIN_MESSAGE_WIDTH = 88;
+
 interface SendAllBannerProps {
   sendableCount: number;
   onSendAll: () => void;
@@ -35,5 +38,5 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.primaryTint,
   },
-  message: { paddingVertical: SPACING.sm },
+  message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, paddingVertical: SPACING.sm },
 }));

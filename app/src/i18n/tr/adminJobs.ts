@@ -7,8 +7,8 @@ export const adminJobs: typeof en.adminJobs = {
   ended: 'Bitiş: {{day}}',
   timeLeft: '{{duration}} kaldı',
   released: 'Bırakıldı',
-  expiredOffers_one: '{{count}} teklifin süresi doldu',
-  expiredOffers_other: '{{count}} teklifin süresi doldu',
+  expiredOffers_one: '{{count}} yanıtsız',
+  expiredOffers_other: '{{count}} yanıtsız',
   reasonLabel: 'Denetçiye gösterilecek neden',
   keep: 'Vazgeç',
   filters: {
