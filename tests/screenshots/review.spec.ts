@@ -70,6 +70,10 @@ test('deciding a submission', async ({ seeder, capture, t }) => {
   await phone.setNetwork('stalled');
   await reviewPage.getDecisionButton('approve').click();
   await capture('review-approving');
+
+  await phone.setNetwork('online');
+  await expect(reviewPage.title).toHaveText(/Bakırköy/);
+  await capture('review-next');
 });
 
 test('a submission with every warning and a missing photo', async ({

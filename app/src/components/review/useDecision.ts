@@ -28,7 +28,8 @@ export function useDecision<Decision extends ReviewDecision>(
   function leaveSubmission() {
     const doneKey: `review.${ReviewDecision}.done` = `review.${decision}.done`;
     playSuccessHaptic();
-    showToast({ message: t(doneKey, { title: assignment.job.title }) });
+    // At the top, the toast would cover the title of the next submission.
+    showToast({ message: t(doneKey, { title: assignment.job.title }), position: 'bottom' });
     if (!navigation.isFocused()) {
       mutation.reset();
     } else if (nextId && assignment.status === 'submitted') {

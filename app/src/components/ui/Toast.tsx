@@ -16,10 +16,13 @@ import { Text } from './Text';
 const TONE_ICONS = { success: CircleCheck, primary: Info, danger: CircleAlert };
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 7_000;
+/** Clears a footer with one row of buttons. */
+const BOTTOM_OFFSET = SIZES.control + SPACING.xxl;
 
 interface ToastContent {
   message: string;
   tone?: keyof typeof TONE_ICONS;
+  position?: 'top' | 'bottom';
   action?: { label: string; onPress: () => void };
 }
 
@@ -28,6 +31,7 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     props: { content },
+    position: content.position ?? 'top',
     visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
@@ -71,7 +75,14 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + SIZES.control} />;
+  return (
+    <Toast
+      type="message"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SIZES.control}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
