@@ -1,4 +1,5 @@
 import type { PayoutExport } from '@orada/domain';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,20 +8,29 @@ import { SPACING } from '../../constants/theme';
 import { usePayoutExports } from '../../hooks/usePayouts';
 import type { EarningSelection } from '../../store/earningSelection';
 import { QueryFallback } from '../common/QueryFallback';
-import { Banner, ScreenScrollView } from '../ui';
+import { Banner, DetailLine, ScreenScrollView } from '../ui';
 import { ExportCard } from './ExportCard';
 import { PayoutEmptyState } from './PayoutEmptyState';
 import { UnpaidEarningList } from './UnpaidEarningList';
 
-function ExportStatusBanner({ payoutExport }: { payoutExport: PayoutExport }) {
+function ExportNotices({ payoutExport }: { payoutExport: PayoutExport }) {
   const { t } = useTranslation();
   const { undoneAt, unpaidCount, earningCount } = payoutExport;
   if (undoneAt !== null) {
     return <Banner tone="warning" message={t('payouts.undoExport.unfinished')} />;
   }
   if (unpaidCount === earningCount) return null;
-  if (unpaidCount > 0) return <Banner tone="warning" message={t('payouts.export.partlyPaid')} />;
-  return <Banner tone="success" message={t('payouts.export.allPaid')} />;
+  return (
+    <>
+      {unpaidCount > 0 ? (
+        <Banner tone="warning" message={t('payouts.export.partlyPaid')} />
+      ) : (
+        <Banner tone="success" message={t('payouts.export.allPaid')} />
+      )}
+      {/* Only an inspector who has been paid can delete their account. */}
+      <DetailLine icon={Info}>{t('payouts.export.deletedAccounts')}</DetailLine>
+    </>
+  );
 }
 
 interface ExportedEarningsProps {
@@ -86,7 +96,7 @@ export function ExportedEarnings({
             onSelect={onSelectExport}
             onUndone={onUndone}
           />
-          <ExportStatusBanner payoutExport={payoutExport} />
+          <ExportNotices payoutExport={payoutExport} />
         </>
       }
     />

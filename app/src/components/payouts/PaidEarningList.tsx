@@ -1,7 +1,9 @@
 import { getDayStart } from '@orada/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInspectorNames } from '../../hooks/useInspectorNames';
@@ -39,7 +41,7 @@ export function PaidEarningList({ inspectorId, selection, header }: PaidEarningL
       emptyState={<PayoutEmptyState filter="paid" inspectorId={inspectorId} />}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
-        <Column gap="sm">
+        <Column gap="sm" style={earnings.length === 0 && styles.aboveEmptyList}>
           <ConnectionBanner query={query} />
           {header}
         </Column>
@@ -71,3 +73,7 @@ export function PaidEarningList({ inspectorId, selection, header }: PaidEarningL
     />
   );
 }
+
+const styles = StyleSheet.create({
+  aboveEmptyList: { paddingBottom: SPACING.md },
+});

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useEarningGroups, useRefreshPayouts } from '../../hooks/usePayouts';
 import { fetchUnpaidEarnings, type UnpaidScope } from '../../services/queries/payouts';
@@ -44,7 +46,7 @@ export function UnpaidEarningList({
       emptyState={emptyState}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
-        <Column gap="sm">
+        <Column gap="sm" style={groups.length === 0 && styles.aboveEmptyList}>
           <ConnectionBanner query={query} />
           {header}
           {groups.length > 0 && (
@@ -70,3 +72,7 @@ export function UnpaidEarningList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  aboveEmptyList: { paddingBottom: SPACING.md },
+});

@@ -71,6 +71,7 @@ export const payouts: typeof en.payouts = {
     download: 'Yeniden indir',
     partlyPaid:
       'Dosyada ödenmiş işler de var. Yalnızca kalanları ödemek için aktarımı geri alıp yeniden aktarın.',
+    deletedAccounts: 'Silinen hesaplar toplama dahildir ancak dosyada yer almaz.',
     allPaid: 'Bu aktarımdaki tüm işler ödendi.',
   },
   undoExport: {
