@@ -23,6 +23,7 @@ test('the PDF of a visit with 60 photos', async ({ seeder, openPhone, browser, c
   await seedVisit(seeder, await seeder.addInspector(), { plan, status: 'approved' });
   const phone = await openPhone(await seeder.addAdmin());
   const reviewPage = await openApprovedVisit(phone);
+  await expect(phone.page.getByTestId('thumbnail').locator('img').first()).toBeAttached();
   await capture('reports-pdf-ready');
 
   // Resizing 60 photos in a browser can outlast the default timeouts.

@@ -3,35 +3,29 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { InfoRow, ListCard, showToast } from '../ui';
+import { ContactRow } from '../profile/ContactRow';
+import { InfoRow, ListCard } from '../ui';
 
 export function ContactCard({ inspector }: { inspector: Inspector }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const { phone, email, ibanLast4, ibanChangedAt } = inspector;
 
-  function openUrl(url: string) {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'danger', message: t('inspectors.detail.noContactApp') }),
-    );
-  }
-
   return (
     <ListCard>
-      <InfoRow
+      <ContactRow
         icon={Phone}
         title={formatPhoneNumber(phone)}
         subtitle={t('inspectors.detail.call')}
-        onPress={() => openUrl(`tel:${phone}`)}
+        url={`tel:${phone}`}
       />
-      <InfoRow
+      <ContactRow
         icon={Mail}
         title={email}
         subtitle={t('inspectors.detail.sendEmail')}
-        onPress={() => openUrl(`mailto:${email}`)}
+        url={`mailto:${email}`}
       />
       <InfoRow
         icon={Landmark}

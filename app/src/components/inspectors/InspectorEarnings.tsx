@@ -30,5 +30,5 @@ export function InspectorEarnings({ inspectorId }: { inspectorId: string }) {
 
 const styles = StyleSheet.create({
   // The link's touch target extends into the gaps, so that the row is as high as other headings.
-  heading: { marginVertical: -SPACING.md },
+  heading: { marginVertical: -10 },
 });

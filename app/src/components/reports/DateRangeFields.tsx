@@ -7,10 +7,10 @@ import {
   REPORT_PERIODS,
 } from '../../services/reports/reportPeriods';
 import { DateTimeField } from '../common/DateTimeField';
-import { Chip, Row } from '../ui';
+import { Chip, Field, Row } from '../ui';
 
-/** With less room than this for each date, the two fields stack. */
-const MIN_FIELD_WIDTH = 150;
+/** Fits a date with its year. With less room for each, the two fields stack. */
+const MIN_FIELD_WIDTH = 190;
 
 interface DateRangeFieldsProps {
   value: DateRange;
@@ -30,6 +30,19 @@ export function DateRangeFields({ value, today, onChange }: DateRangeFieldsProps
   });
   return (
     <>
+      <Field label={t('reports.csv.period')}>
+        <Row wrap role="radiogroup">
+          {REPORT_PERIODS.map((period) => (
+            <Chip
+              key={period}
+              role="radio"
+              label={t(`reports.csv.periods.${period}`)}
+              isSelected={period === selectedPeriod}
+              onPress={() => onChange(getPeriodRange(period, today))}
+            />
+          ))}
+        </Row>
+      </Field>
       <Row wrap gap="md" align="flex-start">
         <View style={fieldStyle}>
           <DateTimeField
@@ -50,17 +63,6 @@ export function DateRangeFields({ value, today, onChange }: DateRangeFieldsProps
             onChange={(date) => onChange({ fromDate, toDate: date })}
           />
         </View>
-      </Row>
-      <Row wrap role="radiogroup">
-        {REPORT_PERIODS.map((period) => (
-          <Chip
-            key={period}
-            role="radio"
-            label={t(`reports.csv.periods.${period}`)}
-            isSelected={period === selectedPeriod}
-            onPress={() => onChange(getPeriodRange(period, today))}
-          />
-        ))}
       </Row>
     </>
   );

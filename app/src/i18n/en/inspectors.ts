@@ -50,7 +50,6 @@ export const inspectors = {
     contact: 'Contact and payment',
     call: 'Call',
     sendEmail: 'Send an e-mail',
-    noContactApp: 'No app on this phone can open that.',
     ibanChanged: 'IBAN, changed {{date}}',
   },
   approve: {

@@ -11,6 +11,7 @@ export const reports = {
     version: 'Form version',
     versionHint: 'Each version has its own columns, so it is a separate file.',
     latestVersion: 'Latest',
+    period: 'Period',
     periods: { thisMonth: 'This month', lastMonth: 'Last month', last90Days: '90 days' },
     fromDate: 'From',
     toDate: 'To',

@@ -53,7 +53,6 @@ export const inspectors: typeof en.inspectors = {
     contact: 'İletişim ve ödeme',
     call: 'Telefonla ara',
     sendEmail: 'E-posta gönder',
-    noContactApp: 'Telefonda bu işlem için uygun bir uygulama yok.',
     ibanChanged: 'IBAN (değişiklik: {{date}})',
   },
   approve: {

@@ -13,6 +13,7 @@ export const reports: typeof en.reports = {
     version: 'Form sürümü',
     versionHint: 'Sütunları farklı olduğundan her sürüm ayrı bir dosyadır.',
     latestVersion: 'En güncel',
+    period: 'Dönem',
     periods: { thisMonth: 'Bu ay', lastMonth: 'Geçen ay', last90Days: '90 gün' },
     fromDate: 'Başlangıç',
     toDate: 'Bitiş',

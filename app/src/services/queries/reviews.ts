@@ -8,13 +8,16 @@ import {
 } from '@orada/domain';
 import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
 
-import { fetchCount, fetchDocument, fetchDocuments, getCollection } from '../firestore/documents';
+import {
+  fetchCount,
+  fetchDocument,
+  fetchDocuments,
+  getCollection,
+  MAX_IN_FILTER_LENGTH,
+} from '../firestore/documents';
 import { watchDocuments } from '../firestore/listeners';
 import { fetchPage, type PageCursor } from '../firestore/pages';
 import { splitIntoChunks } from '../splitIntoChunks';
-
-/** The most values that an `in` filter takes. */
-const CHECKSUMS_PER_QUERY = 30;
 
 export const REVIEW_FILTERS = ['submitted', 'returned', 'approved', 'rejected'] as const;
 export type ReviewFilter = (typeof REVIEW_FILTERS)[number];
@@ -109,7 +112,7 @@ async function fetchDuplicatePhotos(
 ): Promise<Photo[]> {
   const listedPhotos = attempts.flatMap(({ submission }) => submission.photos);
   const checksums = [...new Set(listedPhotos.map(({ sha256 }) => sha256))];
-  const requests = splitIntoChunks(checksums, CHECKSUMS_PER_QUERY).map((chunk) =>
+  const requests = splitIntoChunks(checksums, MAX_IN_FILTER_LENGTH).map((chunk) =>
     fetchDocuments(
       query(
         getCollection(firestore, 'photos'),

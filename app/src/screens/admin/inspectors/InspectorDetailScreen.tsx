@@ -36,6 +36,7 @@ export function InspectorDetailScreen({ navigation, route }: ScreenProps<'Inspec
   if (user?.role !== 'inspector' || user.deletionStartedAt !== null) {
     return (
       <DocumentFallbackScreen
+        title={t('inspectors.detail.inspectorTitle')}
         query={userQuery}
         skeleton={<ListSkeleton lineCount={2} />}
         missingState={{
