@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { InspectorTotals } from '../payouts/InspectorTotals';
 import { Button, Card, Row, SectionHeader } from '../ui';
 

@@ -52,7 +52,6 @@ export function ExportedEarnings({
   onSelectExport,
   onUndone,
 }: ExportedEarningsProps) {
-  const { t } = useTranslation();
   const query = usePayoutExports();
   const allExports = query.data ?? [];
   // Another administrator's newer export must not replace the one whose earnings are selected.
