@@ -102,13 +102,13 @@ export function useAnswerForm(template: FormSections, draft: OpenDraft) {
     },
   });
 
-  /** Shows the errors of `questions`, and returns the ids of those that have one. */
-  function validateQuestions(questions: Question[]): string[] {
+  /** Shows the errors of `questions`, and resolves to the ids of those that have one. */
+  async function validateQuestions(questions: Question[]): Promise<string[]> {
     const questionIds = new Set(questions.map((question) => question.id));
     const invalidIds = validateDraftAnswers(template, draft.getState().answers, language)
       .map((issue) => issue.questionId)
       .filter((questionId) => questionIds.has(questionId));
-    if (invalidIds.length > 0) void trigger(invalidIds.map(getFieldName));
+    if (invalidIds.length > 0) await trigger(invalidIds.map(getFieldName));
     return invalidIds;
   }
 

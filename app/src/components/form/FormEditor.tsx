@@ -63,20 +63,22 @@ export function FormEditor({
   const issueCount = form.progress.sections[sectionIndex]?.issueCount ?? 0;
   const areErrorsShown = isFormValidated || validatedSectionIndexes.includes(sectionIndex);
 
-  function showSectionErrors() {
+  async function showSectionErrors() {
     setValidatedSectionIndexes([...validatedSectionIndexes, sectionIndex]);
-    target.setQuestionId(form.validateQuestions(questions)[0]);
+    // The errors lengthen the list, so an earlier scroll would stop short of the last question's.
+    const [firstInvalidId] = await form.validateQuestions(questions);
+    target.setQuestionId(firstInvalidId);
   }
 
-  function finishForm() {
+  async function finishForm() {
     Keyboard.dismiss();
-    const isValid = form.validateQuestions(listQuestions(template)).length === 0;
+    const isValid = (await form.validateQuestions(listQuestions(template))).length === 0;
     setIsFormValidated(true);
     setOpenSheet(isValid ? null : 'missing');
     if (isValid) onFinish();
   }
 
-  const finishAction = { label: finishLabel, onPress: finishForm };
+  const finishAction = { label: finishLabel, onPress: () => void finishForm() };
 
   /** Next stops once in an incomplete section, to show its errors. After that it moves on. */
   function getPrimaryAction(): ButtonProps {
@@ -90,7 +92,7 @@ export function FormEditor({
     return {
       label: fitsButton ? fullLabel : t('common.next'),
       accessibilityLabel: fullLabel,
-      onPress: issueCount > 0 ? showSectionErrors : openNextSection,
+      onPress: issueCount > 0 ? () => void showSectionErrors() : openNextSection,
     };
   }
 
@@ -115,7 +117,7 @@ export function FormEditor({
             primary={getPrimaryAction()}
             onBack={previousSection && (() => openSection(previousSection.index))}
             issueCount={areErrorsShown ? issueCount : 0}
-            onShowIssue={showSectionErrors}
+            onShowIssue={() => void showSectionErrors()}
           />
         </>
       }

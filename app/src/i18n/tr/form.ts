@@ -4,7 +4,7 @@ export const form: typeof en.form = {
   finish: 'Kontrol et ve gönder',
   skip: 'Şimdilik geç',
   save: {
-    saved: 'Kaydedildi',
+    saved: 'Kayıtlı',
     saving: 'Kaydediliyor',
     error: 'Kaydedilmedi',
     errorMessage: 'Son değişiklikler kaydedilmedi. Telefonda yer açın.',
@@ -96,7 +96,7 @@ export const form: typeof en.form = {
     damagedMessage:
       'Bu form için telefona kaydedilenler artık okunamıyor. Diğer işleriniz etkilenmedi.',
     reset: 'Baştan başla',
-    resetTitle: 'Forma baştan başlansın mı?',
+    resetTitle: 'Baştan başlansın mı?',
     resetMessage:
       'Bozulan yanıtlar silinecek. Bu formu daha önce gönderdiyseniz o kopyadan devam edersiniz.',
   },
