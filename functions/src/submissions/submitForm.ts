@@ -10,6 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
+import { readDocuments } from '../core/readDocuments';
 import { RefusalError } from '../core/RefusalError';
 import { requireOwnDocument } from '../core/requireDocument';
 import { readTemplate } from '../templates/readTemplate';
@@ -31,10 +32,10 @@ async function verifyStoredPhotos(
   transaction: Transaction,
   { assignmentId, photos }: Submission,
 ): Promise<void> {
-  if (photos.length === 0) return;
-  const snapshots = await transaction.getAll(...photos.map(({ id }) => collections.photos.doc(id)));
-  for (const [index, photo] of photos.entries()) {
-    const storedPhoto = snapshots[index]?.data();
+  const photoIds = photos.map(({ id }) => id);
+  const storedPhotos = await readDocuments(transaction, collections.photos, photoIds);
+  for (const photo of photos) {
+    const storedPhoto = storedPhotos.find(({ id }) => id === photo.id);
     const violation = storedPhoto && findStoredPhotoViolation(photo, assignmentId, storedPhoto);
     if (violation) refuseViolation(violation);
   }
