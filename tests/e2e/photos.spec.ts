@@ -104,7 +104,10 @@ test.describe('the viewer', () => {
   test('swipes to the next photo', async ({ seeder, openPhone }) => {
     const { phone } = await openViewer({ seeder, openPhone });
     const { mouse } = phone.page;
-    await phone.page.getByRole('dialog').hover({ position: { x: 360, y: 400 } });
+    const viewer = phone.page.getByRole('dialog');
+    // The image has a size only after the gallery has measured the pages that a swipe moves.
+    await expect(viewer.locator('img').first()).toBeVisible();
+    await viewer.hover({ position: { x: 360, y: 400 } });
     await mouse.down();
     await mouse.move(20, 400, { steps: 10 });
     await mouse.up();

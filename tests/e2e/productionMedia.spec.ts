@@ -1,4 +1,5 @@
 import { buildQuestion } from '../../dev/seed/builders';
+import { openSeededForm } from '../support/form/openSeededForm';
 import { FormPage } from './pages/FormPage';
 import { MyJobsPage } from './pages/MyJobsPage';
 import { SubmitCheckPage } from './pages/SubmitCheckPage';
@@ -13,25 +14,26 @@ test('a returned form shows its photo on another phone, from the production stor
   setMediaStoreMode,
 }) => {
   await setMediaStoreMode('production');
-  const inspector = await seeder.addInspector();
   const questions = [buildQuestion({ id: 'shelves', type: 'photo', label: LABEL })];
-  const template = await seeder.addTemplate({ sections: [{ title: 'Shelves', questions }] });
-  const { id, job } = await seeder.addAssignment(inspector.id, { job: { template } });
-
-  const phone = await openPhone(inspector);
-  const form = new FormPage(phone);
-  await new MyJobsPage(phone).openForm(job.title);
-  await form.takePhoto(LABEL);
-  await form.waitUntilSaved();
-  await form.finishForm();
+  const template = { sections: [{ title: 'Shelves', questions }] };
+  const { inspector, assignment, phone, formPage } = await openSeededForm(
+    { seeder, openPhone },
+    template,
+  );
+  await formPage.takePhoto(LABEL);
+  await expect(phone.getText('1 sent')).toBeVisible();
+  await formPage.finishForm();
   const submitCheck = new SubmitCheckPage(phone);
   await submitCheck.submitForm();
   await submitCheck.waitUntilSent();
-  await expect.poll(async () => (await collections.photos.get()).size).toBe(1);
-  await collections.assignments.doc(id).update({ status: 'returned', reviewedAt: Date.now() });
+  await collections.assignments
+    .doc(assignment.id)
+    .update({ status: 'returned', reviewedAt: Date.now() });
 
   const otherPhone = await openPhone(inspector);
-  await new MyJobsPage(otherPhone).openForm(job.title);
+  const myJobsPage = new MyJobsPage(otherPhone);
+  await myJobsPage.open();
+  await myJobsPage.openForm(assignment.job.title);
 
   const image = new FormPage(otherPhone).getThumbnails(LABEL).locator('img[src*="serveMedia"]');
   await expect(image).not.toHaveJSProperty('naturalWidth', 0);

@@ -35,7 +35,7 @@ export async function openSeededForm(
 
   await openForm();
   await expect(formPage.sectionButton).toBeVisible();
-  return { assignment, phone, formPage, openForm };
+  return { inspector, assignment, phone, formPage, openForm };
 }
 
 /** Starts on a complete form. Submits it offline and ends on the warning about editing it. */

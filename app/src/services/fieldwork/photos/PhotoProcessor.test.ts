@@ -101,7 +101,7 @@ describe('a photo that does not fit on the disk', () => {
 
   test.each([
     ['Retry', retryStorage],
-    ['a return to the foreground', () => phone.lifecycle.setForeground(true)],
+    ['a return to the foreground', async () => phone.lifecycle.setForeground(true)],
     ['a restart', () => phone.restart()],
   ])('is attached by %s once there is space', async (_, triggerRetry) => {
     phone.disk.capacityBytes = Infinity;
