@@ -55,6 +55,7 @@ test('no earnings', async ({ seeder, openPhone, capture, t }) => {
 
   await phone.setNetwork('offline');
   await expect(phone.getText(t('connection.offlineTitle'))).toBeVisible();
+  await expect(earnings.getTotal('paid')).toBeHidden();
   await capture('earnings-offline');
 
   await phone.setNetwork('online');

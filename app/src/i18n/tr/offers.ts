@@ -27,7 +27,7 @@ export const offers: typeof en.offers = {
   farFromHomeTitle: 'Evinizden {{distance}} uzaktasınız',
   farFromHomeMessage:
     'Teklifler ev konumunuza göre gelir. Buradaki işler için konumunuzu güncelleyin.',
-  notNow: 'Şimdi değil',
+  notNow: 'Sonra',
 
   detailTitle: 'Teklif',
   distance: 'Uzaklık',

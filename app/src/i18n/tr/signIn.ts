@@ -19,7 +19,7 @@ export const signIn: typeof en.signIn = {
   codeMessage:
     '<bold>{{email}}</bold> adresine altı haneli bir kod gönderdik. Kod 10 dakika geçerli.',
   codeLabel: 'Altı haneli kod',
-  resendIn: 'Yeni kod için {{time}} bekleyin',
+  resendIn: 'Yeni kod: {{time}} sonra',
   resend: 'Yeni kod gönder',
   resent: 'Yeni kod gönderildi.',
   spamHint: 'E-posta gelmediyse spam klasörüne bakın.',

@@ -32,6 +32,8 @@ export function EarningsScreen({ navigation }: TabScreenProps<'Earnings'>) {
   const [filter, setFilter] = useState<EarningFilter>('all');
   const { totalsQuery, listQuery, screenQuery } = useEarnings(filter);
   const rows = useMemo(() => listEarningRows(listQuery.data ?? []), [listQuery.data]);
+  // Without any data, the summary would only push Retry off a small screen.
+  const showsSummary = !screenQuery.isError || screenQuery.dataUpdatedAt > 0;
 
   return (
     <Screen isScrollable={false} header={<PageHeader title={t('tabs.earnings')} />}>
@@ -41,15 +43,17 @@ export function EarningsScreen({ navigation }: TabScreenProps<'Earnings'>) {
         keyExtractor={(row) => row.earning.id}
         ItemSeparatorComponent={null}
         ListHeaderComponent={
-          <Column gap="sm" style={styles.summary}>
-            <ConnectionBanner query={screenQuery} />
-            <EarningTotalsCard totals={totalsQuery.data} />
-            <FilterChips
-              options={FILTERS.map((value) => ({ value, label: t(`earnings.filters.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
-          </Column>
+          showsSummary ? (
+            <Column gap="sm" style={styles.summary}>
+              <ConnectionBanner query={screenQuery} />
+              <EarningTotalsCard totals={totalsQuery.data} />
+              <FilterChips
+                options={FILTERS.map((value) => ({ value, label: t(`earnings.filters.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            </Column>
+          ) : null
         }
         renderItem={({ item: { earning, isFirstOfMonth, isLastOfMonth }, index }) => (
           <>
