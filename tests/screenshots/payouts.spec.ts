@@ -60,6 +60,7 @@ test.describe('with approved jobs', () => {
     await payoutsPage.getRow('Umut Şahin').click();
     await payoutsPage.markSelectionPaid();
     await expect(payoutsPage.rows).toContainText([t('payouts.ibanChangedAfterExport')]);
+    await expect(phone.getText(t('payouts.markPaid.done'))).toBeHidden();
     await capture('payouts-partly-paid');
 
     await payoutsPage.selectAll();

@@ -42,7 +42,9 @@ export function SelectableEarningsRow({
       >
         <SelectionMark role="checkbox" isSelected={checkedState} />
         <Row fill wrap lineGap="none">
-          <Column style={[styles.texts, isLargeText && styles.fullWidth]}>
+          <Column
+            style={[styles.texts, isNested && styles.nestedTexts, isLargeText && styles.fullWidth]}
+          >
             <Text weight={weight}>{title}</Text>
             <Text variant="caption" color="textMuted">
               {subtitle}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  nestedTexts: { flexBasis: 80 },
   fullWidth: { flexBasis: '100%' },
   nested: { paddingLeft: SPACING.lg, paddingRight: SPACING.xxl },
   withTrailing: { marginRight: -SPACING.lg },
