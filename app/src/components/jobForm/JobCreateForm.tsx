@@ -24,20 +24,28 @@ const STEP_FIELD_NAMES = [DETAIL_FIELD_NAMES, SITE_FIELD_NAMES, TERMS_FIELD_NAME
 
 interface JobCreateFormProps {
   defaultValues: JobFormValues;
-  storedDraft: StoredDraft<JobFormValues>;
+  valuesDraft: StoredDraft<JobFormValues>;
+  /** Stored with the first request, so that a retry after a restart cannot create a second job. */
+  jobIdDraft: StoredDraft<string>;
   onCreated: (jobId: string) => void;
 }
 
-export function JobCreateForm({ defaultValues, storedDraft, onCreated }: JobCreateFormProps) {
+export function JobCreateForm({
+  defaultValues,
+  valuesDraft,
+  jobIdDraft,
+  onCreated,
+}: JobCreateFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { crypto } = useServices();
   const createJob = useCreateJob();
   const sendJobOffers = useSendJobOffers();
-  const [jobId] = useState(() => crypto.createId());
+  const restoredJobId = valuesDraft.initialDraft ? jobIdDraft.initialDraft : null;
+  const [jobId] = useState(() => restoredJobId ?? crypto.createId());
   const [shouldSend, setShouldSend] = useState(true);
   const { form, isDirty, stepIndex, errorNote, goToNextStep, goToPreviousStep } = useDraftJobForm(
-    storedDraft,
+    valuesDraft,
     {
       defaultValues,
       stepFieldNames: STEP_FIELD_NAMES,
@@ -46,15 +54,21 @@ export function JobCreateForm({ defaultValues, storedDraft, onCreated }: JobCrea
   const [step = 'details', nextStep] = STEPS.slice(stepIndex);
   const backButton = goToPreviousStep && { label: t('common.back'), onPress: goToPreviousStep };
 
+  function removeDrafts() {
+    valuesDraft.removeDraft();
+    jobIdDraft.removeDraft();
+  }
+
   function finishCreation() {
-    storedDraft.removeDraft();
+    removeDrafts();
     if (shouldSend) void sendJobOffers(jobId);
     onCreated(jobId);
   }
 
-  const submitJob = form.handleSubmit((values) =>
-    createJob.mutate({ jobId, job: toJobInput(values) }, { onSuccess: finishCreation }),
-  );
+  const submitJob = form.handleSubmit((values) => {
+    jobIdDraft.saveDraft(jobId);
+    createJob.mutate({ jobId, job: toJobInput(values) }, { onSuccess: finishCreation });
+  });
 
   const footer = nextStep ? (
     <ActionRow
@@ -93,7 +107,7 @@ export function JobCreateForm({ defaultValues, storedDraft, onCreated }: JobCrea
         footer={footer}
       >
         <PageIntro title={t(`jobForm.steps.${step}.title`)} />
-        <DraftNotice storedDrafts={[storedDraft]} isInitialStep={stepIndex === 0} />
+        <DraftNotice storedDrafts={[valuesDraft]} isInitialStep={stepIndex === 0} />
         {step === 'details' && <DetailFields />}
         {step === 'site' && <SiteFields />}
         {step === 'terms' && (
@@ -108,7 +122,7 @@ export function JobCreateForm({ defaultValues, storedDraft, onCreated }: JobCrea
       <UnsavedChangesGuard
         hasUnsavedChanges={isDirty}
         onStepBack={goToPreviousStep}
-        onDiscard={storedDraft.removeDraft}
+        onDiscard={removeDrafts}
       />
     </FormProvider>
   );

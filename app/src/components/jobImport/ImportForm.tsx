@@ -7,7 +7,7 @@ import { useBranchList } from '../../hooks/useBranchList';
 import { useDraftJobForm } from '../../hooks/useDraftJobForm';
 import { useJobImport } from '../../hooks/useJobMutations';
 import type { StoredDraft } from '../../hooks/useStoredDraft';
-import type { BranchList } from '../../services/jobs/branchList';
+import { type BranchList, toStoredList } from '../../services/jobs/branchList';
 import { type JobFormValues, toJobSettings } from '../../services/jobs/jobFormValues';
 import { SubmitFooter } from '../common/SubmitFooter';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
@@ -55,8 +55,9 @@ export function ImportForm({
   const step = STEPS[stepIndex] ?? 'source';
 
   function showList(list: BranchList) {
-    // The workbook is not stored, so a restored list cannot offer its other sheets.
-    listDraft.saveDraft({ ...list, preview: { ...list.preview, sheetNames: [] } });
+    const storedList = toStoredList(list);
+    if (storedList) listDraft.saveDraft(storedList);
+    else listDraft.removeDraft();
     if (step === 'source') goToNextStep();
   }
 

@@ -1,5 +1,8 @@
-import { type Branch, importPreviewSchema } from '@orada/domain';
+import { type Branch, getJsonByteLength, importPreviewSchema } from '@orada/domain';
 import { z } from 'zod/v3';
+
+/** Android cannot read a stored value above 2 MB. */
+const MAX_STORED_BYTES = 1_500_000;
 
 export const branchListSchema = z.object({
   /** `jobs`: the branches of an earlier campaign. */
@@ -21,4 +24,11 @@ export function createBranchList(branches: Branch[]): BranchList {
     fileName: null,
     preview: { validRows, invalidRows: [], ignoredHeaders: [], sheetNames: [], sheetName: null },
   };
+}
+
+/** Returns null if `list` is too large to store. */
+export function toStoredList(list: BranchList): BranchList | null {
+  if (getJsonByteLength(list) > MAX_STORED_BYTES) return null;
+  // The workbook is not stored, so a restored list cannot offer its other sheets.
+  return { ...list, preview: { ...list.preview, sheetNames: [] } };
 }

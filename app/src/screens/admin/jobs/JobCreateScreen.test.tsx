@@ -5,9 +5,9 @@ import type { TestApp } from '../../../../../tests/support/phone/launchApp';
 import { renderApp } from '../../../../../tests/support/phone/renderApp';
 
 /** Opens the form as a duplicate, so that every field starts valid. */
-async function openFilledForm() {
-  const job = buildJob();
-  const app = await renderApp({ user: buildAdmin() });
+async function openFilledForm(runningApp?: TestApp) {
+  const job = buildJob({ id: 'job-1' });
+  const app = runningApp ?? (await renderApp({ user: buildAdmin() }));
   const { queryClient } = app.userServices.queryCache;
   queryClient.setQueryData(['jobs', 'snapshot', job.id], job);
   queryClient.setQueryData(['templates', 'entry', job.templateId], {
@@ -24,8 +24,8 @@ function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-async function openLastStep() {
-  const app = await openFilledForm();
+async function openLastStep(runningApp?: TestApp) {
+  const app = await openFilledForm(runningApp);
   pressButton('Next: Site');
   await screen.findByText('Where is the site?');
   pressButton('Next: Dates and fee');
@@ -99,6 +99,36 @@ describe('the draft of a new job', () => {
     await waitFor(() => expect(app.navigationRef.getCurrentRoute()?.name).toBe('AdminJobDetail'));
 
     expect((await app.adapters.storage.getAllKeys()).join()).not.toContain('jobDrafts');
+  });
+
+  test('survives a failed read', async () => {
+    const app = await renderApp({ user: buildAdmin() });
+    await typeTitle(app);
+    const nextApp = await app.restart();
+    const getItem = jest.spyOn(nextApp.adapters.storage, 'getItem');
+    getItem.mockRejectedValue(new Error('database is locked'));
+    await act(async () => nextApp.navigationRef.navigate('JobCreate'));
+    await screen.findByText('Your data could not be opened', {}, { timeout: 5_000 });
+
+    getItem.mockRestore();
+    pressButton('Retry');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pendik');
+  });
+
+  test('keeps the id of a request whose response was lost', async () => {
+    const app = await openLastStep();
+    const { backend } = app.adapters;
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Fee'), '900'));
+    pressButton('Send offers');
+    await screen.findByText(/Orada could not be reached/);
+
+    await openLastStep(await app.restart());
+    pressButton('Send offers');
+    await screen.findByText(/Orada could not be reached/);
+
+    const [firstInput, secondInput] = backend.getInputs('createJob');
+    expect(secondInput.jobId).toBe(firstInput.jobId);
   });
 
   test('warns when it cannot be saved', async () => {

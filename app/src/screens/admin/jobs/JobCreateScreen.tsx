@@ -1,6 +1,8 @@
+import { idSchema } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { JobFallbackScreen } from '../../../components/adminJobs/JobFallbackScreen';
+import { DraftErrorScreen } from '../../../components/jobForm/DraftErrorScreen';
 import { JobCreateForm } from '../../../components/jobForm/JobCreateForm';
 import { useDefaultJobValues } from '../../../hooks/useDefaultJobValues';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
@@ -11,14 +13,20 @@ export function JobCreateScreen({ navigation, route }: ScreenProps<'JobCreate'>)
   const { t } = useTranslation();
   const sourceJobId = route.params?.sourceJobId;
   const { defaultValues, query } = useDefaultJobValues(sourceJobId);
-  const storedDraft = useStoredDraft(`jobDrafts/${sourceJobId ?? 'new'}`, jobFormValuesSchema);
+  const draftName = `jobDrafts/${sourceJobId ?? 'new'}`;
+  const valuesDraft = useStoredDraft(`${draftName}/values`, jobFormValuesSchema);
+  const jobIdDraft = useStoredDraft(`${draftName}/jobId`, idSchema);
+  const unreadDrafts = [valuesDraft, jobIdDraft].filter((draft) => draft.hasReadError);
+  const title = t('adminJobs.newJob');
 
-  if (!defaultValues) return <JobFallbackScreen title={t('adminJobs.newJob')} query={query} />;
-  if (storedDraft.isLoading) return null;
+  if (!defaultValues) return <JobFallbackScreen title={title} query={query} />;
+  if (unreadDrafts.length > 0) return <DraftErrorScreen title={title} drafts={unreadDrafts} />;
+  if (valuesDraft.isLoading || jobIdDraft.isLoading) return null;
   return (
     <JobCreateForm
       defaultValues={defaultValues}
-      storedDraft={storedDraft}
+      valuesDraft={valuesDraft}
+      jobIdDraft={jobIdDraft}
       onCreated={(jobId) => navigation.replace('AdminJobDetail', { jobId })}
     />
   );

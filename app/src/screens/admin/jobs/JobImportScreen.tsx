@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { JobFallbackScreen } from '../../../components/adminJobs/JobFallbackScreen';
+import { DraftErrorScreen } from '../../../components/jobForm/DraftErrorScreen';
 import { ImportForm } from '../../../components/jobImport/ImportForm';
 import { useCampaignBranchList } from '../../../hooks/useCampaign';
 import { useDefaultJobValues } from '../../../hooks/useDefaultJobValues';
@@ -22,11 +23,14 @@ export function JobImportScreen({ route }: ScreenProps<'JobImport'>) {
   const draftName = `importDrafts/${sourceJobId ?? 'new'}`;
   const valuesDraft = useStoredDraft(`${draftName}/values`, jobFormValuesSchema);
   const listDraft = useStoredDraft(`${draftName}/list`, branchListSchema);
+  const unreadDrafts = [valuesDraft, listDraft].filter((draft) => draft.hasReadError);
+  const title = t('jobImport.title');
 
-  if (!defaultValues) return <JobFallbackScreen title={t('jobImport.title')} query={query} />;
+  if (!defaultValues) return <JobFallbackScreen title={title} query={query} />;
   if (sourceJob && !campaignQuery.data) {
-    return <JobFallbackScreen title={t('jobImport.title')} query={campaignQuery} />;
+    return <JobFallbackScreen title={title} query={campaignQuery} />;
   }
+  if (unreadDrafts.length > 0) return <DraftErrorScreen title={title} drafts={unreadDrafts} />;
   if (valuesDraft.isLoading || listDraft.isLoading) return null;
 
   const window = sourceJob ? createNextWindow(sourceJob, now) : defaultValues.window;
