@@ -66,13 +66,13 @@ export function EditCampaignSheet({ job, openCount, onClose }: EditCampaignSheet
       {progress && <BatchProgress label={t('adminJobs.campaign.edit.progress')} {...progress} />}
       {!mutation.isPending && (
         <FormProvider {...form}>
-          <WindowField />
           <SwitchRow
             label={t('adminJobs.campaign.edit.changeFee')}
             value={changesFee}
             onChange={toggleFeeField}
           />
           {changesFee && <FeeField />}
+          <WindowField />
         </FormProvider>
       )}
     </ServerActionSheet>
