@@ -96,19 +96,19 @@ test('Job create without a published form', async ({
   await capture('job-form-1-no-forms');
 });
 
-test('Job edit while it loads', async ({ seeder, openPhone, capture, t }) => {
+test('Job duplicate while it loads', async ({ seeder, openPhone, capture, t }) => {
   await seeder.addJob();
   const phone = await openPhone(await seeder.addAdmin());
   const jobsPage = new AdminJobsPage(phone);
   await jobsPage.openJob(TITLE);
   await phone.setNetwork('stalled');
-  await jobsPage.selectMenuAction(t('jobForm.edit.title'));
+  await jobsPage.selectMenuAction(t('adminJobs.actions.duplicate'));
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
-  await capture('job-form-edit-loading');
+  await capture('job-form-loading');
 
   await phone.setNetwork('offline');
   await expect(phone.getText(t('connection.offlineTitle'))).toBeVisible();
-  await capture('job-form-edit-offline');
+  await capture('job-form-offline');
 });
 
 test('Job edit', async ({ seeder, collections, openPhone, capture, t }) => {
