@@ -73,7 +73,7 @@ export function Sheet({
           ]}
         >
           <Row style={styles.header}>
-            <Text role="heading" variant="cardTitle" fill>
+            <Text role="heading" variant="cardTitle" fill style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -115,6 +115,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   fullHeight: { flex: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   contentAboveFooter: { paddingBottom: SPACING.sm },
   footer: {

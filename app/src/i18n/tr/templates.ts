@@ -117,7 +117,7 @@ export const templates: typeof en.templates = {
     noEdits: 'Yayımlanacak değişiklik yok.',
     newTitle: 'Form yayımlansın mı?',
     newMessage: 'Yayımlanan formu işlerde seçebilir, sonradan da düzenleyebilirsiniz.',
-    editTitle: 'Değişiklikler yayımlansın mı?',
+    editTitle: 'Yeni sürüm yayımlansın mı?',
     editMessage: 'Yeni işler yeni sürümü kullanır. Mevcut işlerin formu değişmez.',
     confirm: 'Şimdi yayımla',
     replaceMessage:
