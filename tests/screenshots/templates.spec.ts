@@ -32,6 +32,7 @@ test('writing a form', async ({ capture, t }) => {
   await editor.publishButton.click();
   await capture('templates-issues');
   await editor.sheet.getByRole('button', { name: t('templates.issues.label_blank') }).click();
+  await capture('templates-issue-opened');
   await editor.openPicker(t('templates.question.type'));
   await capture('templates-answer-types');
   await editor.sheet.getByRole('radio', { name: t('templates.types.single_choice') }).click();
