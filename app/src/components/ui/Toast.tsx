@@ -88,6 +88,7 @@ export function ToastHost() {
 const useStyles = createStyleHook((colors) => ({
   toast: {
     alignSelf: 'stretch',
+    alignContent: 'center',
     minHeight: SIZES.control,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
