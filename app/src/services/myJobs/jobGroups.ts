@@ -35,6 +35,10 @@ export function isFormDue(entry: JobEntry): boolean {
   return EDITABLE_STATUSES.includes(entry.assignment.status) && getJobGroup(entry) !== 'queued';
 }
 
+export function hasMissedWindow(entry: JobEntry, now: number): boolean {
+  return isFormDue(entry) && findWindowFailure(entry.assignment.job, now) === 'window_ended';
+}
+
 /** Whether the job can be worked on at `now`, or has a form that has not reached the server. */
 export function needsAction(work: Work, now: number): boolean {
   const { assignment, delivery } = work;
