@@ -64,6 +64,20 @@ test('the same list for another window creates new jobs', async () => {
   });
 });
 
+test('a job whose window was edited is not imported again for that window', async () => {
+  const [jobId] = (await importJobs([MODA])).unsentJobIds;
+  const windowEnd = settings.windowEnd + DAY_MS;
+  await server.call(admin, 'updateJob', { jobId, job: { ...settings, ...MODA, windowEnd } });
+  expect(await importJobs([MODA], { windowEnd })).toMatchObject({ createdCount: 0 });
+});
+
+test('a job whose pin was corrected is not imported again with that pin', async () => {
+  const [jobId] = (await importJobs([MODA])).unsentJobIds;
+  const correctedBranch = { ...MODA, lat: 40.98501 };
+  await server.call(admin, 'updateJob', { jobId, job: { ...settings, ...correctedBranch } });
+  expect(await importJobs([correctedBranch])).toMatchObject({ createdCount: 0 });
+});
+
 test('a job that was already sent is not returned for sending', async () => {
   const { unsentJobIds } = await importJobs([MODA]);
   await server.call(admin, 'sendOffers', { sendId: 'send-1', jobIds: unsentJobIds });

@@ -1,15 +1,17 @@
 import { type Branch, deriveId, type Job, type JobSettings } from '@orada/domain';
-import { keyBy } from 'es-toolkit';
+import { keyBy, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
-import { readDocuments } from '../core/readDocuments';
+import { readDocuments, readInTransaction } from '../core/readDocuments';
 import { getBranchKey } from './getBranchKey';
+
+const VISIT_FIELD_NAMES = ['companyId', 'type', 'templateId', 'windowStart', 'windowEnd'] as const;
 
 interface ImportTarget {
   jobId: string;
   branch: Branch;
-  /** The job that an earlier import stored under `jobId`. It is never cancelled. */
+  /** The job that is stored under `jobId`. It is never cancelled. */
   storedJob?: Job;
 }
 
@@ -27,6 +29,19 @@ async function skipCancelledJobs(
   return { jobId, branch: target.branch, storedJob };
 }
 
+/** Finds jobs by their current window and pin, which an edit changes and the id does not follow. */
+async function readCurrentJobs(
+  { collections }: ServerContext,
+  transaction: Transaction,
+  settings: JobSettings,
+  branches: Branch[],
+): Promise<Job[]> {
+  let query = collections.jobs.where('lat', 'in', uniq(branches.map(({ lat }) => lat)));
+  for (const name of VISIT_FIELD_NAMES) query = query.where(name, '==', settings[name]);
+  const jobs = await readInTransaction(transaction, query);
+  return jobs.filter(({ status }) => status !== 'cancelled');
+}
+
 /**
  * A job's id derives from the visit, not from the request. Importing a corrected list again, or the
  * same list after a restart, therefore adds only the missing jobs.
@@ -34,19 +49,21 @@ async function skipCancelledJobs(
 export async function readImportTargets(
   context: ServerContext,
   transaction: Transaction,
-  { companyId, type, templateId, windowStart, windowEnd }: JobSettings,
+  settings: JobSettings,
   branches: Branch[],
 ): Promise<ImportTarget[]> {
-  const visitKey = [companyId, type, templateId, windowStart, windowEnd];
+  const visitKey = VISIT_FIELD_NAMES.map((name) => settings[name]);
   const branchesByJobId = keyBy(branches, (branch) =>
     deriveId(['job', ...visitKey, getBranchKey(branch)]),
   );
   const { jobs } = context.collections;
   const storedJobs = await readDocuments(transaction, jobs, Object.keys(branchesByJobId));
-  const targets = Object.entries(branchesByJobId).map(([jobId, branch]) => ({
-    jobId,
-    branch,
-    storedJob: storedJobs.find((job) => job.id === jobId),
-  }));
+  const currentJobs = await readCurrentJobs(context, transaction, settings, branches);
+  const targets = Object.entries(branchesByJobId).map(([derivedId, branch]) => {
+    const storedJob =
+      currentJobs.find((job) => getBranchKey(job) === getBranchKey(branch)) ??
+      storedJobs.find((job) => job.id === derivedId);
+    return { jobId: storedJob?.id ?? derivedId, branch, storedJob };
+  });
   return Promise.all(targets.map((target) => skipCancelledJobs(context, transaction, target)));
 }
