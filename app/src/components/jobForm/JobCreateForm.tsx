@@ -8,7 +8,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useDraftJobForm } from '../../hooks/useDraftJobForm';
 import { useCreateJob } from '../../hooks/useJobMutations';
 import type { StoredDraft } from '../../hooks/useStoredDraft';
-import { type JobFormValues, toJobInput } from '../../services/jobs/jobFormValues';
+import { type JobFormValues, type JobRequest, toJobInput } from '../../services/jobs/jobFormValues';
 import { useSendJobOffers } from '../adminJobs/useSendJobOffers';
 import { SubmitFooter } from '../common/SubmitFooter';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
@@ -25,15 +25,15 @@ const STEP_FIELD_NAMES = [DETAIL_FIELD_NAMES, SITE_FIELD_NAMES, TERMS_FIELD_NAME
 interface JobCreateFormProps {
   defaultValues: JobFormValues;
   valuesDraft: StoredDraft<JobFormValues>;
-  /** Stored with the first request, so that a retry after a restart cannot create a second job. */
-  jobIdDraft: StoredDraft<string>;
+  /** Stored with each request, so that a retry after a restart cannot create a second job. */
+  requestDraft: StoredDraft<JobRequest>;
   onCreated: (jobId: string) => void;
 }
 
 export function JobCreateForm({
   defaultValues,
   valuesDraft,
-  jobIdDraft,
+  requestDraft,
   onCreated,
 }: JobCreateFormProps) {
   const { t } = useTranslation();
@@ -41,8 +41,8 @@ export function JobCreateForm({
   const { crypto } = useServices();
   const createJob = useCreateJob();
   const sendJobOffers = useSendJobOffers();
-  const restoredJobId = valuesDraft.initialDraft ? jobIdDraft.initialDraft : null;
-  const [jobId] = useState(() => restoredJobId ?? crypto.createId());
+  const restoredRequest = valuesDraft.initialDraft ? requestDraft.initialDraft : null;
+  const [newJobId] = useState(() => crypto.createId());
   const [shouldSend, setShouldSend] = useState(true);
   const { form, isDirty, stepIndex, errorNote, goToNextStep, goToPreviousStep } = useDraftJobForm(
     valuesDraft,
@@ -56,18 +56,25 @@ export function JobCreateForm({
 
   function removeDrafts() {
     valuesDraft.removeDraft();
-    jobIdDraft.removeDraft();
+    requestDraft.removeDraft();
   }
 
-  function finishCreation() {
+  function finishCreation(jobId: string) {
     removeDrafts();
     if (shouldSend) void sendJobOffers(jobId);
     onCreated(jobId);
   }
 
   const submitJob = form.handleSubmit((values) => {
-    jobIdDraft.saveDraft(jobId);
-    createJob.mutate({ jobId, job: toJobInput(values) }, { onSuccess: finishCreation });
+    const { title, coordinates } = values;
+    // Another job that is typed over a restored draft must not replace the one already stored.
+    const isRetry = restoredRequest?.title === title && restoredRequest.coordinates === coordinates;
+    const jobId = isRetry ? restoredRequest.jobId : newJobId;
+    requestDraft.saveDraft({ jobId, title, coordinates });
+    createJob.mutate(
+      { jobId, job: toJobInput(values) },
+      { onSuccess: () => finishCreation(jobId) },
+    );
   });
 
   const footer = nextStep ? (

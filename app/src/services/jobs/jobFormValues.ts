@@ -61,6 +61,12 @@ export const jobFormValuesSchema = z.object({
 });
 export type JobFormValues = z.infer<typeof jobFormValuesSchema>;
 
+/** Identifies the job of a `createJob` request whose outcome may be unknown. */
+export const jobRequestSchema = jobFormValuesSchema
+  .pick({ title: true, coordinates: true })
+  .extend({ jobId: jobSchema.shape.id });
+export type JobRequest = z.infer<typeof jobRequestSchema>;
+
 export type JobFieldName = keyof JobFormValues;
 
 /** The window starts the day after tomorrow, so that offers get their full 24 h. */

@@ -24,13 +24,22 @@ function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-async function openLastStep(runningApp?: TestApp) {
-  const app = await openFilledForm(runningApp);
+async function goToLastStep() {
   pressButton('Next: Site');
   await screen.findByText('Where is the site?');
   pressButton('Next: Dates and fee');
   await screen.findByLabelText('Fee');
+}
+
+async function openLastStep(runningApp?: TestApp) {
+  const app = await openFilledForm(runningApp);
+  await goToLastStep();
   return app;
+}
+
+async function sendWithoutResponse() {
+  pressButton('Send offers');
+  await screen.findByText(/Orada could not be reached/);
 }
 
 test('an invalid field keeps the form on its step', async () => {
@@ -120,15 +129,27 @@ describe('the draft of a new job', () => {
     const app = await openLastStep();
     const { backend } = app.adapters;
     await act(async () => fireEvent.changeText(screen.getByLabelText('Fee'), '900'));
-    pressButton('Send offers');
-    await screen.findByText(/Orada could not be reached/);
+    await sendWithoutResponse();
 
     await openLastStep(await app.restart());
-    pressButton('Send offers');
-    await screen.findByText(/Orada could not be reached/);
+    await sendWithoutResponse();
 
     const [firstInput, secondInput] = backend.getInputs('createJob');
     expect(secondInput.jobId).toBe(firstInput.jobId);
+  });
+
+  test('takes a new id when another job is typed over it', async () => {
+    const app = await openLastStep();
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Fee'), '900'));
+    await sendWithoutResponse();
+
+    await openFilledForm(await app.restart());
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Title'), 'Pendik'));
+    await goToLastStep();
+    await sendWithoutResponse();
+
+    const [firstInput, secondInput] = app.adapters.backend.getInputs('createJob');
+    expect(secondInput.jobId).not.toBe(firstInput.jobId);
   });
 
   test('warns when it cannot be saved', async () => {
@@ -142,8 +163,7 @@ describe('the draft of a new job', () => {
 
 test('a retry after a lost response saves later edits to the same job', async () => {
   const { backend } = (await openLastStep()).adapters;
-  pressButton('Send offers');
-  await screen.findByText(/Orada could not be reached/);
+  await sendWithoutResponse();
   backend.handleCalls('createJob', () => ({ isReplay: true }));
   backend.stallCalls('updateJob');
 

@@ -1,4 +1,3 @@
-import { idSchema } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { JobFallbackScreen } from '../../../components/adminJobs/JobFallbackScreen';
@@ -6,7 +5,7 @@ import { DraftErrorScreen } from '../../../components/jobForm/DraftErrorScreen';
 import { JobCreateForm } from '../../../components/jobForm/JobCreateForm';
 import { useDefaultJobValues } from '../../../hooks/useDefaultJobValues';
 import { useStoredDraft } from '../../../hooks/useStoredDraft';
-import { jobFormValuesSchema } from '../../../services/jobs/jobFormValues';
+import { jobFormValuesSchema, jobRequestSchema } from '../../../services/jobs/jobFormValues';
 import type { ScreenProps } from '../../../types/navigation';
 
 export function JobCreateScreen({ navigation, route }: ScreenProps<'JobCreate'>) {
@@ -15,18 +14,18 @@ export function JobCreateScreen({ navigation, route }: ScreenProps<'JobCreate'>)
   const { defaultValues, query } = useDefaultJobValues(sourceJobId);
   const draftName = `jobDrafts/${sourceJobId ?? 'new'}`;
   const valuesDraft = useStoredDraft(`${draftName}/values`, jobFormValuesSchema);
-  const jobIdDraft = useStoredDraft(`${draftName}/jobId`, idSchema);
-  const unreadDrafts = [valuesDraft, jobIdDraft].filter((draft) => draft.hasReadError);
+  const requestDraft = useStoredDraft(`${draftName}/request`, jobRequestSchema);
+  const unreadDrafts = [valuesDraft, requestDraft].filter((draft) => draft.hasReadError);
   const title = t('adminJobs.newJob');
 
   if (!defaultValues) return <JobFallbackScreen title={title} query={query} />;
   if (unreadDrafts.length > 0) return <DraftErrorScreen title={title} drafts={unreadDrafts} />;
-  if (valuesDraft.isLoading || jobIdDraft.isLoading) return null;
+  if (valuesDraft.isLoading || requestDraft.isLoading) return null;
   return (
     <JobCreateForm
       defaultValues={defaultValues}
       valuesDraft={valuesDraft}
-      jobIdDraft={jobIdDraft}
+      requestDraft={requestDraft}
       onCreated={(jobId) => navigation.replace('AdminJobDetail', { jobId })}
     />
   );
