@@ -6,12 +6,13 @@ import { useServices, useUserServices } from '../contexts/ServicesContext';
 import { JobImport } from '../services/jobs/JobImport';
 import { OfferSend } from '../services/jobs/OfferSend';
 import { useCallable } from './useCallable';
+import { REVIEW_QUERY_KEY } from './useReviews';
 
 const JOB_QUERY_KEYS = [
   ['jobs'],
   ['offers'],
   ['assignments', 'ofJob'],
-  ['assignments', 'finishedCounts'],
+  [...REVIEW_QUERY_KEY, 'finishedCounts'],
   ['companies', 'hasDocuments'],
   ['templates', 'hasDocuments'],
 ];

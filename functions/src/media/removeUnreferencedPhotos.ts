@@ -24,7 +24,7 @@ async function cleanClosedAssignments(context: ServerContext): Promise<void> {
   }
 }
 
-/** Deletes the uploads that were in flight when their assignment was approved or cancelled. */
+/** Deletes the uploads in flight when their assignment was approved, cancelled or deleted. */
 async function cleanPendingUploads(context: ServerContext): Promise<void> {
   for (const document of (await getPendingUploads(context).get()).docs) {
     const snapshot = await context.collections.assignments.doc(document.data().assignmentId).get();

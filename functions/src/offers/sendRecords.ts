@@ -27,7 +27,7 @@ export function getRecipientReference(context: ServerContext, sendId: string, in
   return context.firestore.collection('offerSendRecipients').doc(`${inspectorId}_${sendId}`);
 }
 
-/** The notifications that one page owes. It is committed with the page's offers. */
+/** The pending notifications of one page. It is committed with the page's offers. */
 export const outboxEntrySchema = z.object({
   id: idSchema,
   sendId: idSchema,

@@ -26,15 +26,15 @@ export function EditCampaignSheet({ job, openCount, onClose }: EditCampaignSheet
   const { t } = useTranslation();
   const { api } = useUserServices();
   const { mutation, progress } = useCampaignChange(job);
-  const [changesFee, setChangesFee] = useState(false);
+  const [shouldChangeFee, setShouldChangeFee] = useState(false);
   const { form, isDirty } = useJobForm({
     defaultValues: toFormValues(job, useLanguage()),
-    stepFieldNames: [changesFee ? ['window', 'fee'] : ['window']],
+    stepFieldNames: [shouldChangeFee ? ['window', 'fee'] : ['window']],
   });
 
   function toggleFeeField(isShown: boolean) {
     form.resetField('fee');
-    setChangesFee(isShown);
+    setShouldChangeFee(isShown);
   }
 
   function finishEdit(count: number) {
@@ -44,7 +44,7 @@ export function EditCampaignSheet({ job, openCount, onClose }: EditCampaignSheet
 
   const submitChanges = form.handleSubmit((values) => {
     const { windowStart, windowEnd, feeMinor } = toJobSettings(values, job);
-    const changes = { windowStart, windowEnd, ...(changesFee && { feeMinor }) };
+    const changes = { windowStart, windowEnd, ...(shouldChangeFee && { feeMinor }) };
     const updateJob = (openJob: Job) =>
       api.call('updateJob', {
         jobId: openJob.id,
@@ -68,10 +68,10 @@ export function EditCampaignSheet({ job, openCount, onClose }: EditCampaignSheet
         <FormProvider {...form}>
           <SwitchRow
             label={t('adminJobs.campaign.edit.changeFee')}
-            value={changesFee}
+            value={shouldChangeFee}
             onChange={toggleFeeField}
           />
-          {changesFee && <FeeField />}
+          {shouldChangeFee && <FeeField />}
           <WindowField />
         </FormProvider>
       )}

@@ -33,10 +33,10 @@ export function JobImportScreen({ route }: ScreenProps<'JobImport'>) {
   if (unreadDrafts.length > 0) return <DraftErrorScreen title={title} drafts={unreadDrafts} />;
   if (valuesDraft.isLoading || listDraft.isLoading) return null;
 
-  const window = sourceJob ? createNextWindow(sourceJob, now) : defaultValues.window;
+  const defaultWindow = sourceJob ? createNextWindow(sourceJob, now) : defaultValues.window;
   return (
     <ImportForm
-      defaultValues={{ ...defaultValues, window }}
+      defaultValues={{ ...defaultValues, window: defaultWindow }}
       initialList={listDraft.initialDraft ?? campaignQuery.data ?? null}
       valuesDraft={valuesDraft}
       listDraft={listDraft}
