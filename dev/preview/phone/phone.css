@@ -86,3 +86,12 @@ body > div[style*='safe-area-inset'] {
     translate: 0 -160%;
   }
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. The web navigator sets `display: none`, under
+ * which a list measures the height of each row as 0, and so loads and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,6 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, use, useLayoutEffect, useRef, useState } from 'react';
+import { type Ref, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -29,29 +28,13 @@ function ListCell({ onLayout, ...props }: ViewProps) {
 }
 
 /**
- * Returns a key that changes when the list empties or refills under another screen. Its hidden rows
- * are measured with a height of 0, after which the same instance would draw no new row.
- */
-function useRemountKey(isEmpty: boolean): number {
-  const navigation = use(NavigationContext);
-  const [previous, setPrevious] = useState({ isEmpty, key: 0 });
-  if (previous.isEmpty !== isEmpty) {
-    const isHidden = navigation?.isFocused() === false;
-    setPrevious({ isEmpty, key: isHidden ? previous.key + 1 : previous.key });
-  }
-  return previous.key;
-}
-
-/**
  * A virtualized list of cards, for a `Screen` with `isScrollable={false}`. Rows are recycled, so a
  * row must not keep state about its item. Pass `ItemSeparatorComponent={null}` for `ListCardItem`s.
  */
 export function List<Item>({ onRefresh, contentContainerStyle, ...props }: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
-  const remountKey = useRemountKey(!props.data?.length);
   return (
     <FlashList
-      key={remountKey}
       renderScrollComponent={ScreenScrollView}
       refreshControl={refreshControl}
       CellRendererComponent={ListCell}
