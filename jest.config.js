@@ -13,4 +13,6 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // A worker otherwise grows until freeing its memory exceeds Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '500MB',
 };
