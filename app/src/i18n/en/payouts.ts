@@ -64,7 +64,7 @@ export const payouts = {
     download: 'Download again',
     partlyPaid:
       'The file still lists the jobs that are already paid. To pay only the rest, undo the export and export them again.',
-    deletedAccounts: 'A deleted account still counts in the total, but leaves the file.',
+    deletedAccounts: 'If an inspector deletes their account, later downloads leave out their row.',
     allPaid: 'Every job in this export is paid.',
   },
   undoExport: {

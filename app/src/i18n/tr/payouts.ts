@@ -71,7 +71,7 @@ export const payouts: typeof en.payouts = {
     download: 'İndir',
     partlyPaid:
       'Dosyada ödenmiş işler de var. Yalnızca kalanları ödemek için aktarımı geri alıp yeniden aktarın.',
-    deletedAccounts: 'Silinen hesaplar toplama dahildir ancak dosyada yer almaz.',
+    deletedAccounts: 'Bir denetçi hesabını silerse satırı sonraki indirmelerde yer almaz.',
     allPaid: 'Bu aktarımdaki tüm işler ödendi.',
   },
   undoExport: {
