@@ -96,6 +96,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
-  message: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: '55%', paddingVertical: SPACING.md },
   wideMessage: { flexBasis: '80%' },
 }));
