@@ -7,7 +7,7 @@ import {
   type Job,
   type Offer,
 } from '@orada/domain';
-import { type DocumentSnapshot, GrpcStatus } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { ServerContext } from '../core/context';
@@ -16,13 +16,7 @@ import { RefusalError } from '../core/RefusalError';
 import { requireDocument, requireOwnDocument } from '../core/requireDocument';
 import { readTemplate } from '../templates/readTemplate';
 import { withdrawOutdatedOffers } from './closeOffers';
-
-const MAX_ATTEMPT_COUNT = 10;
-const CONTENTION_STATUSES = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-];
+import { retryOnContention } from './retryOnContention';
 
 /**
  * Commits only if the job and the offer are unchanged since they were read. Preconditions replace
@@ -82,22 +76,6 @@ async function assignJob(
   const assignment = (await assignments.doc(assignmentId).get()).data();
   if (assignment?.inspectorId === inspectorId) return assignment;
   throw new RefusalError('unavailable', `offer ${offerId} can no longer win job ${offer.jobId}`);
-}
-
-function isContentionError(error: unknown): boolean {
-  if (typeof error !== 'object' || error === null || !('code' in error)) return false;
-  return CONTENTION_STATUSES.some((status) => status === error.code);
-}
-
-/** Contention alone is never a refusal: the next attempt reads the job again and decides. */
-async function retryOnContention<Result>(operation: () => Promise<Result>): Promise<Result> {
-  for (let attemptNumber = 1; ; attemptNumber++) {
-    try {
-      return await operation();
-    } catch (error) {
-      if (!isContentionError(error) || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
-    }
-  }
 }
 
 export const acceptOffer = defineCallable(
