@@ -1,3 +1,4 @@
+import { matchesSearch, selectSearchToken } from '@orada/domain';
 import {
   documentId,
   getDocsFromServer,
@@ -7,6 +8,7 @@ import {
   type Query,
   query,
   startAfter,
+  where,
 } from 'firebase/firestore';
 
 import { withTimeout } from '../withTimeout';
@@ -30,6 +32,13 @@ interface PageOptions {
   cursor: PageCursor | null;
 }
 
+interface SearchPageOptions<Item> extends PageOptions {
+  /** A blank text matches every document. */
+  searchText: string;
+  /** Returns the texts from which the document's `searchTokens` were created. */
+  getSearchTexts: (item: Item) => string[];
+}
+
 export async function fetchPage<Item>(
   filteredQuery: Query<Item>,
   { sortField, direction, cursor }: PageOptions,
@@ -47,4 +56,17 @@ export async function fetchPage<Item>(
     items: docs.map((document) => document.data()),
     nextCursor: lastDocument ? [lastDocument.get(sortField), lastDocument.id] : null,
   };
+}
+
+/** The query matches one word of `searchText`. The other words can make a page short or empty. */
+export async function fetchSearchPage<Item>(
+  filteredQuery: Query<Item>,
+  { searchText, getSearchTexts, ...pageOptions }: SearchPageOptions<Item>,
+): Promise<Page<Item>> {
+  const searchToken = selectSearchToken(searchText);
+  if (searchToken === null) return fetchPage(filteredQuery, pageOptions);
+  const tokenQuery = query(filteredQuery, where('searchTokens', 'array-contains', searchToken));
+  const page = await fetchPage(tokenQuery, pageOptions);
+  const items = page.items.filter((item) => matchesSearch(searchText, ...getSearchTexts(item)));
+  return { ...page, items };
 }

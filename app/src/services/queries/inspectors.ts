@@ -4,14 +4,13 @@ import {
   getInspectorSearchTexts,
   type Inspector,
   type InspectorStatus,
-  matchesSearch,
   selectSearchToken,
 } from '@orada/domain';
 import { type Firestore, query, where } from 'firebase/firestore';
 
 import { fetchCount, fetchDocumentsById, getCollection } from '../firestore/documents';
 import { type Subscribe, watchDocuments } from '../firestore/listeners';
-import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+import { fetchSearchPage, type Page, type PageCursor } from '../firestore/pages';
 import { queryInspectorAssignments } from './queryInspectorAssignments';
 
 /** A `searchText` that is not blank replaces `status`: a search covers every inspector. */
@@ -26,22 +25,17 @@ export async function fetchInspectorPage(
   { status, searchText }: InspectorFilter,
   cursor: PageCursor | null,
 ): Promise<Page<Inspector>> {
-  const searchToken = selectSearchToken(searchText);
-  const constraint = searchToken
-    ? where('searchTokens', 'array-contains', searchToken)
-    : where('status', '==', status);
-  const { items, nextCursor } = await fetchPage(
-    query(getCollection(firestore, 'users'), constraint),
-    {
-      sortField: 'appliedAt',
-      direction: status === 'pending' && !searchToken ? 'asc' : 'desc',
-      cursor,
-    },
-  );
-  const inspectors = items
-    .filter((user) => user.role === 'inspector')
-    .filter((inspector) => matchesSearch(searchText, ...getInspectorSearchTexts(inspector)));
-  return { items: inspectors, nextCursor };
+  const users = getCollection(firestore, 'users');
+  const isSearching = selectSearchToken(searchText) !== null;
+  const filteredQuery = isSearching ? users : query(users, where('status', '==', status));
+  const page = await fetchSearchPage(filteredQuery, {
+    searchText,
+    getSearchTexts: (user) => (user.role === 'inspector' ? getInspectorSearchTexts(user) : []),
+    sortField: 'appliedAt',
+    direction: status === 'pending' && !isSearching ? 'asc' : 'desc',
+    cursor,
+  });
+  return { ...page, items: page.items.filter((user) => user.role === 'inspector') };
 }
 
 export function fetchApplicationCount(firestore: Firestore): Promise<number> {

@@ -4,13 +4,11 @@ import {
   type Job,
   type JobStatus,
   listJobSearchTexts,
-  matchesSearch,
-  selectSearchToken,
 } from '@orada/domain';
 import { type Firestore, limit, query, where } from 'firebase/firestore';
 
 import { fetchCount, getCollection } from '../firestore/documents';
-import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+import { fetchSearchPage, type Page, type PageCursor } from '../firestore/pages';
 import { fetchAllJobs } from './fetchAllJobs';
 
 export type JobFilter = 'all' | 'needs_action' | JobStatus;
@@ -24,23 +22,18 @@ function createFilterQuery(firestore: Firestore, filter: JobFilter, now: number)
     : query(jobs, where('status', '==', filter));
 }
 
-export async function fetchJobPage(
+export function fetchJobPage(
   firestore: Firestore,
   { filter, searchText, now }: { filter: JobFilter; searchText: string; now: number },
   cursor: PageCursor | null,
 ): Promise<Page<Job>> {
-  const jobs = createFilterQuery(firestore, filter, now);
-  const searchToken = selectSearchToken(searchText);
-  const page = await fetchPage(
-    searchToken ? query(jobs, where('searchTokens', 'array-contains', searchToken)) : jobs,
-    {
-      sortField: filter === 'needs_action' ? 'actionDueAt' : 'createdAt',
-      direction: 'desc',
-      cursor,
-    },
-  );
-  const items = page.items.filter((job) => matchesSearch(searchText, ...listJobSearchTexts(job)));
-  return { ...page, items };
+  return fetchSearchPage(createFilterQuery(firestore, filter, now), {
+    searchText,
+    getSearchTexts: listJobSearchTexts,
+    sortField: filter === 'needs_action' ? 'actionDueAt' : 'createdAt',
+    direction: 'desc',
+    cursor,
+  });
 }
 
 export function fetchNeedsActionCount(firestore: Firestore, now: number): Promise<number> {

@@ -1,28 +1,22 @@
-import {
-  type FormTemplate,
-  getTemplateVersionId,
-  matchesSearch,
-  selectSearchToken,
-  type TemplateEntry,
-} from '@orada/domain';
-import { type Firestore, query, where } from 'firebase/firestore';
+import { type FormTemplate, getTemplateVersionId, type TemplateEntry } from '@orada/domain';
+import type { Firestore } from 'firebase/firestore';
 
 import { fetchDocument, getCollection } from '../firestore/documents';
-import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+import { fetchSearchPage, type Page, type PageCursor } from '../firestore/pages';
 
 /** Lists the most recently published first. */
-export async function fetchTemplateEntryPage(
+export function fetchTemplateEntryPage(
   firestore: Firestore,
   searchText: string,
   cursor: PageCursor | null,
 ): Promise<Page<TemplateEntry>> {
-  const entries = getCollection(firestore, 'templates');
-  const searchToken = selectSearchToken(searchText);
-  const page = await fetchPage(
-    searchToken ? query(entries, where('searchTokens', 'array-contains', searchToken)) : entries,
-    { sortField: 'updatedAt', direction: 'desc', cursor },
-  );
-  return { ...page, items: page.items.filter(({ form }) => matchesSearch(searchText, form.name)) };
+  return fetchSearchPage(getCollection(firestore, 'templates'), {
+    searchText,
+    getSearchTexts: (entry) => [entry.form.name],
+    sortField: 'updatedAt',
+    direction: 'desc',
+    cursor,
+  });
 }
 
 /** Resolves to null if the template has never been published. */
