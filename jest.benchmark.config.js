@@ -1,4 +1,4 @@
-const { testTimeout, ...emulatorProject } = require('./jest.emulator.config');
+const { setupFiles, testEnvironment, testTimeout, transform } = require('./jest.emulator.config');
 const { createPhoneProject } = require('./jest.phone');
 
 module.exports = {
@@ -6,7 +6,9 @@ module.exports = {
   testTimeout: 15 * testTimeout,
   projects: [
     {
-      ...emulatorProject,
+      testEnvironment,
+      transform,
+      setupFiles,
       displayName: 'node',
       // Jest's sandbox makes each lookup of a global slow, which dominates the distance loops.
       sandboxInjectedGlobals: ['Math'],

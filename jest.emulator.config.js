@@ -1,3 +1,5 @@
+const { workerIdleMemoryLimit } = require('./jest.config');
+
 module.exports = {
   testEnvironment: 'node',
   transform: { '\\.tsx?$': '@swc/jest' },
@@ -5,4 +7,5 @@ module.exports = {
   setupFiles: ['<rootDir>/tests/support/server/setEmulatorVariables.ts'],
   // The emulator can hold a contended transaction lock for 30 s.
   testTimeout: 120_000,
+  workerIdleMemoryLimit,
 };
