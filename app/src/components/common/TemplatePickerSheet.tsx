@@ -1,12 +1,11 @@
 import type { TemplateEntry } from '@orada/domain';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useTemplateEntries } from '../../hooks/useTemplates';
 import { formatFormSize } from '../../i18n/formSummaryTexts';
 import { ChoiceRow, Column, SearchField, Sheet, StateMessage } from '../ui';
@@ -30,8 +29,7 @@ export function TemplatePickerSheet({
 }: TemplatePickerSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const query = useTemplateEntries(searchText);
 
   function selectEntry(entry: TemplateEntry) {

@@ -1,13 +1,12 @@
 import type { Company } from '@orada/domain';
 import Building from 'lucide-react-native/icons/building';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CATEGORY_ICONS } from '../../constants/categoryIcons';
 import { SPACING } from '../../constants/theme';
 import { useCompanies } from '../../hooks/useCompanies';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/useSearchText';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { NoMatchesMessage } from '../common/NoMatchesMessage';
 import { PagedList } from '../common/PagedList';
@@ -22,8 +21,7 @@ interface CompanyListProps {
 /** A search field above the paginated companies. */
 export function CompanyList({ selectedId, onSelect }: CompanyListProps) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const query = useCompanies(searchText);
   const companies = query.data ?? [];
   const isPicker = selectedId !== undefined;

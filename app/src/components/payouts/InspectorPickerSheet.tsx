@@ -1,10 +1,9 @@
 import { formatMaskedIban } from '@orada/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useInspectorList } from '../../hooks/useInspectors';
 import { PagedList } from '../common/PagedList';
 import { InspectorListEmptyState } from '../inspectors/InspectorListEmptyState';
@@ -20,8 +19,7 @@ interface InspectorPickerSheetProps {
 /** Lists the approved inspectors. A search finds those of any status. */
 export function InspectorPickerSheet({ selectedId, onSelect, onClose }: InspectorPickerSheetProps) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const query = useInspectorList({ status: 'approved', searchText });
   return (
     <Sheet title={t('payouts.findInspector')} isScrollable={false} onClose={onClose}>

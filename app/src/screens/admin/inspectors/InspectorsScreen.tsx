@@ -20,7 +20,7 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useSearchText } from '../../../hooks/useSearchText';
 import {
   useApplicationCount,
   useInspectorList,
@@ -34,9 +34,8 @@ const STATUS_FILTERS: InspectorStatus[] = ['pending', 'approved', 'suspended', '
 export function InspectorsScreen({ navigation }: TabScreenProps<'Inspectors'>) {
   const { t } = useTranslation();
   const [status, setStatus] = useState<InspectorStatus>('pending');
-  const [typedSearchText, setTypedSearchText] = useState('');
+  const { typedText, setTypedText, searchText } = useSearchText();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const searchText = useDebouncedValue(typedSearchText);
   const listQuery = useInspectorList({ status, searchText });
   const applicationCount = useApplicationCount();
   const refreshInspectors = useRefreshInspectors();
@@ -59,8 +58,8 @@ export function InspectorsScreen({ navigation }: TabScreenProps<'Inspectors'>) {
           <PageHeader title={t('tabs.inspectors')} />
           <SearchField
             label={t('inspectors.search')}
-            value={typedSearchText}
-            onChangeText={setTypedSearchText}
+            value={typedText}
+            onChangeText={setTypedText}
           />
         </>
       }

@@ -25,7 +25,7 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { SIZES, SPACING } from '../../../constants/theme';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useSearchText } from '../../../hooks/useSearchText';
 import { useRefreshJobs } from '../../../hooks/useJobMutations';
 import { useHasDocuments, useJobCounts, useJobs } from '../../../hooks/useJobs';
 import { useNow } from '../../../hooks/useNow';
@@ -39,14 +39,13 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const refreshJobs = useRefreshJobs();
-  const [typedText, setTypedText] = useState('');
+  const { typedText, setTypedText, searchText } = useSearchText();
   const [listFilter, setListFilter] = useState<JobFilter>('needs_action');
   const [searchFilter, setSearchFilter] = useState<JobFilter>('all');
   const [assignmentToEnd, setAssignmentToEnd] = useState<Assignment | null>(null);
   const [isSendingAll, setIsSendingAll] = useState(false);
 
   // A search starts on all jobs, and clearing it returns to the earlier filter.
-  const searchText = useDebouncedValue(typedText.trim());
   const isSearching = searchText !== '';
   const filter = isSearching ? searchFilter : listFilter;
   const setFilter = isSearching ? setSearchFilter : setListFilter;

@@ -24,7 +24,7 @@ import {
   StateMessage,
 } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useSearchText } from '../../../hooks/useSearchText';
 import { useTemplateItems } from '../../../hooks/useTemplates';
 import type { DraftContent } from '../../../services/templates/draftContent';
 import type { TemplateDrafts } from '../../../services/templates/TemplateDrafts';
@@ -38,8 +38,7 @@ export function TemplatesScreen() {
 function LoadedTemplatesScreen({ drafts }: { drafts: TemplateDrafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const { query, items } = useTemplateItems(drafts, searchText);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const matchingItems = items.filter(({ form }) => matchesSearch(searchText, form.name));
