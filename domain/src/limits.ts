@@ -18,3 +18,6 @@ export const LIMITS = {
   minRadiusKm: 5,
   maxRadiusKm: 100,
 } as const;
+
+/** Firestore's limit on the number of values in an `in` filter. */
+export const MAX_IN_FILTER_LENGTH = 30;

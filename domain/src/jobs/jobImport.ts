@@ -6,7 +6,7 @@ import { branchSchema } from './jobRules';
 /**
  * The number of jobs that one `importJobs` call creates at most. Firestore's 10 MiB transaction
  * limit includes index entries, and those of a job's `searchTokens` can take about 250 kB.
- * The batch's latitudes must also fit in one `in` filter, which takes 30 values.
+ * The batch's latitudes must also fit in one `in` filter: see `MAX_IN_FILTER_LENGTH`.
  */
 export const IMPORT_BATCH_SIZE = 30;
 export const IMPORT_LIMIT_MB = LIMITS.importBytes / 1_000_000;

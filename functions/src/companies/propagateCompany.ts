@@ -4,6 +4,7 @@ import {
   createSearchTokens,
   type JobSnapshot,
   listJobSearchTexts,
+  MAX_IN_FILTER_LENGTH,
 } from '@orada/domain';
 import { chunk } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
@@ -12,8 +13,6 @@ import type { ServerContext } from '../core/context';
 import { requireDocument } from '../core/requireDocument';
 
 const PAGE_SIZE = 100;
-/** Firestore's limit on the values of an `in` filter. */
-const JOB_CHUNK_SIZE = 30;
 
 function isOutdated(job: JobSnapshot, company: Company): boolean {
   return job.companyName !== company.name || job.companyCategory !== company.category;
@@ -59,7 +58,7 @@ async function rewriteSentOffers(context: ServerContext, companyId: string): Pro
     .select()
     .get();
   const openJobIds = openJobs.docs.map((job) => job.id);
-  for (const jobIds of chunk(openJobIds, JOB_CHUNK_SIZE)) {
+  for (const jobIds of chunk(openJobIds, MAX_IN_FILTER_LENGTH)) {
     const sentOffers = offers.where('jobId', 'in', jobIds).where('status', '==', 'sent');
     await rewriteDocuments(context, companyId, sentOffers, (offer, { category }) => {
       if (offer.job.companyCategory === category) return null;

@@ -4,15 +4,13 @@ import {
   findExcludedInspectorIds,
   type Inspector,
   isMatch,
+  MAX_IN_FILTER_LENGTH,
   toDegrees,
 } from '@orada/domain';
 import { chunk } from 'es-toolkit';
 
 import type { ServerContext } from '../core/context';
 import { readDocuments, readInTransaction } from '../core/readDocuments';
-
-/** Firestore's limit on the values of an `in` filter. */
-const JOB_CHUNK_SIZE = 30;
 
 async function findMatchingJobIds(context: ServerContext, inspector: Inspector): Promise<string[]> {
   // The extra metre absorbs floating-point error for a job due north or south.
@@ -70,7 +68,7 @@ export async function offerOpenJobs(context: ServerContext, inspectorId: string)
   const inspector = (await context.collections.users.doc(inspectorId).get()).data();
   if (inspector?.role !== 'inspector' || inspector.status !== 'approved') return 0;
   let offerCount = 0;
-  for (const jobIds of chunk(await findMatchingJobIds(context, inspector), JOB_CHUNK_SIZE)) {
+  for (const jobIds of chunk(await findMatchingJobIds(context, inspector), MAX_IN_FILTER_LENGTH)) {
     offerCount += await offerJobs(context, inspectorId, jobIds);
   }
   return offerCount;

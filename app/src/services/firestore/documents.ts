@@ -1,4 +1,9 @@
-import { type CollectionName, createConverter, type DocumentOf } from '@orada/domain';
+import {
+  type CollectionName,
+  createConverter,
+  type DocumentOf,
+  MAX_IN_FILTER_LENGTH,
+} from '@orada/domain';
 import {
   collection,
   type CollectionReference,
@@ -19,8 +24,6 @@ import { withTimeout } from '../withTimeout';
 // Every read here goes to the server. Offline, the SDK's default reads succeed with no documents.
 
 export const READ_TIMEOUT_MS = 20_000;
-/** The most values that an `in` filter takes. */
-export const MAX_IN_FILTER_LENGTH = 30;
 
 /** Returns a typed reference whose documents are parsed on read. */
 export function getCollection<Name extends CollectionName>(

@@ -2,19 +2,14 @@ import {
   type Assignment,
   type FormTemplate,
   getTemplateVersionId,
+  MAX_IN_FILTER_LENGTH,
   type Photo,
   REVIEW_AUDIT_ACTIONS,
   type Submission,
 } from '@orada/domain';
 import { type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
 
-import {
-  fetchCount,
-  fetchDocument,
-  fetchDocuments,
-  getCollection,
-  MAX_IN_FILTER_LENGTH,
-} from '../firestore/documents';
+import { fetchCount, fetchDocument, fetchDocuments, getCollection } from '../firestore/documents';
 import { watchDocuments } from '../firestore/listeners';
 import { fetchPage, type PageCursor } from '../firestore/pages';
 import { splitIntoChunks } from '../splitIntoChunks';
