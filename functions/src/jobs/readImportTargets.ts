@@ -59,10 +59,10 @@ export async function readImportTargets(
   const { jobs } = context.collections;
   const storedJobs = await readDocuments(transaction, jobs, Object.keys(branchesByJobId));
   const currentJobs = await readCurrentJobs(context, transaction, settings, branches);
+  const storedJobsById = keyBy(storedJobs, (job) => job.id);
+  const currentJobsByBranchKey = keyBy(currentJobs, getBranchKey);
   const targets = Object.entries(branchesByJobId).map(([derivedId, branch]) => {
-    const storedJob =
-      currentJobs.find((job) => getBranchKey(job) === getBranchKey(branch)) ??
-      storedJobs.find((job) => job.id === derivedId);
+    const storedJob = currentJobsByBranchKey[getBranchKey(branch)] ?? storedJobsById[derivedId];
     return { jobId: storedJob?.id ?? derivedId, branch, storedJob };
   });
   return Promise.all(targets.map((target) => skipCancelledJobs(context, transaction, target)));
