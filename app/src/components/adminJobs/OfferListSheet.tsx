@@ -1,17 +1,16 @@
-import type { Offer, OfferStatus } from '@orada/domain';
+import type { OfferStatus } from '@orada/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useInspectorNames } from '../../hooks/useInspectorNames';
 import { useJobOffers } from '../../hooks/useJobOffers';
+import type { OfferWithInspector } from '../../services/queries/jobOffers';
 import { PagedList } from '../common/PagedList';
 import { Avatar, Banner, Column, Row, Sheet, Text } from '../ui';
 
-/** Each row reads its own name, so that only the visible rows cost a read. */
-function OfferRow({ offer }: { offer: Offer }) {
+function OfferRow({ offer, inspector }: OfferWithInspector) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const name = useInspectorNames([offer.inspectorId])(offer.inspectorId);
+  const name = inspector?.fullName ?? t('common.deletedAccount');
   return (
     <Row gap="md" accessible>
       <Avatar name={name} />
@@ -41,8 +40,8 @@ export function OfferListSheet({ jobId, status, onClose }: OfferListSheetProps) 
       <PagedList
         query={query}
         data={query.data ?? []}
-        keyExtractor={(offer) => offer.id}
-        renderItem={({ item }) => <OfferRow offer={item} />}
+        keyExtractor={({ offer }) => offer.id}
+        renderItem={({ item }) => <OfferRow {...item} />}
         emptyState={<Banner message={t('adminJobs.offers.listPending')} />}
       />
     </Sheet>

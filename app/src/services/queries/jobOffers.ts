@@ -1,6 +1,7 @@
 import {
   DECLINE_REASONS,
   type DeclineReason,
+  type Inspector,
   type Job,
   type Offer,
   type OfferStatus,
@@ -9,11 +10,18 @@ import { type Firestore, query, type QueryConstraint, where } from 'firebase/fir
 
 import { fetchCount, getCollection } from '../firestore/documents';
 import { fetchPage, type Page, type PageCursor } from '../firestore/pages';
+import { fetchInspectorsById } from './inspectors';
 
 interface OfferSummary {
   countsByStatus: Record<OfferStatus, number>;
   /** The reasons that were given, most frequent first. */
   declineReasons: { reason: DeclineReason; count: number }[];
+}
+
+export interface OfferWithInspector {
+  offer: Offer;
+  /** Null for a deleted account. */
+  inspector: Inspector | null;
 }
 
 function createOfferQuery(firestore: Firestore, jobId: string, ...constraints: QueryConstraint[]) {
@@ -72,11 +80,18 @@ export function fetchUnansweredOfferCount(firestore: Firestore, job: Job): Promi
   );
 }
 
-export function fetchJobOfferPage(
+export async function fetchJobOfferPage(
   firestore: Firestore,
   { jobId, status }: Pick<Offer, 'jobId' | 'status'>,
   cursor: PageCursor | null,
-): Promise<Page<Offer>> {
+): Promise<Page<OfferWithInspector>> {
   const offers = createOfferQuery(firestore, jobId, where('status', '==', status));
-  return fetchPage(offers, { sortField: 'sentAt', direction: 'desc', cursor });
+  const page = await fetchPage(offers, { sortField: 'sentAt', direction: 'desc', cursor });
+  const inspectorIds = page.items.map((offer) => offer.inspectorId);
+  const inspectorsById = await fetchInspectorsById(firestore, inspectorIds);
+  const items = page.items.map((offer) => ({
+    offer,
+    inspector: inspectorsById[offer.inspectorId] ?? null,
+  }));
+  return { ...page, items };
 }
