@@ -111,6 +111,17 @@ test('Job duplicate while it loads', async ({ seeder, openPhone, capture, t }) =
   await capture('job-form-offline');
 });
 
+test('a job draft that cannot be read', async ({ seeder, openPhone, capture, t }) => {
+  await seeder.addJob();
+  const phone = await openPhone(await seeder.addAdmin());
+  await expect(phone.getTab('jobs')).toBeVisible();
+  phone.console.allowMessages(/storage is unreadable/);
+  await phone.updateSettings({ isStorageReadable: false });
+  await new AdminJobsPage(phone).openNewJob();
+  await expect(phone.getText(t('errors.storageTitle'))).toBeVisible();
+  await capture('job-form-storage-error');
+});
+
 test('Job edit', async ({ seeder, collections, openPhone, capture, t }) => {
   await addSentJob(seeder, TITLE, Date.now() + HOUR_MS, [{}]);
   const phone = await openPhone(await seeder.addAdmin());
