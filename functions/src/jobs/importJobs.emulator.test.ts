@@ -96,6 +96,16 @@ describe('importing the same list with another fee', () => {
     expect(await server.readCollection('jobs')).toMatchObject([{ feeMinor: 650_00 }]);
   });
 
+  test.each(['0-first-id', 'z-last-id'])(
+    'keeps the fee of a manually created job %s for the same branch',
+    async (manualJobId) => {
+      const job = { ...settings, ...MODA, feeMinor: 900_00 };
+      await server.call(admin, 'createJob', { jobId: manualJobId, job });
+      await importJobs([MODA], { feeMinor: 650_00 });
+      expect(await server.readDocument('jobs', manualJobId)).toMatchObject({ feeMinor: 900_00 });
+    },
+  );
+
   test('keeps the fee of a job that was sent', async () => {
     await server.call(admin, 'sendOffers', { sendId: 'send-1', jobIds: [jobId] });
     await importJobs([MODA], { feeMinor: 650_00 });

@@ -62,7 +62,11 @@ export async function readImportTargets(
   const storedJobsById = keyBy(storedJobs, (job) => job.id);
   const currentJobsByBranchKey = keyBy(currentJobs, getBranchKey);
   const targets = Object.entries(branchesByJobId).map(([derivedId, branch]) => {
-    const storedJob = currentJobsByBranchKey[getBranchKey(branch)] ?? storedJobsById[derivedId];
+    const importedJob = storedJobsById[derivedId];
+    if (importedJob && importedJob.status !== 'cancelled') {
+      return { jobId: derivedId, branch, storedJob: importedJob };
+    }
+    const storedJob = currentJobsByBranchKey[getBranchKey(branch)] ?? importedJob;
     return { jobId: storedJob?.id ?? derivedId, branch, storedJob };
   });
   return Promise.all(targets.map((target) => skipCancelledJobs(context, transaction, target)));

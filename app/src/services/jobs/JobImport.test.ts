@@ -9,12 +9,16 @@ async function createJobs(_name: string, { branches }: { branches: Branch[] }) {
   return { createdCount: branches.length, unsentJobIds: branches.map((branch) => branch.title) };
 }
 
+function createImport(call): JobImport {
+  const branches = TITLES.map((title) => ({ title, address: 'Moda Cd. 42', ...MODA }));
+  return new JobImport({ call }, jobSettingsSchema.parse(buildJob()), branches);
+}
+
 /** Resolves to an import whose second batch has failed. */
 async function createInterruptedImport(): Promise<JobImport> {
   const call = jest.fn(createJobs);
   call.mockImplementationOnce(createJobs).mockRejectedValueOnce(new Error('unreachable'));
-  const branches = TITLES.map((title) => ({ title, address: 'Moda Cd. 42', ...MODA }));
-  const jobImport = new JobImport({ call }, jobSettingsSchema.parse(buildJob()), branches);
+  const jobImport = createImport(call);
   await expect(jobImport.createRemainingJobs()).rejects.toThrow();
   return jobImport;
 }
@@ -28,4 +32,10 @@ test('a resumed import ends with each job once', async () => {
   const jobImport = await createInterruptedImport();
   await jobImport.createRemainingJobs();
   expect(jobImport.store.getState().unsentJobIds).toEqual(TITLES);
+});
+
+test('a job that two batches return is listed once', async () => {
+  const jobImport = createImport(async () => ({ createdCount: 0, unsentJobIds: ['job-1'] }));
+  await jobImport.createRemainingJobs();
+  expect(jobImport.store.getState().unsentJobIds).toEqual(['job-1']);
 });

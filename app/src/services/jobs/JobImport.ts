@@ -38,7 +38,8 @@ export class JobImport {
       progress = {
         importedCount: importedCount + branches.length,
         createdCount: createdCount + batch.createdCount,
-        unsentJobIds: [...unsentJobIds, ...batch.unsentJobIds],
+        // Rows with a job's original and corrected pin both return its id.
+        unsentJobIds: [...new Set([...unsentJobIds, ...batch.unsentJobIds])],
       };
       this.store.setState(progress);
     }
