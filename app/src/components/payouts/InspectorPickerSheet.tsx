@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useSearchText } from '../../hooks/useSearchText';
 import { useInspectorList } from '../../hooks/useInspectors';
+import { useSearchText } from '../../hooks/useSearchText';
 import { PagedList } from '../common/PagedList';
 import { InspectorListEmptyState } from '../inspectors/InspectorListEmptyState';
 import { ChoiceRow, SearchField, Sheet } from '../ui';

@@ -20,12 +20,12 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
-import { useSearchText } from '../../../hooks/useSearchText';
 import {
   useApplicationCount,
   useInspectorList,
   useRefreshInspectors,
 } from '../../../hooks/useInspectors';
+import { useSearchText } from '../../../hooks/useSearchText';
 import { toggleItem } from '../../../services/toggleItem';
 import type { TabScreenProps } from '../../../types/navigation';
 

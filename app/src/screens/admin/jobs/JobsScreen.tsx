@@ -25,10 +25,10 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { SIZES, SPACING } from '../../../constants/theme';
-import { useSearchText } from '../../../hooks/useSearchText';
 import { useRefreshJobs } from '../../../hooks/useJobMutations';
 import { useHasDocuments, useJobCounts, useJobs } from '../../../hooks/useJobs';
 import { useNow } from '../../../hooks/useNow';
+import { useSearchText } from '../../../hooks/useSearchText';
 import type { JobFilter } from '../../../services/queries/jobs';
 import type { TabScreenProps } from '../../../types/navigation';
 
