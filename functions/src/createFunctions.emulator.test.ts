@@ -38,6 +38,7 @@ const PERMITTED_CALLERS = {
   downloadPayoutExport: ['admin'],
   exportClientReport: ['admin'],
   exportEarnings: ['admin'],
+  getDeletionStatus: EVERYONE,
   getDeletionSummary: INSPECTOR_STATUSES,
   getPhotoUrls: ['approved', 'admin'],
   getServerTime: ['approved'],

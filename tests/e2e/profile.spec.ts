@@ -103,6 +103,26 @@ test('deleting the account returns to Welcome', async ({ seeder, collections, op
   expect((await collections.users.get()).size).toBe(0);
 });
 
+test('a second phone returns to Welcome after the account is deleted', async ({
+  seeder,
+  openPhone,
+}) => {
+  const inspector = await seeder.addInspector();
+  const secondPhone = await openPhone(inspector);
+  await expect(secondPhone.getTab('offers')).toBeVisible();
+  await secondPhone.setNetwork('offline');
+  await secondPhone.loseAuthSession();
+  const phone = await openPhone(inspector);
+  const profilePage = await openProfile(phone);
+  await profilePage.deleteAccountButton.click();
+  await profilePage.confirmDeletion();
+  await expect(phone.getText('Your account is deleted.')).toBeVisible();
+
+  await secondPhone.setNetwork('online');
+
+  await expect(new SignInPage(secondPhone).continueButton).toBeVisible();
+});
+
 test('an interrupted deletion is finished from the app', async ({
   seeder,
   collections,

@@ -7,6 +7,7 @@ import { createApiClient } from './api/ApiClient';
 import { LanguagePreference } from './session/LanguagePreference';
 import { Session } from './session/Session';
 import { SignInFlow } from './session/SignInFlow';
+import { watchAccountDeletions } from './session/watchAccountDeletions';
 
 /** React Query and Firestore listen only to browser events, which a phone does not have. */
 function forwardDeviceEvents({ network, lifecycle, firebase, crashReporter }: Adapters): void {
@@ -26,8 +27,10 @@ function forwardDeviceEvents({ network, lifecycle, firebase, crashReporter }: Ad
 export function createServices(adapters: Adapters) {
   forwardDeviceEvents(adapters);
   const session = new Session(adapters);
-  const signInFlow = new SignInFlow(adapters, createApiClient(adapters.firebase, null), session);
+  const publicApi = createApiClient(adapters.firebase, null);
+  const signInFlow = new SignInFlow(adapters, publicApi, session);
   const languagePreference = new LanguagePreference(adapters.storage);
+  watchAccountDeletions(adapters, publicApi, session);
 
   return {
     ...adapters,

@@ -54,6 +54,10 @@ export const ACCOUNT_CONTRACTS = {
     }),
   },
   deleteAccount: { input: emptyInputSchema, output: z.null() },
+  getDeletionStatus: {
+    input: z.object({ userId: idSchema }),
+    output: z.object({ isDeleted: z.boolean() }),
+  },
   approveApplication: {
     input: z.object({ inspectorIds: z.array(idSchema).min(1).max(MAX_APPROVAL_COUNT) }),
     /** An application is skipped if it was rejected or its account deleted in the meantime. */

@@ -54,6 +54,36 @@ test('an unpaid approved earning refuses the deletion and changes nothing', asyn
   expect(await readDatabaseText(server.firestore)).toBe(databaseText);
 });
 
+describe('getDeletionStatus', () => {
+  function getDeletionStatus(userId) {
+    return server.call(null, 'getDeletionStatus', { userId });
+  }
+
+  test('reports a deleted account', async () => {
+    await deleteAccount();
+    expect(await getDeletionStatus(inspector.id)).toEqual({ isDeleted: true });
+  });
+
+  test('reports a deleted account that never registered', async () => {
+    const { uid } = await server.auth.createUser({ email: 'umut@example.com' });
+    await server.call({ id: uid }, 'deleteAccount', {});
+    expect(await getDeletionStatus(uid)).toEqual({ isDeleted: true });
+  });
+
+  test('does not report a suspended account', async () => {
+    await server.call(await server.seeder.addAdmin(), 'suspendInspector', {
+      inspectorId: inspector.id,
+      reason: 'Missed two visits.',
+    });
+    expect(await getDeletionStatus(inspector.id)).toEqual({ isDeleted: false });
+  });
+
+  test('does not report an unknown id', async () => {
+    await deleteAccount();
+    expect(await getDeletionStatus('unknown')).toEqual({ isDeleted: false });
+  });
+});
+
 describe('a deletion', () => {
   test('leaves the name, e-mail, phone and home position in no document', async () => {
     const { id, fullName, email, phone, homeLat, homeLng } = inspector;

@@ -4,7 +4,7 @@ import { cancelAssignment } from '../assignments/cancelAssignment';
 import type { ServerContext } from '../core/context';
 import { defineCallable } from '../core/defineFunction';
 import { RefusalError } from '../core/RefusalError';
-import { writeAuditEntry } from '../core/writeAuditEntry';
+import { createDeletionEntryQuery, writeDeletionEntry } from './deletionEntries';
 import { eraseAccount } from './eraseAccount';
 import { readActiveAssignments, readEarningTotal } from './inspectorWork';
 
@@ -29,12 +29,15 @@ function startDeletion(context: ServerContext, userId: string): Promise<void> {
       });
     }
     transaction.set(reference, indexInspector({ ...user, deletionStartedAt: context.clock.now() }));
-    writeAuditEntry(context, transaction, {
-      action: 'account_deleted',
-      actorId: userId,
-      subjectId: userId,
-      inspectorId: userId,
-    });
+    writeDeletionEntry(context, transaction, userId);
+  });
+}
+
+/** Call it after the Auth user is deleted. Until then, `userId` can still register. */
+function recordUnregisteredDeletion(context: ServerContext, userId: string): Promise<void> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const { empty } = await transaction.get(createDeletionEntryQuery(context, userId));
+    if (empty) writeDeletionEntry(context, transaction, userId);
   });
 }
 
@@ -46,9 +49,10 @@ export const deleteAccount = defineCallable(
     secrets: ['SIGN_IN_CODE_KEY'],
     timeoutSeconds: 540,
   },
-  async (context, _input, { id }) => {
+  async (context, _input, { id, role }) => {
     await startDeletion(context, id);
     await eraseAccount(context, id);
+    if (role === null) await recordUnregisteredDeletion(context, id);
     return null;
   },
 );

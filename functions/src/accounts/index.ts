@@ -2,6 +2,7 @@ export { approveApplication } from './approveApplication';
 export { changeIban } from './changeIban';
 export { deleteAccount } from './deleteAccount';
 export { finishAccountDeletions } from './finishAccountDeletions';
+export { getDeletionStatus } from './getDeletionStatus';
 export { getDeletionSummary } from './getDeletionSummary';
 export { reinstateInspector } from './reinstateInspector';
 export { rejectApplication } from './rejectApplication';

@@ -7,7 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters, Unsubscribe } from '../../types/adapters';
 import { fetchDocument, READ_TIMEOUT_MS } from '../firestore/documents';
 import { watchDocument, withResubscription } from '../firestore/listeners';
-import { getUserKey } from '../storage/storageKeys';
+import { getUserDocumentKey, getUserKey } from '../storage/storageKeys';
 import { readReplaceableValue, StoredValue } from '../storage/StoredValue';
 import { withTimeout } from '../withTimeout';
 
@@ -32,7 +32,7 @@ export class Account {
     private readonly adapters: Pick<Adapters, 'firebase' | 'storage' | 'clock' | 'crashReporter'>,
     private readonly userId: string,
   ) {
-    const key = getUserKey(userId, 'user');
+    const key = getUserDocumentKey(userId);
     this.storedUser = new StoredValue(adapters.storage, key, userSchema.nullable());
     this.storedSyncTime = new StoredValue(
       adapters.storage,

@@ -82,13 +82,18 @@ export class Session {
     });
   }
 
-  /** Erases the local data of a deleted account and signs it out. */
+  /** Erases the local data of a deleted account, and signs it out if it is signed in. */
   eraseAccount(userId: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.store.getState().userServices?.userId !== userId) return;
+      const identity = await readReplaceableValue(this.storedIdentity);
+      if (identity?.userId !== userId) {
+        await eraseUserData(this.adapters, userId);
+        return;
+      }
       await this.stopUserServices();
-      await eraseUserData(this.adapters, userId);
       await this.storedIdentity.remove();
+      // If this is interrupted, `watchAccountDeletions` repeats it.
+      await eraseUserData(this.adapters, userId);
       await signOut(this.adapters.firebase.auth);
     });
   }

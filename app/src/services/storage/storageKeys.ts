@@ -8,6 +8,10 @@ export function getDeviceKey(name: string): string {
   return `device/${name}`;
 }
 
+export function getUserDocumentKey(userId: string): string {
+  return getUserKey(userId, 'user');
+}
+
 /** The query cache can be fetched again, so it is the first thing to remove when storage is full. */
 export function getQueryCacheKey(userId: string): string {
   return getUserKey(userId, 'queryCache');

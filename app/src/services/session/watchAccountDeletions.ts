@@ -1,0 +1,38 @@
+import { onAuthStateChanged } from 'firebase/auth';
+
+import type { Adapters } from '../../types/adapters';
+import type { ApiClient } from '../api/ApiClient';
+import { reportUnexpectedError } from '../reportUnexpectedError';
+import { listStoredUserIds } from '../storage/listStoredUserIds';
+import type { Session } from './Session';
+
+/**
+ * Erases the local data of accounts that were deleted on another phone. It covers the accounts
+ * without an auth session, for which `Account` cannot listen to the user document.
+ */
+export function watchAccountDeletions(
+  { firebase, storage, network, lifecycle, crashReporter }: Adapters,
+  publicApi: ApiClient,
+  session: Session,
+): void {
+  async function eraseDeletedAccounts(): Promise<void> {
+    await firebase.auth.authStateReady();
+    for (const userId of await listStoredUserIds(storage)) {
+      if (userId === firebase.auth.currentUser?.uid) continue;
+      const { isDeleted } = await publicApi.call('getDeletionStatus', { userId });
+      if (isDeleted) await session.eraseAccount(userId);
+    }
+  }
+
+  function startCheck(): void {
+    if (!network.isOnline()) return;
+    eraseDeletedAccounts().catch((error: unknown) => reportUnexpectedError(crashReporter, error));
+  }
+
+  // The first call follows the launch.
+  onAuthStateChanged(firebase.auth, startCheck);
+  network.subscribe(startCheck);
+  lifecycle.subscribe((isForeground) => {
+    if (isForeground) startCheck();
+  });
+}
