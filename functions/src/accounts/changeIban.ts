@@ -28,7 +28,7 @@ export const changeIban = defineCallable(
   'changeIban',
   { callers: INSPECTOR_STATUSES, secrets: ['IBAN_KEYS', 'SMTP_URL'] },
   async (context, { iban }, inspector) => {
-    const ibanChange = await context.firestore.runTransaction(async (transaction) => {
+    const ibanChange = await context.runTransaction(async (transaction) => {
       await readInspector(context, transaction, inspector.id, INSPECTOR_STATUSES);
       const change = await replaceIban(context, transaction, inspector.id, iban);
       if (change) transaction.update(context.collections.users.doc(inspector.id), change);

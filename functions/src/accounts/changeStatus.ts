@@ -21,7 +21,7 @@ function writeStatus(
   context: ServerContext,
   { inspectorId, adminId, fromStatus, toStatus, auditAction, reason = null }: StatusChange,
 ): Promise<{ inspector: Inspector; isReplay: boolean }> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const storedInspector = await readInspector(context, transaction, inspectorId, [
       fromStatus,
       toStatus,

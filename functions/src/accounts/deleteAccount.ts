@@ -14,7 +14,7 @@ import { readActiveAssignments, readEarningTotal } from './inspectorWork';
  */
 function startDeletion(context: ServerContext, userId: string): Promise<void> {
   const reference = context.collections.users.doc(userId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const user = (await transaction.get(reference)).data();
     if (user?.role !== 'inspector' || user.deletionStartedAt !== null) return;
     const unpaidMinor = await readEarningTotal(context, transaction, userId, 'approved');
@@ -35,7 +35,7 @@ function startDeletion(context: ServerContext, userId: string): Promise<void> {
 
 /** Call it after the Auth user is deleted. Until then, `userId` can still register. */
 function recordUnregisteredDeletion(context: ServerContext, userId: string): Promise<void> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const { empty } = await transaction.get(createDeletionEntryQuery(context, userId));
     if (empty) writeDeletionEntry(context, transaction, userId);
   });

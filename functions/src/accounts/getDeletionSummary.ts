@@ -8,7 +8,7 @@ export const getDeletionSummary = defineCallable(
   'getDeletionSummary',
   { callers: INSPECTOR_STATUSES },
   (context, _input, { id }) =>
-    context.firestore.runTransaction(
+    context.runTransaction(
       async (transaction) => {
         const [unpaidMinor, forfeitedMinor, assignments] = await Promise.all([
           readEarningTotal(context, transaction, id, 'approved'),

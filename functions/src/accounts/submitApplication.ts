@@ -87,7 +87,7 @@ export const submitApplication = defineCallable(
   'submitApplication',
   { callers: ['unregistered', 'pending', 'rejected'], secrets: ['IBAN_KEYS', 'SMTP_URL'] },
   async (context, application, { id }) => {
-    const ibanChange = await context.firestore.runTransaction(async (transaction) => {
+    const ibanChange = await context.runTransaction(async (transaction) => {
       const user = (await transaction.get(context.collections.users.doc(id))).data();
       if (user) {
         const applicant = requireInspector(user, ['pending', 'rejected']);

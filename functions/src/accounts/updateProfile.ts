@@ -28,7 +28,7 @@ export const updateProfile = defineCallable(
   'updateProfile',
   { callers: ['approved'] },
   async (context, changes, { id }) => {
-    await context.firestore.runTransaction(async (transaction) => {
+    await context.runTransaction(async (transaction) => {
       const inspector = await readInspector(context, transaction, id, ['approved']);
       const updatedInspector = applyProfileChanges(inspector, changes, context.clock.now());
       if (updatedInspector.fullName !== inspector.fullName) {

@@ -37,7 +37,7 @@ async function rewriteDocuments<Data>(
   let cursorId: string | undefined;
   do {
     const pageQuery = cursorId ? firstPageQuery.startAfter(cursorId) : firstPageQuery;
-    cursorId = await context.firestore.runTransaction(async (transaction) => {
+    cursorId = await context.runTransaction(async (transaction) => {
       const company = requireDocument(await transaction.get(companyReference));
       const { docs } = await transaction.get(pageQuery);
       for (const document of docs) {

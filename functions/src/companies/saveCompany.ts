@@ -12,7 +12,7 @@ export const saveCompany = defineCallable(
     const { companies } = context.collections;
     const normalizedName = normalizeSearchText(name);
 
-    const company = await context.firestore.runTransaction(async (transaction) => {
+    const company = await context.runTransaction(async (transaction) => {
       const storedCompany = (await transaction.get(companies.doc(id))).data();
       if (storedCompany?.name === name && storedCompany.category === category) return storedCompany;
 

@@ -1,6 +1,9 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { Mailer } from '../mail/Mailer';
 import type { MediaStore } from '../media/MediaStore';
 import { type Collections, createCollections } from './collections';
+import { createTransactionRunner } from './createTransactionRunner';
 import type { ServerDependencies } from './dependencies';
 import { createSecretReader, type GetSecret, type SecretName } from './secrets';
 
@@ -10,6 +13,8 @@ export interface ServerContext extends Pick<
   'firestore' | 'auth' | 'clock' | 'pushGateway'
 > {
   collections: Collections;
+  /** Use it instead of `firestore.runTransaction`, which can fail under contention. */
+  runTransaction: Firestore['runTransaction'];
   mailer: Mailer;
   mediaStore: MediaStore;
   getSecret: GetSecret;
@@ -27,6 +32,7 @@ export function createContext(
     clock,
     pushGateway,
     collections: createCollections(firestore),
+    runTransaction: createTransactionRunner(firestore),
     mailer: dependencies.createMailer(getSecret),
     mediaStore: dependencies.createMediaStore(getSecret),
     getSecret,

@@ -20,7 +20,7 @@ export const amendJob = defineCallable(
   async (context, { jobId, amendment }, admin) => {
     const { assignments, jobs } = context.collections;
 
-    const amendedAssignment = await context.firestore.runTransaction(async (transaction) => {
+    const amendedAssignment = await context.runTransaction(async (transaction) => {
       const job = requireDocument(await transaction.get(jobs.doc(jobId)));
       if (isEqual(jobAmendmentSchema.safeParse(job).data, amendment)) return null;
       if (job.status !== 'assigned' || job.assignmentId === null) {

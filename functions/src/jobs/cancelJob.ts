@@ -13,7 +13,7 @@ export const cancelJob = defineCallable(
   async (context, { jobId, note, isOpenOnly }, admin) => {
     const { assignments, jobs } = context.collections;
 
-    const cancelledAssignment = await context.firestore.runTransaction(async (transaction) => {
+    const cancelledAssignment = await context.runTransaction(async (transaction) => {
       const job = requireDocument(await transaction.get(jobs.doc(jobId)));
       if (job.status === 'cancelled') return null;
       if (isOpenOnly) assertOpen(job);

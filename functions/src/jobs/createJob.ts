@@ -6,7 +6,7 @@ export const createJob = defineCallable(
   'createJob',
   { callers: ['admin'] },
   (context, { jobId, job: input }, admin) =>
-    context.firestore.runTransaction(async (transaction) => {
+    context.runTransaction(async (transaction) => {
       const reference = context.collections.jobs.doc(jobId);
       if ((await transaction.get(reference)).exists) return { isReplay: true };
 

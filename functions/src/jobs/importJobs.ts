@@ -19,7 +19,7 @@ export const importJobs = defineCallable(
   'importJobs',
   { callers: ['admin'] },
   (context, { settings, branches }, admin) =>
-    context.firestore.runTransaction(async (transaction) => {
+    context.runTransaction(async (transaction) => {
       const targets = await readImportTargets(context, transaction, settings, branches);
       const writtenTargets = targets.filter(
         ({ storedJob, branch }) =>

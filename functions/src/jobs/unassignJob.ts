@@ -11,7 +11,7 @@ export const unassignJob = defineCallable(
   async (context, { assignmentId, note }, admin) => {
     const reference = context.collections.assignments.doc(assignmentId);
 
-    const cancelledAssignment = await context.firestore.runTransaction(async (transaction) => {
+    const cancelledAssignment = await context.runTransaction(async (transaction) => {
       const assignment = requireDocument(await transaction.get(reference));
       if (assignment.status === 'cancelled') return null;
       assertUnsubmitted(assignment);

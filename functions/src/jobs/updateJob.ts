@@ -14,7 +14,7 @@ export const updateJob = defineCallable(
   async (context, { jobId, job: input }, admin) => {
     const reference = context.collections.jobs.doc(jobId);
 
-    await context.firestore.runTransaction(async (transaction) => {
+    await context.runTransaction(async (transaction) => {
       const job = requireDocument(await transaction.get(reference));
       if (isEqual(jobInputSchema.safeParse(job).data, input)) return;
       assertOpen(job);

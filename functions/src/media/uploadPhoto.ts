@@ -76,7 +76,7 @@ export const uploadPhoto = defineCallable(
 
     const authorize = (transaction: Transaction) =>
       authorizeUpload(context, transaction, input, inspector);
-    const isReplay = !(await context.firestore.runTransaction(authorize, { readOnly: true }));
+    const isReplay = !(await context.runTransaction(authorize, { readOnly: true }));
     if (isReplay) return null;
 
     // With the checksum in the key, a concurrent request cannot replace the bytes with others.
@@ -85,7 +85,7 @@ export const uploadPhoto = defineCallable(
     await pendingUpload.set({ assignmentId });
     const storageKey = await storeBytes(context, bytes, key);
 
-    await context.firestore.runTransaction(async (transaction) => {
+    await context.runTransaction(async (transaction) => {
       // The assignment can change while the bytes are stored.
       const assignment = await authorize(transaction);
       transaction.delete(pendingUpload);

@@ -31,7 +31,7 @@ function commitAssignment(
   const job = requireDocument(jobSnapshot);
   const { id: offerId, inspectorId, expiresAt } = requireDocument(offerSnapshot);
 
-  return context.firestore.runTransaction(
+  return context.runTransaction(
     async (transaction) => {
       const user = (await transaction.get(users.doc(inspectorId))).data();
       if (user?.role !== 'inspector' || user.status !== 'approved' || user.deletionStartedAt) {

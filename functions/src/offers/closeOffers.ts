@@ -22,7 +22,7 @@ async function closeOffers(
   const jobIds = new Set<string>();
   let batch: Offer[];
   do {
-    batch = await context.firestore.runTransaction(async (transaction) => {
+    batch = await context.runTransaction(async (transaction) => {
       const offers = await readInTransaction(transaction, batchQuery);
       const closedAt = context.clock.now();
       for (const offer of offers) {

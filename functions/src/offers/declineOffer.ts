@@ -10,7 +10,7 @@ export const declineOffer = defineCallable(
   { callers: ['approved'] },
   async (context, { offerId }, inspector) => {
     const reference = context.collections.offers.doc(offerId);
-    const { jobId } = await context.firestore.runTransaction(async (transaction) => {
+    const { jobId } = await context.runTransaction(async (transaction) => {
       const offer = requireOwnDocument(await transaction.get(reference), inspector.id);
       if (offer.status === 'declined') return offer;
       const now = context.clock.now();

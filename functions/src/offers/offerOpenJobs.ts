@@ -26,7 +26,7 @@ async function findMatchingJobIds(context: ServerContext, inspector: Inspector):
 
 function offerJobs(context: ServerContext, inspectorId: string, jobIds: string[]): Promise<number> {
   const { assignments, jobs, offers, users } = context.collections;
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const inspector = (await transaction.get(users.doc(inspectorId))).data();
     if (inspector?.role !== 'inspector') return 0;
     const currentJobs = await readDocuments(transaction, jobs, jobIds);

@@ -9,7 +9,7 @@ export const releaseAssignment = defineCallable(
   'releaseAssignment',
   { callers: ['approved'] },
   (context, { assignmentId, reason }, inspector) =>
-    context.firestore.runTransaction(async (transaction) => {
+    context.runTransaction(async (transaction) => {
       const reference = context.collections.assignments.doc(assignmentId);
       const assignment = requireOwnDocument(await transaction.get(reference), inspector.id);
       if (assignment.status === 'cancelled') return null;

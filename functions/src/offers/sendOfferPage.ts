@@ -124,7 +124,7 @@ export function sendOfferPage(
   const { jobs, offers } = context.collections;
   const progressReference = getProgressReference(context, sendId, jobId);
 
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const storedJob = requireDocument(await transaction.get(jobs.doc(jobId)));
     const storedProgress = (await transaction.get(progressReference)).data();
     const now = context.clock.now();

@@ -19,7 +19,7 @@ export function updateActionDueTime(context: ServerContext, jobId: string): Prom
       .where('round', '==', job.offerRound)
       .where('expiresAt', '>', now);
     const precondition = { lastUpdateTime: jobSnapshot.updateTime };
-    await context.firestore.runTransaction(async (transaction) => {
+    await context.runTransaction(async (transaction) => {
       const { empty } = await transaction.get(activeOffers.limit(1));
       if (empty) transaction.update(jobSnapshot.ref, { actionDueAt: now }, precondition);
     });

@@ -25,7 +25,7 @@ function recordDownload(
   actorId: string,
 ): Promise<PayoutExport> {
   const reference = context.collections.payoutExports.doc(exportId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const payoutExport = requireDocument(await transaction.get(reference));
     if (payoutExport.undoneAt !== null) {
       throw new RefusalError('export_closed', `export ${exportId} is undone`);

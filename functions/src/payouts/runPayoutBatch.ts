@@ -67,7 +67,7 @@ export function runPayoutBatch(
     `payoutBatches/${batchId}`,
   ) as DocumentReference<BatchRecord>;
 
-  return firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const record = (await transaction.get(recordReference)).data();
     if (record) return { changedCount: record.changedCount, payees: [] };
 

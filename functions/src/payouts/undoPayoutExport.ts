@@ -15,7 +15,7 @@ export const undoPayoutExport = defineCallable(
       .where('status', '==', 'approved')
       .limit(PAYOUT_BATCH_SIZE);
 
-    return context.firestore.runTransaction(async (transaction) => {
+    return context.runTransaction(async (transaction) => {
       const payoutExport = requireDocument(await transaction.get(payoutExports.doc(exportId)));
       const { docs } = await transaction.get(unpaidQuery);
       const remainingCount =

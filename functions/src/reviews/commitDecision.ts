@@ -48,7 +48,7 @@ export async function commitDecision(
   const { assignmentId, submissionId, decision, adminId, reason } = request;
   const reference = context.collections.assignments.doc(assignmentId);
 
-  const decidedAssignment = await context.firestore.runTransaction(async (transaction) => {
+  const decidedAssignment = await context.runTransaction(async (transaction) => {
     const assignment = requireDocument(await transaction.get(reference));
     const conflict = findReviewConflict(assignment, submissionId, decision);
     if (conflict) {

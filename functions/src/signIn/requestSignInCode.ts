@@ -47,7 +47,7 @@ function storeCode(
 ): Promise<void> {
   const emailReference = getEmailRecordReference(context, email);
   const ipReference = getIpRecordReference(context, ipAddress);
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const emailRecord = (await transaction.get(emailReference)).data();
     const ipRecord = (await transaction.get(ipReference)).data();
     if (emailRecord) enforceResendInterval(emailRecord, now);

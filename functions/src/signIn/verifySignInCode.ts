@@ -21,7 +21,7 @@ function consumeCode(
 ): Promise<RefusalError | null> {
   const reference = getEmailRecordReference(context, email);
   const attemptHash = hashValues(context, attemptId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return context.runTransaction(async (transaction) => {
     const now = context.clock.now();
     const record = (await transaction.get(reference)).data();
     const failureTimes = enforceRateLimit(record?.failureTimes, FAILURE_LIMIT, now);

@@ -5,7 +5,7 @@ export const startAssignment = defineCallable(
   'startAssignment',
   { callers: ['approved'] },
   (context, { assignmentId }, inspector) =>
-    context.firestore.runTransaction(async (transaction) => {
+    context.runTransaction(async (transaction) => {
       const reference = context.collections.assignments.doc(assignmentId);
       const assignment = requireOwnDocument(await transaction.get(reference), inspector.id);
       if (assignment.status !== 'assigned') return { assignment };

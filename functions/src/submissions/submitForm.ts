@@ -66,7 +66,7 @@ export const submitForm = defineCallable(
     const { assignments, submissions } = context.collections;
     // Taken before the transaction, so that waiting for a lock is not mistaken for a slow clock.
     const receivedAt = context.clock.now();
-    return context.firestore.runTransaction(async (transaction) => {
+    return context.runTransaction(async (transaction) => {
       const assignmentSnapshot = await transaction.get(assignments.doc(form.assignmentId));
       const assignment = requireOwnDocument(assignmentSnapshot, inspector.id);
       const storedSubmission = (await transaction.get(submissions.doc(form.submissionId))).data();

@@ -37,7 +37,7 @@ export const publishTemplate = defineCallable(
     const getVersionReference = (version: number) =>
       templateVersions.doc(getTemplateVersionId(templateId, version));
 
-    return context.firestore.runTransaction(async (transaction) => {
+    return context.runTransaction(async (transaction) => {
       const entry = (await transaction.get(templates.doc(templateId))).data();
       const latestVersion = entry?.latestVersion ?? 0;
       const nextVersion = baseVersion + 1;
