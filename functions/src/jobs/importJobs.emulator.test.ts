@@ -71,6 +71,17 @@ test('a job whose window was edited is not imported again for that window', asyn
   expect(await importJobs([MODA], { windowEnd })).toMatchObject({ createdCount: 0 });
 });
 
+test('a job that was moved into the window replaces one that was moved out of it', async () => {
+  const addDays = (dayCount) => ({ windowEnd: settings.windowEnd + dayCount * DAY_MS });
+  const moveJob = (jobId, window) =>
+    server.call(admin, 'updateJob', { jobId, job: { ...settings, ...MODA, ...window } });
+  const [firstJobId] = (await importJobs([MODA])).unsentJobIds;
+  const [secondJobId] = (await importJobs([MODA], addDays(1))).unsentJobIds;
+  await moveJob(secondJobId, addDays(2));
+  await moveJob(firstJobId, addDays(1));
+  expect(await importJobs([MODA], addDays(1))).toMatchObject({ unsentJobIds: [firstJobId] });
+});
+
 test('a job whose pin was corrected is not imported again with that pin', async () => {
   const [jobId] = (await importJobs([MODA])).unsentJobIds;
   const correctedBranch = { ...MODA, lat: 40.98501 };
@@ -138,6 +149,16 @@ describe('importing a cancelled branch again', () => {
     const jobId = await importAndCancelJob();
     await importJobs([MODA]);
     expect(await server.readDocument('jobs', jobId)).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('corrects the new job and not a manually created one', async () => {
+    await importAndCancelJob();
+    const { unsentJobIds } = await importJobs([MODA]);
+    await server.call(admin, 'createJob', { jobId: 'z-last-id', job: { ...settings, ...MODA } });
+    expect(await importJobs([MODA], { feeMinor: 900_00 })).toEqual({
+      createdCount: 1,
+      unsentJobIds,
+    });
   });
 
   test('creates nothing on a retry', async () => {

@@ -1,5 +1,5 @@
 import { type Branch, deriveId, type Job, type JobSettings } from '@orada/domain';
-import { keyBy, uniq } from 'es-toolkit';
+import { groupBy, keyBy, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
@@ -60,14 +60,16 @@ export async function readImportTargets(
   const storedJobs = await readDocuments(transaction, jobs, Object.keys(branchesByJobId));
   const currentJobs = await readCurrentJobs(context, transaction, settings, branches);
   const storedJobsById = keyBy(storedJobs, (job) => job.id);
-  const currentJobsByBranchKey = keyBy(currentJobs, getBranchKey);
-  const targets = Object.entries(branchesByJobId).map(([derivedId, branch]) => {
-    const importedJob = storedJobsById[derivedId];
-    if (importedJob && importedJob.status !== 'cancelled') {
-      return { jobId: derivedId, branch, storedJob: importedJob };
-    }
-    const storedJob = currentJobsByBranchKey[getBranchKey(branch)] ?? importedJob;
-    return { jobId: storedJob?.id ?? derivedId, branch, storedJob };
+  const currentJobsByBranchKey = groupBy(currentJobs, getBranchKey);
+  const targets = await Promise.all(
+    Object.entries(branchesByJobId).map(([jobId, branch]) =>
+      skipCancelledJobs(context, transaction, { jobId, branch, storedJob: storedJobsById[jobId] }),
+    ),
+  );
+  return targets.map((target) => {
+    const matchingJobs = currentJobsByBranchKey[getBranchKey(target.branch)] ?? [];
+    // The imported job takes precedence over a manually created one for the same visit.
+    const job = matchingJobs.find(({ id }) => id === target.jobId) ?? matchingJobs[0];
+    return job ? { ...target, jobId: job.id, storedJob: job } : target;
   });
-  return Promise.all(targets.map((target) => skipCancelledJobs(context, transaction, target)));
 }
