@@ -27,10 +27,9 @@ function forwardDeviceEvents({ network, lifecycle, firebase, crashReporter }: Ad
 export function createServices(adapters: Adapters) {
   forwardDeviceEvents(adapters);
   const session = new Session(adapters);
-  const publicApi = createApiClient(adapters.firebase, null);
-  const signInFlow = new SignInFlow(adapters, publicApi, session);
+  const signInFlow = new SignInFlow(adapters, createApiClient(adapters.firebase, null), session);
   const languagePreference = new LanguagePreference(adapters.storage);
-  watchAccountDeletions(adapters, publicApi, session);
+  watchAccountDeletions(adapters, session);
 
   return {
     ...adapters,

@@ -41,8 +41,8 @@ export class Account {
     );
   }
 
-  /** Awaits no network call. Calls `onDeleted` if the server no longer has a known user. */
-  async start(onDeleted: () => void): Promise<void> {
+  /** Awaits no network call. Calls `onUserMissing` if the server no longer has a known user. */
+  async start(onUserMissing: () => void): Promise<void> {
     this.store.setState({
       user: await readReplaceableValue(this.storedUser),
       syncedAt: await readReplaceableValue(this.storedSyncTime),
@@ -50,7 +50,7 @@ export class Account {
     this.stopAuthListener = onAuthStateChanged(this.adapters.firebase.auth, (authUser) => {
       const isActive = authUser?.uid === this.userId;
       this.stopUserListener?.();
-      this.stopUserListener = isActive ? this.watchUser(onDeleted) : undefined;
+      this.stopUserListener = isActive ? this.watchUser(onUserMissing) : undefined;
       this.store.setState({ authStatus: isActive ? 'active' : 'lost' });
     });
   }
@@ -84,12 +84,12 @@ export class Account {
     return withTimeout(updateDoc(reference, preferences), READ_TIMEOUT_MS);
   }
 
-  private watchUser(onDeleted: () => void): Unsubscribe {
+  private watchUser(onUserMissing: () => void): Unsubscribe {
     const { firebase, crashReporter } = this.adapters;
     const reportError = (error: unknown) => crashReporter.reportError(error);
     const subscribe = withResubscription(watchDocument(firebase.firestore, 'users', this.userId));
     return subscribe((user) => {
-      if (user === null && this.store.getState().user) onDeleted();
+      if (user === null && this.store.getState().user) onUserMissing();
       else this.publishUser(user).catch(reportError);
     }, reportError);
   }

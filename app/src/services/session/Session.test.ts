@@ -1,9 +1,11 @@
+import { SECOND_MS } from '@orada/domain';
 import { signOut } from 'firebase/auth';
 
 import { buildInspector } from '../../../../dev/seed/builders';
 import { createCustomToken } from '../../../../tests/support/phone/answerAuthRequest';
 import { createFakeAdapters } from '../../../../tests/support/phone/createFakeAdapters';
 import { storeSignedInUser } from '../../../../tests/support/phone/storeSignedInUser';
+import { Account } from './Account';
 import { Session } from './Session';
 
 const DENIZ = buildInspector({ id: 'deniz' });
@@ -72,4 +74,28 @@ test('erasing an account removes its data and that of no other user', async () =
   await (await restoreSession()).eraseAccount('deniz');
   const keys = await adapters.storage.getAllKeys();
   expect(keys.filter((key) => key.startsWith('deniz'))).toEqual(['deniz-2/example']);
+});
+
+describe('a user document that is missing on the server', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function reportMissingUser(deletionStatus) {
+    adapters.backend.handleCalls('getDeletionStatus', () => deletionStatus);
+    await adapters.storage.setItem('deniz/example', 'kept');
+    const startAccount = jest.spyOn(Account.prototype, 'start');
+    await restoreSession();
+    const [onUserMissing] = startAccount.mock.lastCall;
+    onUserMissing();
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+  }
+
+  test('erases the local data of a deleted account', async () => {
+    await reportMissingUser({ isDeleted: true });
+    expect(await adapters.storage.getItem('deniz/example')).toBeNull();
+  });
+
+  test('keeps the local data of an account that nobody deleted', async () => {
+    await reportMissingUser({ isDeleted: false });
+    expect(await adapters.storage.getItem('deniz/example')).toBe('kept');
+  });
 });

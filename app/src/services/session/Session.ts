@@ -4,7 +4,9 @@ import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters } from '../../types/adapters';
+import { createApiClient } from '../api/ApiClient';
 import { toApiError } from '../api/ApiError';
+import { reportUnexpectedError } from '../reportUnexpectedError';
 import { eraseUserData } from '../storage/eraseUserData';
 import { getDeviceKey } from '../storage/storageKeys';
 import { readReplaceableValue, StoredValue } from '../storage/StoredValue';
@@ -92,10 +94,20 @@ export class Session {
       }
       await this.stopUserServices();
       await this.storedIdentity.remove();
-      // If this is interrupted, `watchAccountDeletions` repeats it.
-      await eraseUserData(this.adapters, userId);
-      await signOut(this.adapters.firebase.auth);
+      try {
+        await eraseUserData(this.adapters, userId);
+      } finally {
+        // After the sign-out, `watchAccountDeletions` repeats a failed erasure.
+        await signOut(this.adapters.firebase.auth);
+      }
     });
+  }
+
+  /** Calls `eraseAccount` only if the server confirms the deletion. */
+  async eraseAccountIfDeleted(userId: string): Promise<void> {
+    const publicApi = createApiClient(this.adapters.firebase, null);
+    const { isDeleted } = await publicApi.call('getDeletionStatus', { userId });
+    if (isDeleted) await this.eraseAccount(userId);
   }
 
   setReauthenticating(isReauthenticating: boolean): void {
@@ -104,13 +116,13 @@ export class Session {
 
   private async startUserServices(identity: Identity): Promise<void> {
     const userServices = createUserServices(this.adapters, identity);
-    const handleAccountDeleted = () => {
-      this.eraseAccount(identity.userId).catch((error: unknown) =>
-        this.adapters.crashReporter.reportError(error),
+    const handleMissingUser = () => {
+      this.eraseAccountIfDeleted(identity.userId).catch((error: unknown) =>
+        reportUnexpectedError(this.adapters.crashReporter, error),
       );
     };
     try {
-      await userServices.start(handleAccountDeleted);
+      await userServices.start(handleMissingUser);
     } catch (error) {
       await userServices.stop();
       throw error;

@@ -36,9 +36,9 @@ export function createUserServices(adapters: Adapters, { userId, email }: Identi
     fieldwork,
 
     /** Loads local data and starts listeners. Awaits no network call. */
-    async start(onAccountDeleted: () => void): Promise<void> {
+    async start(onUserMissing: () => void): Promise<void> {
       await queryCache.start();
-      await account.start(onAccountDeleted);
+      await account.start(onUserMissing);
       await fieldwork.start();
       notifications.start();
     },

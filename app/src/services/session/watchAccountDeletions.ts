@@ -1,7 +1,6 @@
 import { onAuthStateChanged } from 'firebase/auth';
 
 import type { Adapters } from '../../types/adapters';
-import type { ApiClient } from '../api/ApiClient';
 import { reportUnexpectedError } from '../reportUnexpectedError';
 import { listStoredUserIds } from '../storage/listStoredUserIds';
 import type { Session } from './Session';
@@ -12,15 +11,12 @@ import type { Session } from './Session';
  */
 export function watchAccountDeletions(
   { firebase, storage, network, lifecycle, crashReporter }: Adapters,
-  publicApi: ApiClient,
   session: Session,
 ): void {
   async function eraseDeletedAccounts(): Promise<void> {
     await firebase.auth.authStateReady();
     for (const userId of await listStoredUserIds(storage)) {
-      if (userId === firebase.auth.currentUser?.uid) continue;
-      const { isDeleted } = await publicApi.call('getDeletionStatus', { userId });
-      if (isDeleted) await session.eraseAccount(userId);
+      if (userId !== firebase.auth.currentUser?.uid) await session.eraseAccountIfDeleted(userId);
     }
   }
 
