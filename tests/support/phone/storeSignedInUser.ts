@@ -2,7 +2,7 @@ import type { User } from '@orada/domain';
 import { signInWithCustomToken } from 'firebase/auth';
 import { z } from 'zod/v3';
 
-import { getDeviceKey, getUserKey } from '../../../app/src/services/storage/storageKeys';
+import { getDeviceKey, getUserDocumentKey } from '../../../app/src/services/storage/storageKeys';
 import { StoredValue } from '../../../app/src/services/storage/StoredValue';
 import { createCustomToken } from './answerAuthRequest';
 import type { FakeAdapters } from './createFakeAdapters';
@@ -19,5 +19,5 @@ export async function storeSignedInUser(
     new StoredValue(storage, key, z.unknown()).write(value);
   await signInWithCustomToken(firebase.auth, createCustomToken(user));
   await writeValue(getDeviceKey('session'), { userId: user.id, email: user.email });
-  await writeValue(getUserKey(user.id, 'user'), 'role' in user ? user : null);
+  await writeValue(getUserDocumentKey(user.id), 'role' in user ? user : null);
 }
