@@ -29,6 +29,11 @@ test('Job create', async ({ seeder, openPhone, capture, t }) => {
   await capture('job-form-1-company-picker');
 
   await phone.getButton(t('common.close')).click();
+  await form.getSelectField(t('jobForm.template.label')).click();
+  await expect(phone.page.getByRole('radio', { name: storeVisitForm.template.name })).toBeVisible();
+  await capture('job-form-1-form-picker');
+
+  await phone.getButton(t('common.close')).click();
   await form.fillDetails({
     companyName: 'Lale Market',
     templateName: storeVisitForm.template.name,
